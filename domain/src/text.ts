@@ -1,0 +1,14 @@
+/** Lower-cases `text`, strips accents and collapses white space, for searching and matching. */
+export function normaliseText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** False for text with a NUL or an unpaired surrogate, which PostgreSQL's jsonb refuses. */
+export function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
+}
