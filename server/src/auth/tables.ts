@@ -1,0 +1,18 @@
+export interface AuthTables {
+  accounts: {
+    id: string;
+    email: string | null;
+    passwordHash: string | null;
+    displayName: string;
+    createdAt: string;
+  };
+  /** One row for each signed-in device. */
+  sessions: {
+    id: string;
+    accountId: string;
+    tokenHash: Buffer;
+    deviceName: string | null;
+    createdAt: string;
+    lastUsedAt: string;
+  };
+}

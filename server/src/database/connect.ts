@@ -1,0 +1,57 @@
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+const DEFAULT_POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+  queries: Queries;
+  /** For what the query builder cannot express, such as COPY and prepared statements. */
+  pool: pg.Pool;
+  close(): Promise<void>;
+}
+
+/** pg takes its default user from $USER, which may be unset. */
+export function addDefaultUser(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user'))
+    url.searchParams.set('user', userInfo().username);
+  return url.href;
+}
+
+export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Database {
+  const pool = new pg.Pool({
+    connectionString: addDefaultUser(databaseUrl),
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c jit=off -c timezone=UTC',
+    types: createTypeParsers(),
+  });
+  // A lost connection emits 'error', which would end the process if unhandled. Its running query
+  // rejects separately, and the pool replaces the connection.
+  pool.on('error', () => {});
+  pool.on('connect', (connection) => connection.on('error', () => {}));
+
+  const queries = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    // Keys inside jsonb are users' field keys and must not be renamed.
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { queries, pool, close: () => pool.end() };
+}
+
+/** Rows come back in the API's own types: dates and instants as text, numerics as numbers. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  return parsers;
+}

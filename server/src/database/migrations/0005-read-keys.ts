@@ -1,0 +1,10 @@
+export const READ_KEYS_SQL = `
+CREATE TABLE read_keys (
+  org_id uuid NOT NULL REFERENCES organisations,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  key_hash bytea NOT NULL UNIQUE,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (org_id, id)
+);
+`;

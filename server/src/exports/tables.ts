@@ -1,0 +1,3 @@
+export interface ExportTables {
+  readKeys: { orgId: string; id: string; name: string; keyHash: Buffer; createdAt: string };
+}

@@ -1,0 +1,4 @@
+import type { Api } from '../http/api';
+import type { ServerServices } from '../services';
+
+export function registerFormRoutes(_api: Api, _services: ServerServices): void {}

@@ -1,0 +1,19 @@
+import { Ajv, type Options } from 'ajv';
+import addFormats from 'ajv-formats';
+import type { FastifySchemaCompiler } from 'fastify';
+
+/** The built-in format also accepts a "urn:uuid:" prefix, which PostgreSQL does not. */
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+export function createAjv(options: Options = {}): Ajv {
+  const ajv = new Ajv({ useDefaults: true, allowUnionTypes: true, ...options });
+  addFormats(ajv);
+  return ajv.addFormat('uuid', UUID_PATTERN);
+}
+
+/** Coerces the URL's strings to their schema's types, but never a body: null is not 0. */
+export function createValidatorCompiler(): FastifySchemaCompiler<object> {
+  const bodyAjv = createAjv();
+  const urlAjv = createAjv({ coerceTypes: 'array' });
+  return ({ schema, httpPart }) => (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema);
+}

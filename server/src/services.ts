@@ -1,0 +1,27 @@
+import type { Clock } from '@catch/domain/time';
+import type { Database } from './database/connect';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Rejects if the mail server does not accept the message. */
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export interface ServerSettings {
+  authSecret: string;
+  /** The address at which users reach the server, without a trailing slash. */
+  publicUrl: string;
+}
+
+/** Everything that an entry point hands to the server. */
+export interface ServerServices {
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  settings: ServerSettings;
+}

@@ -1,0 +1,3 @@
+export interface SummaryTables {
+  aggregationRuns: { orgId: string; asOf: string };
+}
