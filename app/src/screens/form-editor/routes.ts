@@ -1,0 +1,7 @@
+import type { RouteTable } from '../../navigation/route-definition';
+
+export type FormEditorParams = {
+  FormEditor: undefined;
+};
+
+export const FORM_EDITOR_ROUTES: RouteTable<FormEditorParams> = {};

@@ -1,0 +1,64 @@
+/** What an entry point hands to the app. */
+import type { ServerApi } from '@catch/client/client';
+import type { ClientServices, Unsubscribe } from '@catch/client/services';
+import type { SpeciesLookup } from '@catch/client/species-lookup';
+import type { ComponentType, ReactElement } from 'react';
+
+export interface LocationFix {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  /** When the position was measured, in epoch milliseconds. Platforms may return a cached fix. */
+  timestampMs: number;
+}
+
+export interface LocationService {
+  /** Asks for permission if needed, then reports fixes until unsubscribed. */
+  watchPosition(
+    onFix: (fix: LocationFix) => void,
+    onFailure: (reason: 'denied' | 'unavailable') => void,
+  ): Unsubscribe;
+  /** Absent in a browser, where a page cannot open the settings. */
+  openSettings?: () => void;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface FileService {
+  /** Resolves to undefined if the user cancels, and does not read a file above `maxBytes`. */
+  pickFile(maxBytes: number): Promise<PickedFile | 'too_large' | undefined>;
+  /** Hands `url` to the browser, which streams the reply to a file. */
+  downloadUrl(url: string): Promise<void>;
+  /** Prints the view whose `id` is `viewId`. Absent on phones, which print from the browser app. */
+  printView?: (viewId: string) => void;
+  /** Offers `text` to other apps on a phone, or copies it in a browser. */
+  shareText(text: string): Promise<'shared' | 'copied'>;
+}
+
+export interface TileMapProps {
+  lat: number;
+  lon: number;
+  accuracyM: number | undefined;
+  /** Shown if the tiles do not load. */
+  fallback: ReactElement;
+}
+
+export interface AppServices {
+  /** Opens the local database. Rejects with `DatabaseInUseError` in a second browser tab. */
+  openClientServices(): Promise<ClientServices>;
+  location: LocationService;
+  files: FileService;
+  createSpeciesLookup(api: ServerApi): SpeciesLookup;
+  /** Present only where the platform has a map, which is iOS. */
+  TileMap?: ComponentType<TileMapProps>;
+  /** The user's text size, where the renderer does not apply it itself; 1 on phones. */
+  textScale: number;
+  /** BCP-47 tag of the system's language. */
+  systemLanguage: string;
+  appVersion: string;
+}
+
+export class DatabaseInUseError extends Error {}

@@ -1,0 +1,87 @@
+import dayjs from 'dayjs';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useFormatters } from '../i18n/formatters';
+import { Button } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { colours, PRESSED_STYLE, sizes } from './theme';
+
+const DAYS_PER_WEEK = 7;
+const CELL_WIDTH_PERCENT = 14.28;
+
+interface CalendarProps {
+  /** Dates are YYYY-MM-DD. */
+  value: string | undefined;
+  /** Its month is shown while there is no `value`. */
+  initialDate: string;
+  onChange: (date: string) => void;
+}
+
+/** A month of days to tap. Weeks start on Monday. */
+export function Calendar({ value, initialDate, onChange }: CalendarProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMonth } = useFormatters();
+  const [monthStart, setMonthStart] = useState(() => dayjs(value ?? initialDate).startOf('month'));
+  const dates = Array.from({ length: monthStart.daysInMonth() }, (_, index) =>
+    monthStart.add(index, 'day').format('YYYY-MM-DD'),
+  );
+  const leadingCellCount = (monthStart.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <Button
+          label={t('common.previousMonth')}
+          icon={ChevronLeft}
+          iconPosition="only"
+          onPress={() => setMonthStart(monthStart.subtract(1, 'month'))}
+        />
+        <Text variant="strong" align="center">
+          {formatMonth(monthStart.format('YYYY-MM'))}
+        </Text>
+        <Button
+          label={t('common.nextMonth')}
+          icon={ChevronRight}
+          iconPosition="only"
+          onPress={() => setMonthStart(monthStart.add(1, 'month'))}
+        />
+      </Row>
+      <Row wrap gap="none">
+        <View style={{ width: `${leadingCellCount * CELL_WIDTH_PERCENT}%` }} />
+        {dates.map((date, index) => (
+          <Pressable
+            key={date}
+            role="radio"
+            aria-label={formatDate(date)}
+            aria-checked={date === value}
+            onPress={() => onChange(date)}
+            style={({ pressed }) => [
+              styles.day,
+              date === value && styles.selected,
+              pressed && PRESSED_STYLE,
+            ]}
+          >
+            <Text variant="label" colour={date === value ? colours.surface : colours.ink}>
+              {index + 1}
+            </Text>
+          </Pressable>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    width: `${CELL_WIDTH_PERCENT}%`,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.radius,
+  },
+  selected: { backgroundColor: colours.sea },
+});

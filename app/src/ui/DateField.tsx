@@ -1,0 +1,77 @@
+import { addDays, getLocalDate } from '@catch/domain/time';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../i18n/formatters';
+import { useClient, useProfile } from '../state/app-context';
+import { Button } from './Button';
+import { Calendar } from './Calendar';
+import { Dialog } from './Dialog';
+import { PickerButton } from './PickerButton';
+import { TextField } from './TextField';
+
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+interface DateFieldProps {
+  label: string;
+  /** YYYY-MM-DD, or undefined for any date. */
+  value: string | undefined;
+  onChange: (date: string | undefined) => void;
+}
+
+/** An optional date for filters, typed or picked from a calendar. */
+export function DateField({ label, value, onChange }: DateFieldProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date: string | undefined) {
+    setIsOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        valueText={value ? formatDate(value) : t('common.anyDate')}
+        icon={CalendarDays}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title={label} onClose={() => setIsOpen(false)}>
+          <DatePicker value={value} onChange={selectDate} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function DatePicker({ value, onChange }: Omit<DateFieldProps, 'label'>) {
+  const { t } = useTranslation();
+  const { nowMs } = useClient().device.readClock();
+  const today = getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes);
+  const [typedText, setTypedText] = useState('');
+  const example = t('common.dateExample', { date: today });
+
+  function changeText(text: string) {
+    setTypedText(text);
+    // dayjs turns 31 February into 3 March, so only a date that survives the round trip exists.
+    if (DATE_PATTERN.test(text) && addDays(text, 0) === text) onChange(text);
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('common.typeDate')}
+        hint={example}
+        error={typedText.length >= today.length ? example : undefined}
+        value={typedText}
+        onChangeText={changeText}
+        keyboardType="numbers-and-punctuation"
+      />
+      <Calendar value={value} initialDate={today} onChange={onChange} />
+      <Button label={t('common.anyDate')} onPress={() => onChange(undefined)} />
+    </>
+  );
+}

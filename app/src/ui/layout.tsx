@@ -1,0 +1,41 @@
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { colours, sizes, spacing, type Spacing } from './theme';
+
+interface LayoutProps extends ViewProps {
+  gap?: Spacing;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the free space of its parent. */
+  fill?: boolean;
+}
+
+export function Column({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps) {
+  const arrangement = { gap: spacing[gap], alignItems: align, justifyContent: justify };
+  return <View style={[arrangement, fill && styles.fill, style]} {...props} />;
+}
+
+export function Row({ wrap, style, ...props }: LayoutProps & { wrap?: boolean }) {
+  return <Column align="center" style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+}
+
+export function Card({ style, ...props }: LayoutProps) {
+  return <Column style={[styles.card, style]} {...props} />;
+}
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  wrap: { flexWrap: 'wrap' },
+  card: {
+    backgroundColor: colours.surface,
+    borderColor: colours.dune,
+    borderWidth: 1,
+    borderRadius: sizes.radius,
+    padding: spacing.lg,
+  },
+  divider: { height: 1, backgroundColor: colours.dune },
+});
