@@ -1,0 +1,60 @@
+import { MAX_CELL_COUNT } from '@catch/domain/imports/limits';
+import { analyse } from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { ImportError } from './import-error';
+import { findMaximum, findMode } from './statistics';
+
+/** What spreadsheets write in our users' locales. Given all, chardet takes short lists for Czech. */
+const ENCODINGS = new Set(['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1']);
+/** On a tie the earlier wins: a comma may also be a decimal mark. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_ROW_COUNT = 200;
+const MIN_CONSISTENT_SHARE = 0.3;
+
+export function readCsv(bytes: Uint8Array): string[][] {
+  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.has(name))?.name;
+  const text = iconv
+    .decode(bytes, encoding ?? 'windows-1252')
+    .replace(/\r{1,2}\n|\r/g, '\n')
+    .replace(/^"?sep=."?(?=\n)/i, '');
+  if (text.includes('\0') || /^\s*(<|%PDF|\{\s*"|\[\s*\{)/.test(text)) {
+    throw new ImportError('not_a_table');
+  }
+  assertCellCount(text);
+
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: chooseDelimiter(text),
+    newline: '\n',
+  });
+  const [error] = errors;
+  if (error) throw new ImportError('quote_unclosed', {}, { row: (error.row ?? 0) + 1 });
+  return data;
+}
+
+/** Counts every possible separator, which bounds the cells before any is allocated. */
+function assertCellCount(text: string): void {
+  const separator = /[\n\t;|,]/g;
+  for (let cellCount = 1; separator.test(text); cellCount++) {
+    if (cellCount > MAX_CELL_COUNT) throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
+  }
+}
+
+/** Papa Parse's own guess reads ten rows, and fails on title rows and decimal commas. */
+function chooseDelimiter(text: string): string {
+  return findMaximum(DELIMITERS, (delimiter) => measureConsistency(text, delimiter)) ?? ',';
+}
+
+/** The share of rows that `delimiter` splits into the most frequent number of cells. */
+function measureConsistency(text: string, delimiter: string): number {
+  const { data } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: SAMPLE_ROW_COUNT,
+    skipEmptyLines: true,
+  });
+  const widths = data.map((cells) => cells.length).filter((width) => width > 1);
+  const usualWidth = findMode(widths);
+  const share = widths.filter((width) => width === usualWidth).length / data.length;
+  return share >= MIN_CONSISTENT_SHARE ? share : 0;
+}

@@ -1,0 +1,45 @@
+/** Reads the bytes of a CSV or an xlsx workbook as sheets of text. */
+import { ImportError } from './import-error';
+import { readCsv } from './read-csv';
+import { readWorkbook } from './read-workbook';
+
+export interface Sheet {
+  /** Empty for a CSV. */
+  name: string;
+  /** `rows[0]` is row 1, and empty rows are kept. Cells are trimmed; rows may differ in length. */
+  rows: string[][];
+}
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The container of .xls files and of encrypted .xlsx files. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** Rejects with `ImportError`. It is CPU-bound: a request runs it through `createImportRunner`. */
+export async function readTable(bytes: Uint8Array): Promise<Sheet[]> {
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) throw new ImportError('legacy_workbook');
+  const rawSheets = hasSignature(bytes, ZIP_SIGNATURE)
+    ? await readWorkbook(bytes)
+    : [{ name: '', rows: readCsv(bytes) }];
+  const sheets = rawSheets.map(({ name, rows }) => ({
+    name,
+    rows: rows.map((cells) => cells.map(cleanCell)),
+  }));
+  if (!sheets.some(({ rows }) => rows.some(hasValues))) throw new ImportError('file_empty');
+  return sheets;
+}
+
+export function hasValues(cells: string[]): boolean {
+  return cells.some((cell) => cell !== '');
+}
+
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/** Removes control characters other than white space, unpaired surrogates and zero-width spaces. */
+function cleanCell(cell: string): string {
+  return cell
+    .replace(/(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu, '')
+    .normalize('NFC')
+    .trim();
+}
