@@ -21,3 +21,34 @@ export function hasLengthWithin(
   const { length } = Array.from(text);
   return length >= limits.minLength && length <= limits.maxLength;
 }
+
+export const DISPLAY_NAME_LENGTH = { minLength: 1, maxLength: 120 };
+export const MAX_MONITORS_PER_REQUEST = 200;
+
+/** Crockford's base 32, which has no I, L, O or U. */
+export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** 12 characters of 5 bits each hold 60 bits. */
+export const CODE_LENGTH = 12;
+
+/** Ignores letter case and separators, and reads O as 0, and I and L as 1. */
+export function normaliseCode(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+/** Returns the code in groups of four, as in 7K2M-9QXD-4TWB. */
+export function formatCode(code: string): string {
+  return normaliseCode(code).replace(/(.{4})(?=.)/g, '$1-');
+}
+
+export function normaliseEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+/** Returns the part of `email` before the @. */
+export function getDefaultDisplayName(email: string): string {
+  return email.slice(0, Math.min(email.indexOf('@'), DISPLAY_NAME_LENGTH.maxLength));
+}

@@ -1,5 +1,6 @@
 import { Type, type Static } from 'typebox';
-import { COUNTRY_PRESETS } from '../accounts';
+import { COUNTRY_PRESETS, MAX_MONITORS_PER_REQUEST, ORGANISATION_NAME_LENGTH } from '../accounts';
+import { DisplayName, Email, LanguageTag } from './auth';
 import { allowNull, Instant, Uuid } from './common';
 
 export const Organisation = Type.Object({
@@ -40,3 +41,75 @@ export const Membership = Type.Object({
   }),
 });
 export type Membership = Static<typeof Membership>;
+
+const OrganisationName = Type.String({
+  ...ORGANISATION_NAME_LENGTH,
+  description: 'White space at either end does not count towards minLength.',
+  pattern: '\\S.+\\S',
+});
+
+export const NewOrganisation = Type.Object({
+  name: OrganisationName,
+  countryPreset: Type.Enum(COUNTRY_PRESETS),
+  language: Type.Optional(LanguageTag),
+});
+export type NewOrganisation = Static<typeof NewOrganisation>;
+
+export const OrganisationChange = Type.Object({
+  name: Type.Optional(OrganisationName),
+  sharesResults: Type.Optional(Type.Boolean()),
+});
+export type OrganisationChange = Static<typeof OrganisationChange>;
+
+export const NewMember = Type.Object({
+  email: Type.Optional(Email),
+  displayName: Type.Optional(DisplayName),
+  role: Role,
+  language: Type.Optional(LanguageTag),
+});
+export type NewMember = Static<typeof NewMember>;
+
+export const NewMonitors = Type.Object({
+  monitors: Type.Array(
+    Type.Object({
+      id: Type.Optional(
+        Type.String({
+          format: 'uuid',
+          description: 'With it, a repeated request adds nobody twice.',
+        }),
+      ),
+      displayName: DisplayName,
+    }),
+    { minItems: 1, maxItems: MAX_MONITORS_PER_REQUEST },
+  ),
+  language: Type.Optional(LanguageTag),
+});
+export type NewMonitors = Static<typeof NewMonitors>;
+
+export const MemberChange = Type.Object({
+  role: Type.Optional(Role),
+  status: Type.Optional(Type.Enum(['active', 'deactivated'])),
+  displayName: Type.Optional(DisplayName),
+});
+export type MemberChange = Static<typeof MemberChange>;
+
+const Card = Type.Object({
+  code: Type.String({ description: 'Shown once: the server stores only its hash.' }),
+  link: Type.String({ description: "For the card's QR code." }),
+  expiresAt: Instant,
+});
+
+export const MemberWithCard = Type.Object({ ...Member.properties, ...Card.properties });
+export type MemberWithCard = Static<typeof MemberWithCard>;
+
+/** Holds a card only if the member has no email. */
+export const AddedMember = Type.Object({ ...Member.properties, ...Type.Partial(Card).properties });
+export type AddedMember = Static<typeof AddedMember>;
+
+export const DeviceSession = Type.Object({
+  id: Uuid,
+  deviceName: allowNull(Type.String()),
+  createdAt: Instant,
+  lastUsedAt: Instant,
+});
+export type DeviceSession = Static<typeof DeviceSession>;

@@ -15,4 +15,11 @@ export interface AuthTables {
     createdAt: string;
     lastUsedAt: string;
   };
+  codes: {
+    codeHash: Buffer;
+    accountId: string | null;
+    orgId: string | null;
+    memberId: string | null;
+    expiresAt: string;
+  };
 }

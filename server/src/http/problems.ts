@@ -38,9 +38,14 @@ export type ProblemCode = keyof typeof PROBLEMS;
 export class ProblemError extends Error {
   readonly problem: Problem;
 
-  constructor(code: ProblemCode, detail?: string, extensions: Record<string, unknown> = {}) {
+  constructor(
+    code: ProblemCode,
+    detail?: string,
+    extensions: Record<string, unknown> = {},
+    options?: ErrorOptions,
+  ) {
     const [status, title] = PROBLEMS[code];
-    super(detail ?? title);
+    super(detail ?? title, options);
     this.problem = { ...extensions, status, code, title, detail };
   }
 }

@@ -48,4 +48,17 @@ CREATE TABLE members (
   PRIMARY KEY (org_id, id),
   UNIQUE (org_id, email)
 );
+
+-- Unredeemed codes. A reset names an account; a card or an invitation names a member.
+CREATE TABLE codes (
+  code_hash bytea PRIMARY KEY,
+  account_id uuid REFERENCES accounts ON DELETE CASCADE,
+  org_id uuid,
+  member_id uuid,
+  expires_at timestamptz NOT NULL,
+  FOREIGN KEY (org_id, member_id) REFERENCES members MATCH FULL,
+  CHECK ((account_id IS NULL) <> (member_id IS NULL))
+);
+CREATE INDEX codes_by_account ON codes (account_id);
+CREATE INDEX codes_by_member ON codes (org_id, member_id);
 `;

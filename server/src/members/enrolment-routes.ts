@@ -1,0 +1,105 @@
+/** The ways into an organisation: mailed invitations and cards. */
+import { IdParams } from '@catch/domain/api/common';
+import { AddedMember, MemberWithCard, NewMember, NewMonitors } from '@catch/domain/api/members';
+import { Type } from 'typebox';
+import { getCallerMember } from '../auth/access';
+import type { Api } from '../http/api';
+import { ProblemError } from '../http/problems';
+import type { ServerServices } from '../services';
+import { addMonitors, issueNewCard } from './cards';
+import { sendInvitation, upsertInvitedMember } from './invitations';
+import { readMember } from './member-queries';
+
+export function registerEnrolmentRoutes(api: Api, services: ServerServices): void {
+  const { queries } = services.database;
+
+  api.post(
+    '/members',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Invites a member by email, or adds a monitor with a card',
+        description: "`language` defaults to the caller's.",
+        body: NewMember,
+        response: { 201: AddedMember },
+      },
+    },
+    async (request, reply) => {
+      const admin = await readMember(queries, getCallerMember(request));
+      const { email, displayName, role, language = admin.language } = request.body;
+      if (email !== undefined) {
+        const member = await upsertInvitedMember(services, admin.orgId, {
+          email,
+          displayName,
+          role,
+          language,
+        });
+        await sendInvitation(services, member);
+        return reply.status(201).send(member);
+      }
+      if (role === 'admin') throw new ProblemError('email_required');
+      if (displayName === undefined)
+        throw new ProblemError('malformed_request', 'body must have email or displayName');
+      const [monitor] = await addMonitors(services, admin.orgId, {
+        monitors: [{ displayName }],
+        language,
+      });
+      return reply.status(201).send(monitor!);
+    },
+  );
+
+  api.post(
+    '/members::batch',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Adds monitors by name, each with a card',
+        body: NewMonitors,
+        response: { 201: Type.Array(MemberWithCard) },
+      },
+    },
+    async (request, reply) => {
+      const admin = await readMember(queries, getCallerMember(request));
+      const { monitors, language = admin.language } = request.body;
+      return reply
+        .status(201)
+        .send(await addMonitors(services, admin.orgId, { monitors, language }));
+    },
+  );
+
+  api.post(
+    '/members/:id/card',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Issues a new card and voids the unused one',
+        params: IdParams,
+        response: { 201: MemberWithCard },
+      },
+    },
+    async (request, reply) => {
+      const { orgId } = getCallerMember(request);
+      return reply
+        .status(201)
+        .send(await issueNewCard(services, { orgId, memberId: request.params.id }));
+    },
+  );
+
+  api.post(
+    '/members/:id/invitation',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Mails the invitation again, with a new code',
+        params: IdParams,
+        response: { 204: Type.Null() },
+      },
+    },
+    async (request, reply) => {
+      const { orgId } = getCallerMember(request);
+      const member = await readMember(queries, { orgId, memberId: request.params.id });
+      await sendInvitation(services, member);
+      return reply.status(204).send(null);
+    },
+  );
+}
