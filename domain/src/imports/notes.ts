@@ -9,7 +9,8 @@ const FILE_MESSAGES = {
   too_many_rows: 'The sheet has more than {{max}} rows. Split it.',
   too_many_columns: 'The sheet has more than {{max}} columns. Delete unused columns.',
   file_too_complex: 'The file needs too much time or memory. Save only the sheets that you need.',
-  legacy_workbook: 'This is an old .xls file or has a password. Save it as .xlsx, with no password.',
+  legacy_workbook:
+    'This is an old .xls file or has a password. Save it as .xlsx, with no password.',
   workbook_damaged: 'This is not an .xlsx workbook, or it is damaged. Save it again as .xlsx.',
   not_a_table: 'This is not a CSV file or an .xlsx workbook.',
   quote_unclosed: 'A quotation mark is not closed. Correct it, or save the file as .xlsx.',
@@ -38,7 +39,8 @@ const LIST_MESSAGES = {
   species_unmatched:
     '"{{name}}" is not in the taxonomy, and is kept as your own entry. Check the spelling.',
   species_renamed: '"{{name}}" was matched to {{scientificName}}.',
-  identifier_ignored: 'The code "{{value}}" is unknown or is for another species, and was not used.',
+  identifier_ignored:
+    'The code "{{value}}" is unknown or is for another species, and was not used.',
 };
 
 const FORM_MESSAGES = {
@@ -73,7 +75,8 @@ const FORM_MESSAGES = {
   bound_changed: 'The limit {{value}} of "{{name}}" became {{limit}}.',
   repeat_as_lines: 'The repeat "{{name}}" became the lines of the catch.',
   repeat_as_individuals: 'The repeat "{{name}}" became the measured individuals.',
-  repeat_flattened: 'Only the catch repeats, so the questions of "{{name}}" are optional and asked once.',
+  repeat_flattened:
+    'Only the catch repeats, so the questions of "{{name}}" are optional and asked once.',
   moved_to_lines: '"{{name}}" is now asked for each line of the catch.',
   order_changed: '"{{name}}" is now asked before the repeat that it followed.',
   replaced_by_step: '"{{name}}" is replaced by the app\'s own step, without its rules.',
@@ -115,7 +118,10 @@ export function createNote(
       typeof value === 'string' ? truncateText(value, MAX_PARAM_LENGTH) : value,
     ]),
   );
-  const sentence = NOTE_MESSAGES[code].replace(/{{(\w+)}}/g, (_, name: string) => `${params[name]}`);
+  const sentence = NOTE_MESSAGES[code].replace(
+    /{{(\w+)}}/g,
+    (_, name: string) => `${params[name]}`,
+  );
   const prefix = row === undefined ? '' : `Row ${row}${sheet ? ` of ${sheet}` : ''}: `;
   return { code, params, message: prefix + sentence, sheet: sheet || undefined, row };
 }

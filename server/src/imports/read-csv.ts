@@ -36,7 +36,8 @@ export function readCsv(bytes: Uint8Array): string[][] {
 function assertCellCount(text: string): void {
   const separator = /[\n\t;|,]/g;
   for (let cellCount = 1; separator.test(text); cellCount++) {
-    if (cellCount > MAX_CELL_COUNT) throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
+    if (cellCount > MAX_CELL_COUNT)
+      throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
   }
 }
 

@@ -36,7 +36,8 @@ function repackWorkbook(bytes: Uint8Array): Buffer {
   for (const [path, chunks] of unpackXmlEntries(bytes)) {
     const xml = removeEmptyCells(Buffer.concat(chunks).toString());
     if (xml.includes('sheetData')) cellCount += measureSheetArea(xml);
-    if (cellCount > MAX_CELL_COUNT) throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
+    if (cellCount > MAX_CELL_COUNT)
+      throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
     entries[path] = Buffer.from(xml);
   }
   return Buffer.from(zipSync(entries, { level: 0 }).buffer);
