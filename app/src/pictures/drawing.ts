@@ -4,7 +4,8 @@ import { palette, type PaletteColour } from './palette';
 
 /** Coordinates of every drawing run from 0 to 64 on both axes. */
 export const VIEW_BOX = '0 0 64 64';
-const OUTLINE_WIDTH = 2;
+export const OUTLINE_WIDTH = 1.8;
+const DETAIL_WIDTH = 1.3;
 
 /** The attributes of one SVG path. */
 export interface Layer {
@@ -34,6 +35,16 @@ export function fillPath(colour: PaletteColour, d: string): Layer {
 /** An unfilled line. Caps are round, so a segment of `h.1` draws a dot of diameter `width`. */
 export function strokePath(colour: PaletteColour, width: number, d: string): Layer {
   return { d, fill: 'none', stroke: palette[colour], strokeWidth: width };
+}
+
+/** A thin line in the outline's colour, for details inside a shape. */
+export function strokeDetail(d: string): Layer {
+  return strokePath('sea', DETAIL_WIDTH, d);
+}
+
+/** A coloured line of `width` with an outline on both sides, which takes two layers. */
+export function outlineStroke(colour: PaletteColour, width: number, d: string): Layer[] {
+  return [strokePath('sea', width + 2 * DETAIL_WIDTH, d), strokePath(colour, width, d)];
 }
 
 /** Path data for a circle. */

@@ -1,14 +1,29 @@
-import { outlinePath, strokePath, traceCircle, type Drawing } from './drawing';
+import type { PictureName } from '@catch/domain/pictures';
+import type { Drawing } from './drawing';
+import { BOAT_DRAWINGS } from './drawings/boats';
+import { COASTAL_FISH_DRAWINGS } from './drawings/coastal-fish';
+import { GEAR_DRAWINGS } from './drawings/gears';
+import { HABITAT_DRAWINGS } from './drawings/habitats';
+import { OTHER_ANIMAL_DRAWINGS } from './drawings/other-animals';
+import { PELAGIC_FISH_DRAWINGS } from './drawings/pelagic-fish';
+import { QUESTION_DRAWINGS } from './drawings/questions';
+import { REEF_FISH_DRAWINGS } from './drawings/reef-fish';
 
-const FALLBACK_DRAWING: Drawing = {
-  layers: [
-    outlinePath('water', traceCircle(32, 32, 27)),
-    strokePath('sea', 6, 'M23 24C23 13 41 13 41 24C41 31 32 30 32 37M32 47h.1'),
-  ],
+const DRAWINGS: Record<PictureName, Drawing> = {
+  ...QUESTION_DRAWINGS,
+  ...GEAR_DRAWINGS,
+  ...BOAT_DRAWINGS,
+  ...HABITAT_DRAWINGS,
+  ...REEF_FISH_DRAWINGS,
+  ...PELAGIC_FISH_DRAWINGS,
+  ...COASTAL_FISH_DRAWINGS,
+  ...OTHER_ANIMAL_DRAWINGS,
 };
 
-const DRAWINGS = new Map<string, Drawing>();
+// A Map, because `name` is user input and may match a key of Object.prototype.
+const DRAWINGS_BY_NAME = new Map(Object.entries(DRAWINGS));
 
+/** Returns the drawing for `name`, or the question mark when `name` is unknown. */
 export function getDrawing(name: string): Drawing {
-  return DRAWINGS.get(name) ?? FALLBACK_DRAWING;
+  return DRAWINGS_BY_NAME.get(name) ?? DRAWINGS.question;
 }

@@ -1,0 +1,266 @@
+import {
+  fillPath,
+  outlinePath,
+  outlineStroke,
+  strokeDetail,
+  strokePath,
+  traceCircle,
+} from '../drawing';
+import { drawSeabed, drawWater, traceMesh, traceSmallFish } from './parts';
+
+export const GEAR_DRAWINGS = {
+  // Line wound on a wooden board, with one hook.
+  handline: {
+    layers: [
+      drawWater(36),
+      outlinePath('brown', 'M5 3L15 8 25 3V31L15 26 5 31Z'),
+      outlinePath('white', 'M3 11H27V23H3Z'),
+      strokeDetail('M3 15H27M3 19H27M27 13Q47 10 47 26V38'),
+      outlinePath('grey', 'M47 22Q53 31 47 32Q41 31 47 22Z'),
+      strokePath('sea', 3, 'M47 39V52C47 61 34 61 34 52V47L38 51'),
+    ],
+  },
+  longline: {
+    layers: [
+      drawWater(16),
+      strokeDetail('M7 16V26Q32 34 57 26V16M16 28V42M29 30V46M42 29V46M55 27V42'),
+      outlinePath('orange', traceCircle(7.5, 12, 5.5) + traceCircle(56.5, 12, 5.5)),
+      strokePath(
+        'sea',
+        2.2,
+        ['M16 41', 'M29 46', 'M42 46', 'M55 41']
+          .map((start) => `${start}v7c0 6-8 6-8 0v-3l2.5 2.5`)
+          .join('') + 'M7 26Q32 34 57 26',
+      ),
+    ],
+  },
+  // A moving boat tows a lure.
+  'troll-line': {
+    layers: [
+      drawWater(26),
+      strokePath('sea', 2.2, 'M25 18L33 4'),
+      outlinePath('red', 'M2 14L31 18V27H11Q5 23 2 14Z'),
+      strokePath('white', 2.2, 'M12 33H30M20 38H34'),
+      strokeDetail('M33 4Q58 20 58 34Q58 42 46 46'),
+      outlinePath('yellow', 'M47 46Q40 38 30 44L20 43 25 48 20 54 31 52Q42 55 47 46Z'),
+      strokePath('sea', 2.2, 'M24 48H12C5 48 5 57 12 57H15L13 54.5M41 46h.1'),
+    ],
+  },
+  rod: {
+    layers: [
+      drawWater(42),
+      ...outlineStroke('straw', 1.8, 'M6 58Q18 12 52 4'),
+      strokePath('sea', 5.5, 'M6 58L9 47'),
+      strokeDetail('M52 4V49'),
+      outlinePath('red', traceCircle(52, 36, 4.5) + traceCircle(17, 44, 5.5)),
+      strokePath('sea', 2.2, 'M52 48v6c0 6-8 6-8 0v-3l2.5 2.5M17 44L24 49'),
+    ],
+  },
+  // Anchored on the seabed, with a fish in the mesh.
+  gillnet: {
+    layers: [
+      drawWater(6),
+      drawSeabed(55),
+      strokeDetail(traceMesh({ x: 5, y: 18, columnCount: 6, rowCount: 4, cellSize: 9 })),
+      strokePath('sea', 2.2, 'M5 18H59V54H5Z'),
+      outlinePath('orange', [9, 24, 40, 55].map((x) => traceCircle(x, 16, 3.5)).join('')),
+      strokePath('sea', 6, 'M8 56h2M23 56h2M39 56h2M54 56h2'),
+      outlinePath('white', traceSmallFish(17, 36, 30)),
+      strokePath('sea', 2.6, 'M23 35h.1'),
+    ],
+  },
+  // Hangs from the surface behind a boat, at night.
+  driftnet: {
+    layers: [
+      drawWater(24, 'blue'),
+      strokePath(
+        'white',
+        1.4,
+        traceMesh({ x: 16, y: 28, columnCount: 5, rowCount: 3, cellSize: 9 }),
+      ),
+      strokePath('sea', 2, 'M14 18V3M16 27H61'),
+      outlinePath('brown', 'M2 16L27 18 24 27H9Z'),
+      outlinePath('orange', [35, 46, 57].map((x) => traceCircle(x, 24, 3.5)).join('')),
+      outlinePath('yellow', 'M48 2A7 7 0 1 0 56 11Q47 12 48 2ZM14 3L23 7 14 11Z'),
+    ],
+  },
+  // Two people on the beach haul the ends of one net.
+  'beach-seine': {
+    layers: [
+      drawWater(4),
+      drawSeabed(42),
+      outlinePath('white', 'M6 30C2 -1 62 -1 58 30L50 32C50 18 14 18 14 32Z'),
+      strokeDetail(
+        'M7 21L17 26 14 12 26 22 26 7 38 22 38 7 47 26 50 12M57 21L47 26M50 12L38 22M38 7L26 22M26 7L17 26M7 21L14 32M57 21L50 32M10 31L22 48M54 31L42 48',
+      ),
+      outlinePath(
+        'orange',
+        traceCircle(8, 19, 2.8) +
+          traceCircle(21, 8, 2.8) +
+          traceCircle(43, 8, 2.8) +
+          traceCircle(56, 19, 2.8),
+      ),
+      strokePath(
+        'sea',
+        3.2,
+        'M17 42L24 45 21 53 14 60M21 53L24 60M47 42L40 45 43 53 50 60M43 53L40 60',
+      ),
+      strokePath('sea', 7, 'M26 39h.1M38 39h.1'),
+    ],
+  },
+  // A ring of floats, pursed below.
+  'ring-net': {
+    layers: [
+      outlinePath('white', 'M4 20Q7 52 32 60Q57 52 60 20Z'),
+      strokeDetail(
+        'M7 32L40 56M17 31L47 51M32 34L52 45M46 31L56 37M57 32L24 56M47 31L17 51M32 34L12 45M18 31L8 37',
+      ),
+      outlinePath('water', 'M4 20A28 14 0 1 1 60 20A28 14 0 1 1 4 20Z'),
+      outlinePath(
+        'orange',
+        [
+          traceCircle(5, 20, 3),
+          traceCircle(14, 9, 3),
+          traceCircle(32, 6, 3),
+          traceCircle(50, 9, 3),
+          traceCircle(59, 20, 3),
+          traceCircle(50, 31, 3),
+          traceCircle(32, 34, 3),
+          traceCircle(14, 31, 3),
+        ].join(''),
+      ),
+      fillPath('sea', traceSmallFish(14, 19, 17) + traceSmallFish(33, 22, 17)),
+    ],
+  },
+  // Thrown by one person, with weights round the rim.
+  'cast-net': {
+    layers: [
+      drawWater(52),
+      outlinePath('white', 'M22 24Q30 6 50 4Q65 22 57 44Q36 42 22 24Z'),
+      strokeDetail(
+        'M22 24Q38 13 56 14M22 24Q42 22 59 25M22 24Q40 33 59 35M32 12Q39 22 35 36M41 7Q51 22 46 41',
+      ),
+      strokePath(
+        'sea',
+        4.4,
+        'M50 4h.1M56.5 14h.1M59.5 25h.1M59.5 35h.1M57 44h.1M10 32L21 25M10 44L5 58M10 44L17 49 18 58',
+      ),
+      outlinePath('red', 'M6 30H14L15 45H5Z'),
+      outlinePath('brown', traceCircle(9, 23, 5)),
+    ],
+  },
+  'scoop-net': {
+    layers: [
+      ...outlineStroke('brown', 3, 'M39 22L60 4'),
+      outlinePath('white', 'M4 27Q6 60 22 61Q38 60 42 27Z'),
+      strokeDetail('M6 37L29 58M14 34L35 51M27 35L39 43M40 36L15 58M31 34L10 51M19 35L7 43'),
+      outlinePath('orange', 'M2 26A21 10 0 1 1 44 26A21 10 0 1 1 2 26Z'),
+      outlinePath('water', 'M7 26A16 6 0 1 1 39 26A16 6 0 1 1 7 26Z'),
+    ],
+  },
+  // A baited hoop on a bridle, below a buoy.
+  'hoop-net': {
+    layers: [
+      drawWater(10),
+      outlinePath('white', 'M7 40Q12 60 32 60Q52 60 57 40Z'),
+      strokeDetail('M12 46L26 59 38 47 47 55M52 46L38 59 26 47 17 55'),
+      ...outlineStroke('yellow', 2, 'M7 40A25 7 0 1 1 57 40A25 7 0 1 1 7 40Z'),
+      strokePath('sea', 1.8, 'M32 10V33M8 38L32 19 56 38'),
+      outlinePath('red', traceCircle(32, 7.5, 5.5) + traceSmallFish(24, 40, 16)),
+    ],
+  },
+  // Madema: a flat hexagonal woven trap with a funnel entrance.
+  'basket-trap': {
+    layers: [
+      outlinePath('brown', 'M2 25L16 42H48L62 25V39L48 57H16L2 39Z'),
+      outlinePath('straw', 'M2 25L16 8H48L62 25 48 42H16Z'),
+      strokePath(
+        'brown',
+        1.4,
+        'M10 17H54M4 25H60M10 33H54M17 9L43 41M28 9L51 37M39 9L56 30M11 16L32 41M6 22L21 41M47 9L21 41M36 9L13 37M25 9L8 30M53 16L32 41M58 22L43 41',
+      ),
+      strokePath('sea', 1.8, 'M16 42V57M48 42V57M7 31V45M11.5 37V51M57 31V45M52.5 37V51'),
+      outlinePath('straw', 'M16 42H48V57H16Z'),
+      outlinePath('sea', 'M25 49.5A7 4 0 1 1 39 49.5A7 4 0 1 1 25 49.5ZM16 42L48 57M48 42L16 57'),
+    ],
+  },
+  // Uzio: rows of stakes that converge in the shallows.
+  'fence-trap': {
+    layers: [
+      drawWater(22),
+      ...outlineStroke(
+        'straw',
+        2.2,
+        'M5 28V57M11 22V49M17 16V41M23 10V33M29 5V27M35 5V27M41 10V33M47 16V41M53 22V49M59 28V57',
+      ),
+      strokePath('sea', 2, 'M3 42L29 13H35L61 42'),
+      outlinePath('orange', 'M32 34Q42 43 34 53L38 60H26L30 53Q22 43 32 34Z'),
+      strokePath('sea', 2.4, 'M31 40h.1'),
+    ],
+  },
+  spear: {
+    rotation: -45,
+    layers: [
+      ...outlineStroke('brown', 2.8, 'M12 32H72'),
+      outlinePath('silver', 'M-9 32L12 24 9 30H16V34H9L12 40Z'),
+      outlinePath('water', 'M32 9C44 17 42 36 34 45L40 55 32 52 24 55 30 45C22 36 20 17 32 9Z'),
+      strokeDetail('M25 23Q32 27 39 23'),
+      strokePath('sea', 3, 'M33 17h.1'),
+    ],
+  },
+  speargun: {
+    rotation: 35,
+    layers: [
+      strokePath('sea', 2, 'M2 27H50'),
+      outlinePath('silver', 'M-5 27L6 22 4 27 6 32Z'),
+      outlinePath('sea', 'M47 35L51 49H57L54 35Z'),
+      outlinePath('brown', 'M13 31L62 29V37L13 35Z'),
+      strokePath('sea', 1.8, 'M40 36Q40 44 49 43M45 36V39'),
+      ...outlineStroke('red', 1.8, 'M16 32Q20 12 40 26'),
+      strokeDetail('M15 35C14 52 28 52 34 36'),
+    ],
+  },
+  // A hooked stick, used for octopus.
+  'hook-stick': {
+    layers: [
+      ...outlineStroke(
+        'red',
+        2.4,
+        'M43 48Q38 57 32 53M45 49Q45 57 40 60M49 49Q49 57 53 60M51 48Q56 55 60 51',
+      ),
+      outlinePath('red', 'M42 49C32 27 62 27 52 49Q47 52 42 49Z'),
+      strokePath('sea', 3.2, 'M26 27L7 44C0 52 10 61 17 54L21 49M44.5 44h.1M49.5 44h.1'),
+      ...outlineStroke('brown', 4, 'M25 28L52 5'),
+    ],
+  },
+  // A woman stoops to pick shells on the reef flat.
+  gleaning: {
+    layers: [
+      drawWater(44),
+      drawSeabed(53),
+      ...outlineStroke('brown', 2.4, 'M35 42L33 57M43 42L44 57M22 23L19 36 15 47'),
+      outlinePath('red', 'M20 17Q32 9 42 15Q50 21 47 45H30L31 26 23 28Z'),
+      outlinePath('brown', `${traceCircle(13, 20, 6)}M49 47H62L60 59H51Z`),
+      outlinePath('yellow', 'M6 20Q3 11 11 11L14 6 19 10 17 13 19 18ZM30 37H47V41H30Z'),
+      outlinePath('white', 'M12 59L6 54Q12 46 18 54ZM24 60L20 56Q24 51 28 56ZM51 47Q55 39 60 47Z'),
+    ],
+  },
+  // Mask and snorkel.
+  diving: {
+    layers: [
+      drawWater(13),
+      outlinePath('brown', 'M10 34C8 10 46 10 44 34Q43 57 27 57Q11 57 10 34Z'),
+      fillPath('sea', 'M10 30C9 10 45 10 44 30Q27 18 10 30Z'),
+      ...outlineStroke('orange', 3.6, 'M28 51C46 60 54 54 54 40V5'),
+      outlinePath(
+        'yellow',
+        'M13 26H41Q47 26 47 33V38Q47 45 39 45H33L27 40 21 45H15Q7 45 7 38V33Q7 26 13 26Z',
+      ),
+      outlinePath(
+        'white',
+        'M14 30H40Q43 30 43 34Q44 41 38 41H34L27 35 20 41H16Q10 41 11 34Q11 30 14 30Z',
+      ),
+      strokePath('sea', 3.4, 'M19 35h.1M35 35h.1'),
+    ],
+  },
+};
