@@ -58,7 +58,12 @@ export interface AppServices {
   textScale: number;
   /** BCP-47 tag of the system's language. */
   systemLanguage: string;
+  /** Lets a page declare its language to screen readers. */
+  onLanguageChange?: (language: string) => void;
+  /** The path that precedes every screen's own in a link. */
+  linkBasePath?: string;
   appVersion: string;
 }
 
 export class DatabaseInUseError extends Error {}
+export class InsecurePageError extends Error {}

@@ -1,6 +1,6 @@
 import { ClientError } from '@catch/client/errors';
 import type { TFunction } from 'i18next';
-import { DatabaseInUseError } from '../services';
+import { DatabaseInUseError, InsecurePageError } from '../services';
 
 export function isConnectionError(error: unknown): boolean {
   return (
@@ -11,6 +11,7 @@ export function isConnectionError(error: unknown): boolean {
 /** Says in the user's language what went wrong and what to do. */
 export function describeError(error: unknown, t: TFunction): string {
   if (error instanceof DatabaseInUseError) return t('errors.databaseInUse');
+  if (error instanceof InsecurePageError) return t('errors.insecurePage');
   if (!(error instanceof ClientError)) return t('errors.unexpected');
   if (error.code !== 'problem' || !error.problem) return t(`errors.client.${error.code}`);
 

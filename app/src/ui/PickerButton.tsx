@@ -1,22 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, StyleSheet } from 'react-native';
+import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
 import { OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from './theme';
 
-interface PickerButtonProps {
-  label: string;
+interface PickerButtonProps extends FieldProps {
   valueText: string;
   icon: LucideIcon;
   onPress: () => void;
 }
 
 /** A form field that shows its value and opens a picker. */
-export function PickerButton({ label, valueText, icon, onPress }: PickerButtonProps) {
+export function PickerButton({ label, hint, error, valueText, icon, onPress }: PickerButtonProps) {
   return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
+    <Field label={label} hint={hint} error={error}>
       <Pressable
         role="button"
         aria-label={`${label}: ${valueText}`}
@@ -26,7 +24,7 @@ export function PickerButton({ label, valueText, icon, onPress }: PickerButtonPr
         <Text>{valueText}</Text>
         <Icon icon={icon} />
       </Pressable>
-    </Column>
+    </Field>
   );
 }
 

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.sand },
   centred: { width: '100%', alignSelf: 'center' },
   header: { backgroundColor: colours.sea },
-  headerRow: { minHeight: sizes.target },
+  headerRow: { minHeight: sizes.target, paddingRight: spacing.sm },
   title: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   leadingTitle: { paddingLeft: spacing.lg },
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
+import type { FieldProps } from './Field';
 import { Column } from './layout';
 import { Option } from './Option';
 import { PickerButton } from './PickerButton';
@@ -17,8 +18,7 @@ export interface SelectOption<Value> {
   label: string;
 }
 
-interface SelectProps<Value> {
-  label: string;
+interface SelectProps<Value> extends FieldProps {
   options: SelectOption<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -40,6 +40,8 @@ export function Select<Value extends SelectValue>({ onChange, ...props }: Select
     <>
       <PickerButton
         label={props.label}
+        hint={props.hint}
+        error={props.error}
         valueText={selectedOption?.label ?? t('common.choose')}
         icon={ChevronDown}
         onPress={() => setIsOpen(true)}

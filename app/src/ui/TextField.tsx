@@ -1,20 +1,14 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '../state/app-context';
-import { Column } from './layout';
-import { Text } from './Text';
+import { Field, type FieldProps } from './Field';
 import { colours, OUTLINED_STYLE, sizes, spacing, tones, typography } from './theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
-  label: string;
-  hint?: string;
-  error?: string;
-}
+export type TextFieldProps = FieldProps & Omit<TextInputProps, 'style'>;
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps) {
   const fontSize = typography.body.fontSize * useServices().textScale;
   return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
+    <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colours.outline}
@@ -26,13 +20,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
         ]}
         {...inputProps}
       />
-      {error !== undefined && (
-        <Text role="alert" variant="label" colour={tones.danger.foreground}>
-          {error}
-        </Text>
-      )}
-      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
-    </Column>
+    </Field>
   );
 }
 

@@ -1,0 +1,27 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { STACK_ROUTES, type TabParams } from './routes';
+
+const LINK_SCHEME = 'ssfcatch://';
+
+const TAB_PATHS: Record<keyof TabParams, string> = {
+  Home: '',
+  MyRecords: 'my-records',
+  SyncStatus: 'sync',
+  Settings: 'settings',
+};
+
+/** `firstRouteName` is put beneath a linked screen, so that Back has somewhere to go. */
+export function createLinking(
+  basePath: string | undefined,
+  firstRouteName: string,
+): LinkingOptions<ParamListBase> {
+  const stackPaths = Object.entries(STACK_ROUTES).map(([name, { path }]) => [name, path]);
+  return {
+    prefixes: [LINK_SCHEME],
+    config: {
+      path: basePath,
+      initialRouteName: firstRouteName,
+      screens: { Tabs: { screens: TAB_PATHS }, ...Object.fromEntries(stackPaths) },
+    },
+  };
+}

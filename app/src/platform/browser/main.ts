@@ -1,0 +1,4 @@
+import { createBrowserServices } from './browser-services';
+import { renderApp } from './render-app';
+
+renderApp(createBrowserServices());
