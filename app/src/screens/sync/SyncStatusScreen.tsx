@@ -109,7 +109,8 @@ function Fact({ label, value }: { label: string; value: string }) {
 }
 
 function RejectedRecords() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { catalogue } = useClient();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const rejectedRecords = useView('records').records.filter(
@@ -123,7 +124,12 @@ function RejectedRecords() {
         <ListRow
           key={record.id}
           title={formatDateTime(record.occurredAt)}
-          subtitle={describeRejection(record)}
+          subtitle={describeRejection(record.rejection, {
+            t,
+            language: i18n.language,
+            fields: catalogue.getConfig(record.configId)?.fields ?? [],
+            fallback: record.rejectReason,
+          })}
           leading={<IconDisc icon={CircleAlert} tone="danger" />}
           onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
         />
