@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClient } from '../../state/app-context';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/Dialog';
+import { Grid } from '../../ui/Grid';
+
+export function EditActions({ recordId }: { recordId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { records } = useClient();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => records.deleteRecord(recordId),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <>
+      <Grid minColumnWidth={120} maxColumnCount={2}>
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('common.delete')}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          variant="primary"
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('NewRecord', { recordId })}
+        />
+      </Grid>
+      {isConfirming && (
+        <ConfirmDialog
+          destructive
+          title={t('records.detail.deleteTitle')}
+          message={t('records.detail.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          busy={deletion.isPending}
+          error={deletion.error}
+          onConfirm={deletion.mutate}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
