@@ -1,9 +1,10 @@
 /** The sync protocol between a device and the server. */
-import { Type, type Static } from 'typebox';
+import { Type, type Static, type TSchema } from 'typebox';
 import type { FormConfig } from '../forms/form';
 import type { Rejection, RejectionCode } from '../records/rejection';
-import type { CatchRecord, MistakeReport, RecordUpload } from '../records/record';
-import { Instant, Uuid } from './common';
+import type { MistakeReport, RecordUpload } from '../records/record';
+import { CatchRecordSchema, MistakeReportSchema, RawUpload } from './catch-record';
+import { allowNull, Instant, Uuid } from './common';
 import { Role } from './members';
 import type { LandingSite } from './sites';
 import type { Species } from './species';
@@ -32,59 +33,103 @@ export const SyncManifest = Type.Object({
 });
 export type SyncManifest = Static<typeof SyncManifest>;
 
+/** Limits each of a batch's three lists. */
+export const MAX_BATCH_SIZE = 500;
+export const MAX_CHECK_SIZE = 5000;
+
+const Revision = Type.String({ maxLength: 64 });
+export const RevisionQuery = Type.Object({ revision: Type.Optional(Revision) });
+
+/** Documents `schema` but admits anything, for lists whose items are each checked alone. */
+function allowMalformed(schema: TSchema) {
+  return Type.Unsafe<unknown>({ anyOf: [schema, { description: 'Refused alone.' }] });
+}
+
 /** Body of `POST /records:batch?revision=`. */
-export interface BatchRequest {
+export const RawBatch = Type.Object({
+  records: Type.Array(allowMalformed(RawUpload)),
+  withdrawals: Type.Optional(
+    Type.Array(Uuid, { description: 'Ids to withdraw. Unlike a 204, the reply names each id.' }),
+  ),
+  reports: Type.Optional(Type.Array(allowMalformed(MistakeReportSchema))),
+  deviceTime: Type.Optional(
+    Type.String({
+      format: 'date-time',
+      description: "The device's clock at the time of sending, after its learned offset.",
+    }),
+  ),
+});
+export type RawBatch = Static<typeof RawBatch>;
+
+/** A well-formed `RawBatch`. */
+export interface BatchRequest extends RawBatch {
   records: RecordUpload[];
-  /** Ids of records to withdraw. Unlike a 204, the reply names each id. */
-  withdrawals?: string[];
   reports?: MistakeReport[];
-  /** The device's clock at the time of sending, after its learned offset. */
-  deviceTime?: string;
 }
 
-export interface Receipt {
-  id: string;
-  status: 'sent' | 'rejected';
-  /** English sentence for `code`, `field` and `params`. */
-  reason?: string;
-  code?: RejectionCode;
-  field?: string;
-  params?: Rejection['params'];
-  /** The server's standing copy, when one exists and it is not the uploaded version. */
-  record?: CatchRecord;
-}
+export const Receipt = Type.Object({
+  id: Type.String(),
+  status: Type.Enum(['sent', 'rejected']),
+  reason: Type.Optional(Type.String({ description: 'English for `code`, `field` and `params`.' })),
+  code: Type.Optional(Type.Unsafe<RejectionCode>({ type: 'string' })),
+  field: Type.Optional(Type.String()),
+  params: Type.Optional(
+    Type.Unsafe<Rejection['params']>({ type: 'object', additionalProperties: true }),
+  ),
+  lineIndex: Type.Optional(Type.Integer()),
+  individualIndex: Type.Optional(Type.Integer()),
+  record: Type.Optional(
+    Type.Object(CatchRecordSchema.properties, {
+      description: "The server's standing copy, if it has one that is not the uploaded version.",
+    }),
+  ),
+});
+export type Receipt = Static<typeof Receipt>;
 
-export interface BatchReply {
-  results: Receipt[];
-  /** Ids from `withdrawals` that the device need not send again. */
-  withdrawn?: string[];
-  /** Ids from `reports` that the server has stored. */
-  reported?: string[];
-  serverTime: string;
-  /** A device that had pulled up to `previousRevision` is now current up to `revision`. */
-  previousRevision: RecordsRevision;
-  revision: RecordsRevision;
-}
+export const BatchReply = Type.Object({
+  results: Type.Array(Receipt),
+  withdrawn: Type.Optional(
+    Type.Array(Uuid, { description: 'Ids from `withdrawals` that need not be sent again.' }),
+  ),
+  reported: Type.Optional(Type.Array(Uuid, { description: 'Ids from `reports` that are stored.' })),
+  serverTime: Instant,
+  previousRevision: Type.String({
+    description: 'A device that had pulled up to this revision is now current up to `revision`.',
+  }),
+  revision: Revision,
+});
+export type BatchReply = Static<typeof BatchReply>;
+
+export const RecordChangesQuery = Type.Object({
+  ...RevisionQuery.properties,
+  since: Type.Optional(Revision),
+  cursor: Type.Optional(Type.String({ pattern: '^\\d{1,9}_[0-9a-f-]{36}$' })),
+});
+export type RecordChangesQuery = Static<typeof RecordChangesQuery>;
 
 /** Reply of `GET /sync/records?since=&cursor=&revision=`: the caller's records changed after `since`. */
-export interface RecordChanges {
-  /** Includes withdrawn records. */
-  records: CatchRecord[];
-  nextCursor: string | null;
-  /** The current revision. It is the next `since` once `nextCursor` is null. */
-  revision: RecordsRevision;
-}
+export const RecordChanges = Type.Object({
+  records: Type.Array(CatchRecordSchema, { description: 'Includes withdrawn records.' }),
+  nextCursor: allowNull(Type.String()),
+  revision: Type.String({
+    description: 'The current revision. It is the next `since` once `nextCursor` is null.',
+  }),
+});
+export type RecordChanges = Static<typeof RecordChanges>;
 
 /** Body of `POST /sync/check?revision=`: what a device believes the server to hold. */
-export interface RecordCheckRequest {
-  records: { id: string; updatedAt: string }[];
-}
+export const RecordCheckRequest = Type.Object({
+  records: Type.Array(Type.Object({ id: Uuid, updatedAt: Instant }), { maxItems: MAX_CHECK_SIZE }),
+});
+export type RecordCheckRequest = Static<typeof RecordCheckRequest>;
 
-export interface RecordCheckReply {
-  /** Ids of which the server has not received the given `updatedAt` or a newer one. */
-  missing: string[];
-  revision: RecordsRevision;
-}
+export const RecordCheckReply = Type.Object({
+  missing: Type.Array(Uuid, {
+    description: 'Ids of which the server has not received the given `updatedAt` or a newer one.',
+  }),
+  revision: Revision,
+});
+export type RecordCheckReply = Static<typeof RecordCheckReply>;
 
 /**
  * Body of `POST /held-records`: records whose form, site, species or author a restored server

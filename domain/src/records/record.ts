@@ -1,4 +1,14 @@
-import type { Answers } from '../forms/answers';
+import type { Static } from 'typebox';
+import type {
+  CatchLineSchema,
+  CatchRecordSchema,
+  MistakeReportSchema,
+  RecordUploadSchema,
+  RecordVersionSchema,
+} from '../api/catch-record';
+
+/** Limits a mistake report, its answer, and an admin's reason for a change. */
+export const MAX_MESSAGE_LENGTH = 2000;
 
 export const GPS_STATUSES = ['ok', 'low', 'unavailable'] as const;
 export type GpsStatus = (typeof GPS_STATUSES)[number];
@@ -15,65 +25,24 @@ export type RecordFlag = (typeof RECORD_FLAGS)[number];
 
 export type RecordStatus = 'draft' | 'pending' | 'uploading' | 'sent' | 'rejected';
 
-export interface CatchLine {
-  values: Answers;
-  /** A measured sample of the line. Its weights never add to the line's. */
-  individuals?: Answers[];
-}
+export type CatchLine = Static<typeof CatchLineSchema>;
 
-export interface RecordPosition {
-  gpsStatus: GpsStatus;
-  lat?: number;
-  lon?: number;
-  gpsAccuracyM?: number;
-}
+/** The content of one landing at one time. Instants are RFC 3339. */
+export type RecordVersion = Static<typeof RecordVersionSchema>;
+
+export type RecordPosition = Pick<RecordVersion, 'gpsStatus' | 'lat' | 'lon' | 'gpsAccuracyM'>;
 
 /** The part of a record that a form describes. */
-export interface RecordAnswers {
-  landingSiteId: string;
-  values: Answers;
-  /** Empty for a trip that caught nothing. */
-  lines: CatchLine[];
-}
+export type RecordAnswers = Pick<RecordVersion, 'landingSiteId' | 'values' | 'lines'>;
 
-/** One landing, as a device uploads it. Instants are RFC 3339. */
-export interface RecordUpload extends RecordAnswers, RecordPosition {
-  id: string;
-  configId: string;
-  configVersion: number;
-  occurredAt: string;
-  /** The time of the first Save. */
-  capturedAt: string;
-  /** Rises with each edit, and orders the versions of a record. */
-  updatedAt: string;
-  /** The device had reason to doubt its clock. */
-  clockSuspect?: boolean;
-  /** The monitor confirmed a value outside the usual bounds. */
-  unusual?: boolean;
-}
+/** One landing, as a device uploads it. */
+export type RecordUpload = Static<typeof RecordUploadSchema>;
 
 /** A monitor's message about one of their sent records. */
-export interface MistakeReport {
-  id: string;
-  recordId: string;
-  message: string;
-  reportedAt: string;
-  /** The admin's reply. */
-  answer?: string;
-}
+export type MistakeReport = Static<typeof MistakeReportSchema>;
 
 /** One landing, as the server holds it. */
-export interface CatchRecord extends Omit<RecordUpload, 'clockSuspect' | 'unusual'> {
-  orgId: string;
-  memberId: string;
-  status: 'sent';
-  serverReceivedAt: string;
-  flags: RecordFlag[];
-  excluded: boolean;
-  /** An admin has corrected or excluded it, so its author's changes only enter the history. */
-  corrected: boolean;
-  reports?: MistakeReport[];
-}
+export type CatchRecord = Static<typeof CatchRecordSchema>;
 
 export function isEditableStatus(status: RecordStatus): boolean {
   return status === 'draft' || status === 'pending' || status === 'rejected';

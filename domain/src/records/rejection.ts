@@ -38,3 +38,7 @@ export function describeRejection({ code, field = '', params, lineIndex }: Rejec
   );
   return lineIndex === undefined ? sentence : `Line ${lineIndex + 1}: ${sentence}`;
 }
+
+export function createMalformedRejection(detail: string): Rejection {
+  return { code: 'malformed', params: { detail } };
+}

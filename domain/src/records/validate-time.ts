@@ -4,6 +4,7 @@ import type { Rejection } from './rejection';
 
 export const MAX_FUTURE_MS = 10 * MINUTE_MS;
 export const MAX_PAST_MS = 30 * DAY_MS;
+const MAX_PLAUSIBLE_UPLOAD_DELAY_MS = 365 * DAY_MS;
 
 /**
  * The 30 days count back from `capturedAt`, so a late upload is never too old.
@@ -20,4 +21,19 @@ export function validateRecordTime(
   if (occurredMs < capturedMs - MAX_PAST_MS) return { code: 'time_too_old', field };
   if (occurredMs > nowMs + MAX_FUTURE_MS) return { code: 'clock_ahead', field };
   return undefined;
+}
+
+/** Whether the server, whose clock says `nowMs`, has reason to doubt the clock that timed `record`. */
+export function isClockSuspect(
+  record: Pick<RecordUpload, 'capturedAt'>,
+  nowMs: number,
+  deviceTime?: string,
+): boolean {
+  const uploadDelayMs = nowMs - Date.parse(record.capturedAt);
+  const clockErrorMs = deviceTime === undefined ? 0 : Math.abs(Date.parse(deviceTime) - nowMs);
+  return (
+    clockErrorMs > MAX_FUTURE_MS ||
+    uploadDelayMs < -MAX_FUTURE_MS ||
+    uploadDelayMs > MAX_PLAUSIBLE_UPLOAD_DELAY_MS
+  );
 }

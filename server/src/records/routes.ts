@@ -1,4 +1,14 @@
 import type { Api } from '../http/api';
 import type { ServerServices } from '../services';
+import { FormCache } from './form-cache';
+import { registerReadRoutes } from './read-routes';
+import { registerReviewRoutes } from './review-routes';
+import { registerSyncRoutes } from './sync-routes';
 
-export function registerRecordRoutes(_api: Api, _services: ServerServices): void {}
+export function registerRecordRoutes(api: Api, services: ServerServices): void {
+  const { queries } = services.database;
+  const recordServices = { ...services, queries, formCache: new FormCache() };
+  registerSyncRoutes(api, recordServices);
+  registerReadRoutes(api, recordServices);
+  registerReviewRoutes(api, recordServices);
+}

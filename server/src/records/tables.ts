@@ -1,6 +1,9 @@
+import type { HistoryEntry } from '@catch/domain/api/records';
 import type { Answers } from '@catch/domain/forms/answers';
-import type { CatchLine, GpsStatus, RecordFlag } from '@catch/domain/records/record';
+import type { CatchLine, GpsStatus, MistakeReport, RecordFlag } from '@catch/domain/records/record';
 import type { Generated, JSONColumnType } from 'kysely';
+
+export type HistoryEvent = Pick<HistoryEntry, 'action' | 'reason' | 'before' | 'after'>;
 
 export interface RecordTables {
   records: {
@@ -35,7 +38,28 @@ export interface RecordTables {
     excluded: Generated<boolean>;
     corrected: Generated<boolean>;
     needsReview: Generated<boolean>;
+    /** Of the author, site and answers, for finding duplicates. */
+    contentHash: Generated<number>;
+    duplicateOf: string | null;
+    /** The author's revision in which the row last changed. */
+    revisionSequence: Generated<number>;
+    /** The number of its entries in `recordHistory`. */
+    changeCount: Generated<number>;
+    /** The `updatedAt` of the newest upload that entered only the history. */
+    lateUpdatedAt: string | null;
+    reports: JSONColumnType<MistakeReport[] | null, string | null>;
   };
+  recordHistory: {
+    orgId: string;
+    recordId: string;
+    entryIndex: number;
+    actorId: string;
+    changedAt: string;
+    event: JSONColumnType<HistoryEvent>;
+  };
+  /** Every withdrawal received, so that one applies once, and even before its record arrives. */
+  recordWithdrawals: { orgId: string; memberId: string; recordId: string };
+  recordRevisions: { orgId: string; memberId: string; sequence: number; token: string };
   /** Days whose totals are stale. Written in the transaction that changes a record. */
   changedDays: { orgId: string; localDate: string };
 }

@@ -1,0 +1,105 @@
+/** Stores one author's batch of uploads, withdrawals and mistake reports in one transaction. */
+import type { BatchReply, RawBatch, RecordsRevision } from '@catch/domain/api/sync';
+import type { MistakeReport } from '@catch/domain/records/record';
+import { formatInstant } from '@catch/domain/time';
+import type { Queries } from '../database/connect';
+import { applyReport, applyUpload } from './author-changes';
+import { ChangeSet, type ChangeContext } from './change-set';
+import { checkUploads, type CheckedUpload } from './check-uploads';
+import { isUuid, parseReport } from './parse-input';
+import type { Author } from './record-rows';
+import { ConcurrentInsertError, loadRows, lockAuthor, saveChanges } from './record-store';
+import type { RecordServices } from './record-services';
+import { formatRevision, readRevision } from './revision-log';
+import { applyWithdrawals } from './withdrawals';
+
+interface CheckedBatch {
+  uploads: CheckedUpload[];
+  withdrawalIds: string[];
+  reports: MistakeReport[];
+  claimedRevision?: RecordsRevision;
+}
+
+export async function ingestBatch(
+  services: RecordServices,
+  author: Author,
+  { records, withdrawals, reports, deviceTime }: RawBatch,
+  claimedRevision?: RecordsRevision,
+): Promise<BatchReply> {
+  const nowMs = services.clock.now();
+  const context = { author, actorId: author.memberId, changedAt: formatInstant(nowMs) };
+  const batch: CheckedBatch = {
+    uploads: await checkUploads(services, records, { author, nowMs, deviceTime }),
+    withdrawalIds: (withdrawals ?? []).map((id) => id.toLowerCase()),
+    reports: (reports ?? []).flatMap((report) => parseReport(report) ?? []),
+    claimedRevision,
+  };
+  const commitBatch = () =>
+    services.queries
+      .transaction()
+      .execute((transaction) => storeBatch(transaction, context, batch));
+  const outcome = await commitBatch().catch((error: unknown) => {
+    if (error instanceof ConcurrentInsertError) return commitBatch();
+    throw error;
+  });
+  return {
+    ...outcome,
+    withdrawn: withdrawals,
+    reported: reports && outcome.reported,
+    serverTime: formatInstant(services.clock.now()),
+  };
+}
+
+export async function storeBatch(
+  transaction: Queries,
+  context: ChangeContext,
+  batch: CheckedBatch,
+): Promise<Omit<BatchReply, 'withdrawn' | 'serverTime'>> {
+  const { author } = context;
+  await lockAuthor(transaction, author);
+  const previousRevision = await readRevision(transaction, author, [batch.claimedRevision]);
+  const storedRows = await loadBatchRows(transaction, author, batch);
+  const storedIds = new Set(storedRows.map((row) => row.id));
+  const changes = new ChangeSet(context, storedRows);
+
+  const results = batch.uploads.map((upload) => applyUpload(changes, upload));
+  const hasWithdrawals = await applyWithdrawals(transaction, changes, {
+    requestedIds: batch.withdrawalIds,
+    insertedIds: [...changes.changedRows.keys()].filter((id) => !storedIds.has(id)),
+  });
+  const reported = batch.reports.filter((report) => applyReport(changes, report));
+  const mustPull = markUnexpectedRows(changes, batch.withdrawalIds);
+
+  const hasChanges = hasWithdrawals || changes.changedRows.size > 0;
+  const revision = hasChanges
+    ? await saveChanges(transaction, changes, previousRevision)
+    : previousRevision;
+  return {
+    results,
+    reported: reported.map((report) => report.id),
+    previousRevision: formatRevision(mustPull ? revision : previousRevision),
+    revision: formatRevision(revision),
+  };
+}
+
+function loadBatchRows(transaction: Queries, { orgId }: Author, batch: CheckedBatch) {
+  const ids = [
+    ...batch.uploads.map((upload) => upload.submittedId).filter((id) => isUuid(id)),
+    ...batch.withdrawalIds,
+    ...batch.reports.map((report) => report.recordId),
+  ];
+  const contents = batch.uploads.flatMap((upload) => upload.content ?? []);
+  return loadRows(transaction, orgId, ids, contents);
+}
+
+/**
+ * Puts in this revision each row whose state the device cannot infer from the reply: one that
+ * stands despite its withdrawal, or is withdrawn by an earlier request. Returns whether any exists.
+ */
+function markUnexpectedRows(changes: ChangeSet, withdrawalIds: string[]): boolean {
+  const unexpectedRows = [...withdrawalIds, ...changes.changedRows.keys()]
+    .flatMap((id) => changes.getRow(id) ?? [])
+    .filter((row) => row.withdrawn !== withdrawalIds.includes(row.id));
+  for (const row of unexpectedRows) changes.putRow(row);
+  return unexpectedRows.length > 0;
+}

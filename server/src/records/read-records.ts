@@ -1,0 +1,121 @@
+import type {
+  ListedRecord,
+  RecordDetail,
+  RecordFilters,
+  RecordPage,
+  RecordQuery,
+  ReviewCounts,
+} from '@catch/domain/api/records';
+import { formatInstant } from '@catch/domain/time';
+import { sql } from 'kysely';
+import type { CallerMember } from '../auth/identify-caller';
+import type { Queries } from '../database/connect';
+import { ProblemError } from '../http/problems';
+import { parseCursor, splitPage } from './paging';
+import { toCatchRecord, type RecordRow } from './record-rows';
+import { loadRows } from './record-store';
+
+const DEFAULT_PAGE_SIZE = 100;
+
+export async function listRecords(
+  queries: Queries,
+  caller: CallerMember,
+  { limit = DEFAULT_PAGE_SIZE, cursor, ...filters }: RecordQuery,
+): Promise<RecordPage> {
+  let query = selectFilteredRecords(queries, caller, filters).selectAll();
+  if (cursor) {
+    const { sortKey, id } = parseCursor(cursor);
+    query = query.where(sql<boolean>`(occurred_at, id) < (${formatInstant(sortKey)}, ${id})`);
+  }
+  const rows = await query
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => Date.parse(row.occurredAt));
+  const twins = await loadTwins(queries, caller.orgId, pageRows);
+  return { records: pageRows.map((row) => toListedRecord(row, twins)), nextCursor };
+}
+
+export async function readRecordDetail(
+  queries: Queries,
+  caller: CallerMember,
+  id: string,
+): Promise<RecordDetail> {
+  const row = await selectVisibleRecords(queries, caller)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw new ProblemError('not_found');
+  const twins = await loadTwins(queries, caller.orgId, [row]);
+  return { ...toListedRecord(row, twins), history: await readHistory(queries, row) };
+}
+
+function selectVisibleRecords(queries: Queries, { orgId, memberId, role }: CallerMember) {
+  const query = queries.selectFrom('records').where('orgId', '=', orgId);
+  return role === 'admin' ? query : query.where('memberId', '=', memberId);
+}
+
+export function selectFilteredRecords(
+  queries: Queries,
+  caller: CallerMember,
+  { from, to, siteId, memberId, speciesId, flag, excluded, needsReview }: RecordFilters,
+) {
+  // Dates become bounds on occurred_at, the column by which every index is ordered.
+  const getDayStart = (date: string, dayOffset: number) => sql<string>`
+    ((${date}::date + make_interval(days => ${dayOffset}, mins => ${-caller.utcOffsetMinutes}))
+      AT TIME ZONE 'UTC')`;
+
+  let query = selectVisibleRecords(queries, caller).where('withdrawn', '=', flag === 'withdrawn');
+  if (from) query = query.where('occurredAt', '>=', getDayStart(from, 0));
+  if (to) query = query.where('occurredAt', '<', getDayStart(to, 1));
+  if (siteId) query = query.where('landingSiteId', '=', siteId);
+  if (memberId) query = query.where('memberId', '=', memberId);
+  if (speciesId) query = query.where(sql<boolean>`species_ids @> ${[speciesId]}`);
+  if (flag && flag !== 'withdrawn') query = query.where(sql<boolean>`${flag} = ANY (flags)`);
+  if (excluded !== undefined) query = query.where('excluded', '=', excluded);
+  if (needsReview !== undefined) query = query.where('needsReview', '=', needsReview);
+  return query;
+}
+
+async function loadTwins(queries: Queries, orgId: string, rows: RecordRow[]) {
+  const twinIds = rows.flatMap((row) => row.duplicateOf ?? []);
+  const twins = twinIds.length > 0 ? await loadRows(queries, orgId, twinIds) : [];
+  return new Map(twins.map((twin) => [twin.id, twin]));
+}
+
+function toListedRecord(row: RecordRow, twins: Map<string, RecordRow>): ListedRecord {
+  const twin = row.duplicateOf === null ? undefined : twins.get(row.duplicateOf);
+  return {
+    needsReview: row.needsReview,
+    changeCount: row.changeCount,
+    twin: twin && toCatchRecord(twin),
+    ...toCatchRecord(row),
+  };
+}
+
+async function readHistory(queries: Queries, row: RecordRow): Promise<RecordDetail['history']> {
+  const entries = await queries
+    .selectFrom('recordHistory')
+    .innerJoin('members', (join) =>
+      join.onRef('members.orgId', '=', 'recordHistory.orgId').onRef('members.id', '=', 'actorId'),
+    )
+    .select(['event', 'actorId', 'displayName as actorName', 'changedAt'])
+    .where('recordHistory.orgId', '=', row.orgId)
+    .where('recordId', '=', row.id)
+    .where('entryIndex', '<', row.changeCount)
+    .orderBy('entryIndex')
+    .execute();
+  return entries.map(({ event, ...entry }) => ({ ...event, ...entry }));
+}
+
+export function readReviewCounts(queries: Queries, orgId: string): Promise<ReviewCounts> {
+  const countRows = (table: string, condition = sql`true`) =>
+    sql<number>`(SELECT count(*) FROM ${sql.table(table)} WHERE org_id = ${orgId} AND ${condition})`;
+  return queries
+    .selectNoFrom([
+      countRows('records', sql`needs_review`).as('queueCount'),
+      countRows('heldRecords').as('heldCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,87 @@
+/** Converts between the API's records and rows of the `records` table. */
+import { createHash } from 'node:crypto';
+import type { FieldDef } from '@catch/domain/forms/form';
+import { getContentKey } from '@catch/domain/records/duplicate';
+import type { CatchRecord, RecordVersion } from '@catch/domain/records/record';
+import { isFullyWeighed, sumLineWeights } from '@catch/domain/records/weight';
+import { getLocalDate } from '@catch/domain/time';
+import type { Selectable } from 'kysely';
+import type { CallerMember } from '../auth/identify-caller';
+import type { RecordTables } from './tables';
+
+/** The most whole bytes that a JavaScript number holds exactly. */
+const CONTENT_HASH_BYTES = 6;
+
+export type Author = Pick<CallerMember, 'orgId' | 'memberId' | 'utcOffsetMinutes'>;
+
+/** Without the columns that `saveChanges` sets on every write. */
+export type RecordRow = Omit<Selectable<RecordTables['records']>, 'changeXid' | 'revisionSequence'>;
+
+export type ContentColumns = ReturnType<typeof buildContentColumns>;
+
+export function buildContentColumns(version: RecordVersion, fields: FieldDef[], author: Author) {
+  const speciesIds = version.lines.map((line) => line.values.species);
+  return {
+    id: version.id,
+    configId: version.configId,
+    configVersion: version.configVersion,
+    landingSiteId: version.landingSiteId,
+    occurredAt: version.occurredAt,
+    localDate: getLocalDate(Date.parse(version.occurredAt), author.utcOffsetMinutes),
+    capturedAt: version.capturedAt,
+    updatedAt: version.updatedAt,
+    gpsStatus: version.gpsStatus,
+    lat: version.lat ?? null,
+    lon: version.lon ?? null,
+    gpsAccuracyM: version.gpsAccuracyM ?? null,
+    answers: version.values,
+    lines: version.lines,
+    speciesIds: [...new Set(speciesIds.filter((id) => typeof id === 'string'))],
+    totalWeightKg: sumLineWeights(version.lines),
+    fullyWeighed: isFullyWeighed(version.lines, fields),
+    contentHash: createHash('sha256')
+      .update(author.memberId + getContentKey(version))
+      .digest()
+      .readUIntBE(0, CONTENT_HASH_BYTES),
+  };
+}
+
+export function toRecordVersion(row: ContentColumns): RecordVersion {
+  return {
+    id: row.id,
+    configId: row.configId,
+    configVersion: row.configVersion,
+    landingSiteId: row.landingSiteId,
+    occurredAt: row.occurredAt,
+    capturedAt: row.capturedAt,
+    updatedAt: row.updatedAt,
+    gpsStatus: row.gpsStatus,
+    lat: row.lat ?? undefined,
+    lon: row.lon ?? undefined,
+    gpsAccuracyM: row.gpsAccuracyM ?? undefined,
+    values: row.answers,
+    lines: row.lines,
+  };
+}
+
+export function toCatchRecord(row: RecordRow): CatchRecord {
+  return {
+    ...toRecordVersion(row),
+    orgId: row.orgId,
+    memberId: row.memberId,
+    status: 'sent',
+    serverReceivedAt: row.serverReceivedAt,
+    flags: row.flags,
+    excluded: row.excluded,
+    corrected: row.corrected,
+    reports: row.reports ?? undefined,
+  };
+}
+
+/** Whether the version `updatedAt`, or a newer one, is in the row or its history. */
+export function hasReceivedVersion(
+  row: Pick<RecordRow, 'updatedAt' | 'lateUpdatedAt'>,
+  updatedAt: string,
+): boolean {
+  return Date.parse(updatedAt) <= Date.parse(row.lateUpdatedAt ?? row.updatedAt);
+}

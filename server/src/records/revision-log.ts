@@ -1,0 +1,51 @@
+/**
+ * Each transaction that changes a member's records appends a revision to that member's log.
+ * A database restored from a backup uses sequence numbers again, but never with the same token.
+ */
+import { randomBytes } from 'node:crypto';
+import type { RecordsRevision } from '@catch/domain/api/sync';
+import { sql } from 'kysely';
+import type { Queries } from '../database/connect';
+import { ProblemError } from '../http/problems';
+import type { Author } from './record-rows';
+
+export interface Revision {
+  sequence: number;
+  token: string;
+}
+
+const INITIAL_REVISION: Revision = { sequence: 0, token: '0' };
+
+export function formatRevision({ sequence, token }: Revision): RecordsRevision {
+  return `${sequence}.${token}`;
+}
+
+/** Returns 0 for text that is not a revision. */
+export function parseSequence(revision: RecordsRevision): number {
+  return Number(/^(\d{1,9})\./.exec(revision)?.[1] ?? 0);
+}
+
+export function createNextRevision({ sequence }: Revision): Revision {
+  return { sequence: sequence + 1, token: randomBytes(6).toString('base64url') };
+}
+
+/** Returns the newest revision. Throws `revision_unknown` if the log lacks a claimed one. */
+export async function readRevision(
+  queries: Queries,
+  { orgId, memberId }: Author,
+  claimedRevisions: (RecordsRevision | undefined)[] = [],
+): Promise<Revision> {
+  const claims = claimedRevisions.filter((claim): claim is string => Boolean(claim));
+  const selectLog = sql`
+    SELECT sequence, token FROM record_revisions WHERE org_id = ${orgId} AND member_id = ${memberId}`;
+  const { rows } = await sql<Revision>`
+    (${selectLog} ORDER BY sequence DESC LIMIT 1)
+    UNION ALL (${selectLog} AND sequence = ANY (${claims.map(parseSequence)}))
+    ORDER BY sequence DESC`.execute(queries);
+
+  const knownRevisions = [INITIAL_REVISION, ...rows].map(formatRevision);
+  if (claims.some((claim) => !knownRevisions.includes(claim))) {
+    throw new ProblemError('revision_unknown');
+  }
+  return rows[0] ?? INITIAL_REVISION;
+}
