@@ -1,3 +1,22 @@
+import type { Report, ReportFilters } from '@catch/domain/api/reports';
+import type { PlausibilityBounds } from '@catch/domain/plausibility/bounds';
+import type { JSONColumnType } from 'kysely';
+
+/** The rollup tables are described in rollups.ts, and only SQL built from there touches them. */
 export interface SummaryTables {
-  aggregationRuns: { orgId: string; asOf: string };
+  aggregationRuns: {
+    orgId: string;
+    asOf: string;
+    bounds: JSONColumnType<PlausibilityBounds | null, string | undefined>;
+  };
+  reportShares: {
+    orgId: string;
+    id: string;
+    name: string;
+    tokenHash: Buffer;
+    filters: JSONColumnType<ReportFilters>;
+    /** What the link last showed. */
+    report: JSONColumnType<Report | null, string | undefined>;
+    createdAt: string;
+  };
 }
