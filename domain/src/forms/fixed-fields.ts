@@ -22,3 +22,9 @@ export type FixedKey = keyof typeof FIXED_FIELDS;
 export function isFixedKey(key: string): key is FixedKey {
   return Object.hasOwn(FIXED_FIELDS, key);
 }
+
+/** Returns undefined for a key that is not fixed. `currency` becomes the unit of `price`. */
+export function getFixedField(key: string, currency?: string): FixedField | undefined {
+  if (key === 'price') return { ...FIXED_FIELDS.price, unit: currency };
+  return isFixedKey(key) ? FIXED_FIELDS[key] : undefined;
+}

@@ -61,6 +61,7 @@ const species: SpeciesRow[] = [
   [210788, 'Octopus cyanea', 'octopus', { en: 'Octopus', sw: 'Pweza' }],
   [218490, 'Lutjanus fulviflamma', 'snapper', { en: 'Dory snapper', sw: 'Tembo' }],
   [125547, 'Mullidae', 'goatfish', { en: 'Goatfish', sw: 'Mkundaji' }],
+  [126068, 'Epinephelus', 'grouper', { en: 'Grouper', sw: 'Tewa' }],
   [125523, 'Carangidae', 'trevally', { en: 'Trevally', sw: 'Kolekole' }],
   [127027, 'Thunnus albacares', 'tuna', { en: 'Yellowfin tuna', sw: 'Jodari' }],
   [127024, 'Scomberomorus commerson', 'kingfish', { en: 'Kingfish', sw: 'Nguru' }],

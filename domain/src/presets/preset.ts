@@ -1,4 +1,4 @@
-import type { Choice, FieldDef } from '../forms/form';
+import type { FieldDef } from '../forms/form';
 import type { Language, Translations } from '../languages';
 import type { PictureName } from '../pictures';
 
@@ -30,7 +30,7 @@ export interface Preset {
 export type SpeciesRow = [
   aphiaId: number,
   scientificName: string,
-  icon: PictureName<'species'>,
+  icon: PictureName,
   localNames: Translations,
 ];
 
