@@ -1,7 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { CountryPreset } from '@catch/domain/accounts';
 import { PRESETS } from '@catch/domain/presets/presets';
 import type { Queries } from '../database/connect';
+import { mergeSites } from '../sites/merge-sites';
+import { saveSites } from '../sites/site-store';
+import { mergeSpecies } from '../species/merge-species';
+import { saveSpecies } from '../species/species-store';
+import { loadTaxonomy } from '../species/taxonomy-store';
+import { insertConfig } from './form-store';
 
 interface PresetOptions {
   orgId: string;
@@ -16,24 +21,8 @@ export async function applyPreset(
   { orgId, configId, countryPreset, publishedAt }: PresetOptions,
 ): Promise<void> {
   const { fields, sites, species } = PRESETS[countryPreset];
-  await queries
-    .insertInto('formConfigs')
-    .values({ orgId, id: configId, version: 1, publishedAt, fields: JSON.stringify(fields) })
-    .execute();
-  await queries
-    .insertInto('landingSites')
-    .values(sites.map((site) => ({ ...site, orgId, id: randomUUID() })))
-    .execute();
-  await queries
-    .insertInto('species')
-    .values(
-      species.map((entry, sortIndex) => ({
-        ...entry,
-        orgId,
-        id: String(entry.aphiaId ?? randomUUID()),
-        localNames: JSON.stringify(entry.localNames),
-        sortIndex,
-      })),
-    )
-    .execute();
+  const taxonomy = await loadTaxonomy(queries);
+  await insertConfig(queries, { id: configId, orgId, version: 1, publishedAt, fields });
+  await saveSites(queries, orgId, mergeSites(sites, orgId, []));
+  await saveSpecies(queries, orgId, mergeSpecies(species, { orgId, taxonomy, listedSpecies: [] }));
 }

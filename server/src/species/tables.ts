@@ -1,3 +1,4 @@
+import type { Taxon } from '@catch/domain/api/species';
 import type { Translations } from '@catch/domain/languages';
 import type { Generated, JSONColumnType } from 'kysely';
 
@@ -13,5 +14,10 @@ export interface SpeciesTables {
     icon: string;
     sortIndex: number;
     active: Generated<boolean>;
+  };
+  taxonomy: {
+    singleton: Generated<boolean>;
+    revision: string;
+    taxa: JSONColumnType<Taxon[]>;
   };
 }

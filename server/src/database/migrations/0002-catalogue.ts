@@ -34,4 +34,11 @@ CREATE TABLE species (
   active boolean NOT NULL DEFAULT true,
   PRIMARY KEY (org_id, id)
 );
+
+-- The operator's WoRMS table. Its one row is read whole, since each server searches it in memory.
+CREATE TABLE taxonomy (
+  singleton boolean PRIMARY KEY DEFAULT true CHECK (singleton),
+  revision uuid NOT NULL,
+  taxa json NOT NULL
+);
 `;
