@@ -1,44 +1,79 @@
+import { MINUTE_MS } from '@catch/domain/time';
 import compress from '@fastify/compress';
-import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import cors, { type FastifyCorsOptions } from '@fastify/cors';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { enforceAccessRules } from './auth/access';
 import { handleError } from './http/error-handler';
+import { createLoggerOptions, type LogStream } from './http/logging';
+import { registerOpenApi } from './http/openapi';
 import { ProblemError } from './http/problems';
+import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/request-bodies';
 import { createValidatorCompiler } from './http/validation';
+import { registerPages } from './pages/routes';
 import { registerRoutes } from './routes';
 import type { ServerServices } from './services';
 
-/** Applies to the body after decompression. A route may set its own. */
-const BODY_LIMIT_BYTES = 1024 * 1024;
 const COMPRESSION_THRESHOLD_BYTES = 512;
+/** For receiving a whole request. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+const PREFLIGHT_CACHE_SECONDS = 86_400;
+
+export interface ServerOptions {
+  /** Without it, nothing is logged. */
+  logStream?: LogStream;
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  trustProxy?: string | false;
+}
 
 export async function buildServer(
   services: ServerServices,
-  options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'> = {},
+  { logStream, trustProxy }: ServerOptions = {},
 ): Promise<FastifyInstance> {
-  const server = Fastify({ ...options, bodyLimit: BODY_LIMIT_BYTES, frameworkErrors: handleError });
+  const server = Fastify({
+    logger: logStream && createLoggerOptions(logStream),
+    trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    serializerOpts: { ajv: { allowUnionTypes: true } },
+  });
   server.setValidatorCompiler(createValidatorCompiler());
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new ProblemError('not_found');
   });
+  acceptJsonBodies(server);
+  closeConnectionsWhenDrained(server);
 
+  await server.register(cors, { delegator: getCorsOptions });
   await server.register(compress, {
     encodings: ['gzip'],
-    requestEncodings: ['gzip', 'identity'],
+    globalDecompression: false,
     threshold: COMPRESSION_THRESHOLD_BYTES,
-  });
-  await server.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Small Scale Fisheries Catch', version: '1' } },
   });
   await server.register(async (api) => {
     enforceAccessRules(api, services);
-    api.get(
-      '/openapi.json',
-      { config: { access: 'public' }, schema: { summary: 'Describes this API' } },
-      () => server.swagger(),
-    );
+    await registerOpenApi(api);
     registerRoutes(api, services);
+    await api.register((pages) => registerPages(pages, services.settings));
   });
   return server;
+}
+
+/** Any origin is safe, since no cookie authenticates. A phone sends none and is spared the headers. */
+async function getCorsOptions(request: FastifyRequest): Promise<FastifyCorsOptions> {
+  return {
+    origin: request.headers.origin === undefined ? false : '*',
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition', 'retry-after'],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  };
+}
+
+/** Otherwise a connection that was busy at `close()` delays it for the whole keep-alive timeout. */
+function closeConnectionsWhenDrained(server: FastifyInstance): void {
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
 }

@@ -16,6 +16,10 @@ export interface ServerSettings {
   authSecret: string;
   /** The address at which users reach the server, without a trailing slash. */
   publicUrl: string;
+  /** Absolute path of the built browser app. Without it, `/app/` is not served. */
+  appDirectory?: string;
+  /** Multiplies every rate limit. Defaults to 1. */
+  rateLimitFactor?: number;
 }
 
 /** Everything that an entry point hands to the server. */

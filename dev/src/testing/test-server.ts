@@ -1,4 +1,4 @@
-import { buildServer } from '@catch/server/build-server';
+import { buildServer, type ServerOptions } from '@catch/server/build-server';
 import { connectDatabase } from '@catch/server/database/connect';
 import { migrateDatabase } from '@catch/server/database/migrate';
 import type { Mail, ServerServices } from '@catch/server/services';
@@ -10,6 +10,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 interface TestServerOptions {
   mailer?: ServerServices['mailer'];
   settings?: Partial<ServerServices['settings']>;
+  serverOptions?: ServerOptions;
 }
 
 /** Starts the real server on a loopback port, with a database of its own that `stop` drops. */
@@ -27,10 +28,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     settings: {
       authSecret: 'test-secret-of-at-least-32-characters',
       publicUrl: 'https://catch.example.org',
+      rateLimitFactor: 1_000_000,
       ...options.settings,
     },
   };
-  const server = await buildServer(services);
+  const server = await buildServer(services, options.serverOptions);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
 
   async function stop() {

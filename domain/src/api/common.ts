@@ -32,6 +32,7 @@ export const Problem = Type.Object(
     title: Type.String(),
     detail: Type.Optional(Type.String()),
     field: Type.Optional(Type.String()),
+    retryAfterSeconds: Type.Optional(Type.Integer({ description: 'With `rate_limited`.' })),
   },
   { additionalProperties: true },
 );

@@ -23,6 +23,20 @@ export interface Caller {
   readKey?: OrganisationScope;
 }
 
+type SessionRow = { lastUsedAt: string } & (CallerMember | { memberId: null });
+
+/** Every upload runs it. Its name makes it a prepared statement, planned once a connection. */
+const SESSION_QUERY = {
+  name: 'identify-session',
+  text: `
+    SELECT last_used_at AS "lastUsedAt", members.id AS "memberId", org_id AS "orgId",
+      role, status, utc_offset_minutes AS "utcOffsetMinutes"
+    FROM sessions
+    LEFT JOIN members USING (account_id)
+    LEFT JOIN organisations ON organisations.id = members.org_id
+    WHERE sessions.id = $1`,
+};
+
 /** Reads role and status from the database, so that a change holds from the next request. */
 export async function identifyCaller(
   services: ServerServices,
@@ -35,16 +49,11 @@ export async function identifyCaller(
 }
 
 async function identifySession(
-  { database: { queries }, clock }: ServerServices,
+  { database: { pool, queries }, clock }: ServerServices,
   session: AccessClaims,
 ): Promise<Caller> {
-  const row = await queries
-    .selectFrom('sessions')
-    .leftJoin('members', 'members.accountId', 'sessions.accountId')
-    .leftJoin('organisations', 'organisations.id', 'members.orgId')
-    .select(['lastUsedAt', 'members.id as memberId', 'orgId', 'role', 'status', 'utcOffsetMinutes'])
-    .where('sessions.id', '=', session.sessionId)
-    .executeTakeFirst();
+  const { rows } = await pool.query<SessionRow>({ ...SESSION_QUERY, values: [session.sessionId] });
+  const [row] = rows;
   if (!row) return {};
 
   const { lastUsedAt, ...member } = row;
@@ -55,5 +64,5 @@ async function identifySession(
       .where('id', '=', session.sessionId)
       .execute();
   }
-  return { session, member: member.memberId === null ? undefined : (member as CallerMember) };
+  return { session, member: member.memberId === null ? undefined : member };
 }

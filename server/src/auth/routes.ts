@@ -5,22 +5,34 @@ import {
   RegisterRequest,
   Tokens,
 } from '@catch/domain/api/auth';
+import { normaliseEmail } from '@catch/domain/accounts';
 import { Type } from 'typebox';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
+import { createRateLimiter, getAddressKey } from '../http/rate-limits';
+import { registerPasswordResetRoute } from './password-reset';
 import { registerAccount, signIn } from './accounts';
 import { redeemCode } from './redeem-code';
 import { deleteSession, refreshSession } from './sessions';
 
 export function registerAuthRoutes(api: Api, services: ServerServices): void {
+  const registrations = createRateLimiter(services.settings, 'registrationsByAddress');
+  const signIns = createRateLimiter(services.settings, 'signInsByAddress');
+  const wrongPasswords = createRateLimiter(services.settings, 'wrongPasswordsByAddressAndEmail');
+  const wrongCodes = createRateLimiter(services.settings, 'wrongCodesByAddress');
+  registerPasswordResetRoute(api, services);
+
   api.post(
     '/auth/register',
     {
       config: { access: 'public' },
       schema: { summary: 'Creates an account', body: RegisterRequest, response: { 201: Tokens } },
     },
-    async (request, reply) => reply.status(201).send(await registerAccount(services, request.body)),
+    async (request, reply) => {
+      await registrations.countAttempt(getAddressKey(request));
+      return reply.status(201).send(await registerAccount(services, request.body));
+    },
   );
 
   api.post(
@@ -33,7 +45,15 @@ export function registerAuthRoutes(api: Api, services: ServerServices): void {
         response: { 200: Tokens },
       },
     },
-    (request) => signIn(services, request.body),
+    async (request) => {
+      const addressKey = getAddressKey(request);
+      await signIns.countAttempt(addressKey);
+      return wrongPasswords.countFailure(
+        `${addressKey} ${normaliseEmail(request.body.email)}`,
+        'credentials_incorrect',
+        () => signIn(services, request.body),
+      );
+    },
   );
 
   api.post(
@@ -46,7 +66,10 @@ export function registerAuthRoutes(api: Api, services: ServerServices): void {
         response: { 200: Tokens },
       },
     },
-    (request) => redeemCode(services, request.body),
+    (request) =>
+      wrongCodes.countFailure(getAddressKey(request), 'code_invalid', () =>
+        redeemCode(services, request.body),
+      ),
   );
 
   api.post(

@@ -28,6 +28,7 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     connectionString: addDefaultUser(databaseUrl),
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
     options: '-c jit=off -c timezone=UTC',
     types: createTypeParsers(),
   });

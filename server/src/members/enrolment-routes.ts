@@ -1,10 +1,17 @@
 /** The ways into an organisation: mailed invitations and cards. */
 import { IdParams } from '@catch/domain/api/common';
-import { AddedMember, MemberWithCard, NewMember, NewMonitors } from '@catch/domain/api/members';
+import {
+  AddedMember,
+  MemberWithCard,
+  NewMember,
+  NewMonitors,
+  type Member,
+} from '@catch/domain/api/members';
 import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
+import { createRateLimiter } from '../http/rate-limits';
 import type { ServerServices } from '../services';
 import { addMonitors, issueNewCard } from './cards';
 import { sendInvitation, upsertInvitedMember } from './invitations';
@@ -12,6 +19,14 @@ import { readMember } from './member-queries';
 
 export function registerEnrolmentRoutes(api: Api, services: ServerServices): void {
   const { queries } = services.database;
+  const organisationMails = createRateLimiter(services.settings, 'invitationsByOrganisation');
+  const memberMails = createRateLimiter(services.settings, 'invitationsByMember');
+
+  async function sendLimitedInvitation(member: Member): Promise<void> {
+    await memberMails.countAttempt(member.id);
+    await organisationMails.countAttempt(member.orgId);
+    await sendInvitation(services, member);
+  }
 
   api.post(
     '/members',
@@ -34,7 +49,7 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
           role,
           language,
         });
-        await sendInvitation(services, member);
+        await sendLimitedInvitation(member);
         return reply.status(201).send(member);
       }
       if (role === 'admin') throw new ProblemError('email_required');
@@ -98,7 +113,7 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
     async (request, reply) => {
       const { orgId } = getCallerMember(request);
       const member = await readMember(queries, { orgId, memberId: request.params.id });
-      await sendInvitation(services, member);
+      await sendLimitedInvitation(member);
       return reply.status(204).send(null);
     },
   );
