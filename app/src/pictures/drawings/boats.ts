@@ -30,23 +30,28 @@ export const BOAT_DRAWINGS = {
       outlinePath('straw', 'M19 42Q24 50 15 60Q10 49 19 42Z'),
     ],
   },
-  // Ngalawa from above: two booms and a float on each side.
+  // Ngalawa: a narrow hull, two booms and a float on each side.
   outrigger: {
     layers: [
-      drawWater(8),
-      outlinePath('brown', 'M2 35Q14 26 32 26Q50 26 62 35Q50 44 32 44Q14 44 2 35Z'),
-      outlinePath('sea', 'M12 35Q32 27 52 35Q32 43 12 35Z'),
-      outlinePath('yellow', 'M9 16Q32 9 55 16Q32 22 9 16ZM9 54Q32 48 55 54Q32 61 9 54Z'),
-      ...outlineStroke('straw', 2.2, 'M22 14V56M42 14V56'),
+      drawWater(17),
+      outlinePath('yellow', 'M20 21H61Q58 26 53 26H28Q23 26 20 21Z'),
+      strokePath('sea', 2.6, 'M29 22L22 37M53 22L46 37'),
+      outlinePath('red', 'M30 17Q35 14 40 17L41 37H29Z'),
+      outlinePath(
+        'brown',
+        `M2 27Q9 35 32 35Q54 35 62 31Q58 45 47 45H18Q6 44 2 27Z${traceCircle(35, 9, 5.5)}`,
+      ),
+      ...outlineStroke('straw', 1.6, 'M23 35L14 55M47 35L38 55'),
+      outlinePath('yellow', 'M4 53H49Q46 59 40 59H13Q7 59 4 53Z'),
     ],
   },
   // Vezo pirogue: a square sail between two spars, and one float.
   'sailing-outrigger': {
     layers: [
       drawWater(46),
-      outlinePath('white', 'M12 4Q32 8 53 3Q54 20 46 33Q32 29 19 33Q11 20 12 4Z'),
-      outlinePath('orange', 'M26 6Q32 6.5 39 5.5L37 31H28Z'),
-      strokePath('sea', 2, 'M11 2L22 41M54 2L43 41'),
+      outlinePath('white', 'M12 4Q32 8 53 3L48 34Q32 30 17 34Z'),
+      outlinePath('straw', 'M22 11H31V19H22ZM33 19H41V26H33Z'),
+      strokePath('sea', 2, 'M11.5 2L18 41M53.5 2L47 41'),
       outlinePath('red', 'M2 34Q10 41 32 40Q54 41 62 34Q57 49 46 49H18Q7 49 2 34Z'),
       strokePath('sea', 2.6, 'M24 41L19 56M42 41L45 56'),
       outlinePath('straw', 'M8 54H56Q53 60 46 60H18Q11 60 8 54Z'),

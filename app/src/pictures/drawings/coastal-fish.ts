@@ -4,7 +4,7 @@ import { drawEye, drawFish } from './parts';
 export const COASTAL_FISH_DRAWINGS = {
   // Blunt flat head, two short dorsal fins, lengthwise stripes.
   mullet: drawFish({
-    rotation: 20,
+    rotation: -20,
     fins: [
       'grey',
       'M22 24L24 14 27 18 29 16 32 24ZM39 25L42 17 47 28ZM38 39L43 46 46 36ZM21 40L26 47 28 40ZM51 29L61 22 58 32 61 42 51 35Z',
@@ -59,7 +59,7 @@ export const COASTAL_FISH_DRAWINGS = {
     ],
     body: [
       'grey',
-      'M0 32Q12 24 27 24.5Q40 26 51 31Q54 20 60 15Q59 26 57 33L60 43Q54 40 51 35Q36 41 22 40Q8 39 0 32Z',
+      'M0 32Q12 24 27 24.5Q40 26 51 31Q53 20 59 15Q59 26 57 33L60 43Q54 40 51 35Q36 41 22 40Q8 39 0 32Z',
     ],
     markings: [fillPath('white', 'M2 33Q26 36 50 34Q36 41 22 40Q8 39 2 33Z')],
     details: 'M7 36.5L12 35M16 29q1 3 0 6M19 29q1 3 0 6M22 29q1 3 0 6',

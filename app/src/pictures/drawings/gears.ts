@@ -9,15 +9,18 @@ import {
 import { drawSeabed, drawWater, traceMesh, traceSmallFish } from './parts';
 
 export const GEAR_DRAWINGS = {
-  // Line wound on a wooden board, with one hook.
+  // A hand holds a line with a sinker and one hook.
   handline: {
     layers: [
-      drawWater(36),
-      outlinePath('brown', 'M5 3L15 8 25 3V31L15 26 5 31Z'),
-      outlinePath('white', 'M3 11H27V23H3Z'),
-      strokeDetail('M3 15H27M3 19H27M27 13Q47 10 47 26V38'),
-      outlinePath('grey', 'M47 22Q53 31 47 32Q41 31 47 22Z'),
-      strokePath('sea', 3, 'M47 39V52C47 61 34 61 34 52V47L38 51'),
+      drawWater(34),
+      strokePath('sea', 1.8, 'M41 18V44'),
+      outlinePath(
+        'brown',
+        'M8 7L19 6Q28 1 35 5L44 14Q46 19 41 19L33 13 29 15Q32 19 39 19Q44 22 39 24Q27 27 18 19H8Z',
+      ),
+      outlinePath('blue', 'M2 4H11V22H2Z'),
+      outlinePath('grey', 'M41 30Q48 39 41 40Q34 39 41 30Z'),
+      strokePath('sea', 3, 'M41 44V53C41 62 27 62 27 53V47L31.5 51.5'),
     ],
   },
   longline: {
@@ -84,52 +87,52 @@ export const GEAR_DRAWINGS = {
       outlinePath('yellow', 'M48 2A7 7 0 1 0 56 11Q47 12 48 2ZM14 3L23 7 14 11Z'),
     ],
   },
-  // Two people on the beach haul the ends of one net.
+  // Two people on the beach haul a net ashore.
   'beach-seine': {
     layers: [
       drawWater(4),
-      drawSeabed(42),
-      outlinePath('white', 'M6 30C2 -1 62 -1 58 30L50 32C50 18 14 18 14 32Z'),
+      drawSeabed(43),
+      outlinePath('white', 'M5 30C2 -1 62 -1 59 30Q32 16 5 30Z'),
       strokeDetail(
-        'M7 21L17 26 14 12 26 22 26 7 38 22 38 7 47 26 50 12M57 21L47 26M50 12L38 22M38 7L26 22M26 7L17 26M7 21L14 32M57 21L50 32M10 31L22 48M54 31L42 48',
+        'M8 18L16 26 33 7 49 26 56 18M14 12L26 23 42 9M24 8L38 23 50 12M22 9L6 27M42 9L58 27M5 30L12 46M59 30L52 46',
       ),
       outlinePath(
         'orange',
-        traceCircle(8, 19, 2.8) +
+        traceCircle(7, 19, 2.8) +
           traceCircle(21, 8, 2.8) +
           traceCircle(43, 8, 2.8) +
-          traceCircle(56, 19, 2.8),
+          traceCircle(57, 19, 2.8),
       ),
       strokePath(
         'sea',
-        3.2,
-        'M17 42L24 45 21 53 14 60M21 53L24 60M47 42L40 45 43 53 50 60M43 53L40 60',
+        3,
+        'M20 43L11 44M19 52L14 60M23 52L24 60M44 43L53 44M45 52L50 60M41 52L40 60',
       ),
-      strokePath('sea', 7, 'M26 39h.1M38 39h.1'),
+      outlinePath('red', 'M19 40L27 42 25 53 16 51ZM45 40L37 42 39 53 48 51Z'),
+      outlinePath('brown', traceCircle(24.5, 35.5, 4.5) + traceCircle(39.5, 35.5, 4.5)),
     ],
   },
-  // A ring of floats, pursed below.
+  // A boat encircles a school with a ring of floats.
   'ring-net': {
     layers: [
-      outlinePath('white', 'M4 20Q7 52 32 60Q57 52 60 20Z'),
-      strokeDetail(
-        'M7 32L40 56M17 31L47 51M32 34L52 45M46 31L56 37M57 32L24 56M47 31L17 51M32 34L12 45M18 31L8 37',
-      ),
-      outlinePath('water', 'M4 20A28 14 0 1 1 60 20A28 14 0 1 1 4 20Z'),
+      drawWater(14, 'blue'),
+      outlinePath('white', 'M5 33L8 50Q32 69 56 50L59 33Z'),
+      strokeDetail('M6 40L24 58 37 45 48 55 58 40M58 40L40 58 27 45 16 55 6 40M17 43L32 59 47 43'),
+      outlinePath('water', 'M5 33A27 12 0 1 1 59 33A27 12 0 1 1 5 33Z'),
       outlinePath(
         'orange',
         [
-          traceCircle(5, 20, 3),
-          traceCircle(14, 9, 3),
-          traceCircle(32, 6, 3),
-          traceCircle(50, 9, 3),
-          traceCircle(59, 20, 3),
-          traceCircle(50, 31, 3),
-          traceCircle(32, 34, 3),
-          traceCircle(14, 31, 3),
+          traceCircle(5, 33, 2.8),
+          traceCircle(14, 24, 2.8),
+          traceCircle(50, 24, 2.8),
+          traceCircle(59, 33, 2.8),
+          traceCircle(49, 42, 2.8),
+          traceCircle(32, 45, 2.8),
+          traceCircle(15, 42, 2.8),
         ].join(''),
       ),
-      fillPath('sea', traceSmallFish(14, 19, 17) + traceSmallFish(33, 22, 17)),
+      fillPath('sea', traceSmallFish(14, 32, 17) + traceSmallFish(33, 34, 17)),
+      outlinePath('red', 'M10 5Q30 12 53 8L49 20H21Q13 15 10 5Z'),
     ],
   },
   // Thrown by one person, with weights round the rim.
@@ -209,15 +212,14 @@ export const GEAR_DRAWINGS = {
     ],
   },
   speargun: {
-    rotation: 35,
+    rotation: 42,
     layers: [
-      strokePath('sea', 2, 'M2 27H50'),
-      outlinePath('silver', 'M-5 27L6 22 4 27 6 32Z'),
-      outlinePath('sea', 'M47 35L51 49H57L54 35Z'),
-      outlinePath('brown', 'M13 31L62 29V37L13 35Z'),
-      strokePath('sea', 1.8, 'M40 36Q40 44 49 43M45 36V39'),
-      ...outlineStroke('red', 1.8, 'M16 32Q20 12 40 26'),
-      strokeDetail('M15 35C14 52 28 52 34 36'),
+      strokePath('sea', 1.8, 'M0 29H54'),
+      outlinePath('silver', 'M-8 29L3 25 1 29 3 33Z'),
+      outlinePath('sea', 'M52 35L55 46H60L58 35Z'),
+      outlinePath('brown', 'M13 32L68 30V37L13 36Z'),
+      ...outlineStroke('red', 1.8, 'M16 33Q18 12 42 28'),
+      strokeDetail('M46 37Q46 43 54 42M14 36C12 54 28 56 26 46C24 38 16 52 32 52Q40 50 40 37'),
     ],
   },
   // A hooked stick, used for octopus.
@@ -233,16 +235,23 @@ export const GEAR_DRAWINGS = {
       ...outlineStroke('brown', 4, 'M25 28L52 5'),
     ],
   },
-  // A woman stoops to pick shells on the reef flat.
+  // A woman with a bucket stoops for shells on the reef flat.
   gleaning: {
     layers: [
-      drawWater(44),
-      drawSeabed(53),
-      ...outlineStroke('brown', 2.4, 'M35 42L33 57M43 42L44 57M22 23L19 36 15 47'),
-      outlinePath('red', 'M20 17Q32 9 42 15Q50 21 47 45H30L31 26 23 28Z'),
-      outlinePath('brown', `${traceCircle(13, 20, 6)}M49 47H62L60 59H51Z`),
-      outlinePath('yellow', 'M6 20Q3 11 11 11L14 6 19 10 17 13 19 18ZM30 37H47V41H30Z'),
-      outlinePath('white', 'M12 59L6 54Q12 46 18 54ZM24 60L20 56Q24 51 28 56ZM51 47Q55 39 60 47Z'),
+      drawSeabed(48),
+      ...outlineStroke(
+        'brown',
+        2.4,
+        'M33 48L32 58H29M42 48L43 58H40M25 24L20 36 13 45M34 20L47 27 54 39',
+      ),
+      outlinePath('red', 'M30 32L41 26Q49 36 47 52H27Q26 42 30 32Z'),
+      outlinePath('brown', traceCircle(18, 15, 6.5)),
+      outlinePath(
+        'yellow',
+        'M11 13Q11 4 21 6L26 3 29 8 25 10 25 16Q19 9 11 13ZM22 22Q26 16 33 17L41 26 30 33ZM27 43H47V47H27Z',
+      ),
+      outlinePath('blue', 'M49 44H62L60 56H51ZM50 44Q55 34 61 44Q55 34 50 44Z'),
+      outlinePath('white', 'M10 59L4 54Q10 45 16 54ZM21 60L17 56Q21 50 25 56Z'),
     ],
   },
   // Mask and snorkel.

@@ -14,13 +14,13 @@ export const HABITAT_DRAWINGS = {
       drawWater(5),
       drawSeabed(56),
       ...outlineStroke(
-        'red',
-        3.8,
-        'M20 57V24M20 48Q8 46 8 33M20 41Q31 39 31 28M20 33Q13 30 12 21M20 28L25 18',
+        'pink',
+        3,
+        'M21 56L19 45 10 37 5 36M10 37L9 28M19 45L20 33 15 22M20 33L25 26 24 19M25 26L30 23M20 50L29 40 30 33M29 40L36 37M20 53L7 48',
       ),
-      outlinePath('purple', 'M31 58C29 36 61 36 59 58Z'),
-      strokeDetail('M36 54q0-7 4-5t4-3M43 55q0-5 4-4t3-4M51 55q4 0 3-4'),
-      outlinePath('yellow', traceSmallFish(38, 22, 21)),
+      outlinePath('purple', 'M31 59C29 38 61 38 59 59Z'),
+      strokeDetail('M36 55q0-7 4-5t4-3M43 56q0-5 4-4t3-4M51 56q4 0 3-4'),
+      outlinePath('yellow', traceSmallFish(37, 16, 19) + traceSmallFish(43, 30, 17)),
     ],
   },
   // Exposed at low tide: pools and a starfish, with the sea far out.
@@ -37,30 +37,36 @@ export const HABITAT_DRAWINGS = {
       outlinePath('red', 'M18 38L21 46 30 46 23 51 26 59 18 54 11 59 13 51 6 46 15 46Z'),
     ],
   },
-  // Calm water within a ring of sand and reef.
+  // Calm water between the beach and the surf on the reef.
   lagoon: {
     layers: [
-      drawWater(22, 'blue'),
-      outlinePath('straw', 'M4 42A28 16 0 1 1 60 42A28 16 0 1 1 4 42Z'),
-      outlinePath('water', 'M11 43A21 10 0 1 1 53 43A21 10 0 1 1 11 43Z'),
-      ...outlineStroke('brown', 2, 'M45 29Q47 20 44 11'),
+      drawWater(6, 'blue'),
+      drawWater(22),
+      outlinePath(
+        'white',
+        'M2 24Q2 15 9 17Q13 11 19 16Q25 11 30 16Q36 11 41 16Q47 11 52 17Q62 14 62 24Q32 24 2 24Z',
+      ),
+      outlinePath('straw', 'M2 42Q12 55 34 55Q52 55 62 48V57Q62 62 57 62H7Q2 62 2 57Z'),
+      outlinePath(
+        'brown',
+        'M31 36Q45 40 59 36Q56 44 51 44H39Q34 44 31 36ZM8 56Q8 43 13 34H15Q12 44 13 56Z',
+      ),
       outlinePath(
         'green',
-        'M44 11Q35 10 30 17Q30 5 41 7L36 2Q43 1 45 7Q52 0 58 6L50 8Q59 10 58 18Q52 11 44 11Z',
+        'M14 35Q7 35 2 40Q2 31 10 31L6 26Q13 25 15 31Q21 24 27 29L20 32Q28 34 26 42Q21 35 14 35Z',
       ),
-      fillPath('sea', traceSmallFish(22, 43, 20)),
     ],
   },
   seagrass: {
     layers: [
       drawWater(5),
-      drawSeabed(55),
-      outlinePath(
+      ...outlineStroke(
         'green',
-        ['M13 58', 'M32 56', 'M51 58']
-          .map((start) => `${start}q-9-10-9-26q6 8 8 18q-4-16 2-29q3 14 1 29q2-11 8-17q0 15-8 25Z`)
-          .join(''),
+        2.4,
+        'M7 58C2 46 11 40 7 28M15 58C10 42 21 34 16 18M23 58C19 46 28 40 25 29M31 58C28 49 36 44 34 35M39 58C36 50 45 46 43 39M47 58C44 48 54 43 52 32M55 58Q54 50 59 44',
       ),
+      drawSeabed(55),
+      outlinePath('yellow', traceSmallFish(33, 19, 23)),
     ],
   },
   // Prop roots standing in water.
@@ -119,27 +125,26 @@ export const HABITAT_DRAWINGS = {
   'rocky-shore': {
     layers: [
       drawWater(38, 'blue'),
-      outlinePath('white', 'M36 46L35 26 41 31 44 18 49 29 57 23 55 34 62 35Q54 47 36 46Z'),
+      outlinePath(
+        'white',
+        'M36 46Q30 30 38 28Q36 18 45 20Q52 16 53 24Q46 26 49 33Q53 39 62 38Q54 48 36 46Z',
+      ),
       outlinePath('grey', 'M2 56V20L12 8 24 13 28 27 36 33 40 56Z'),
       outlinePath('silver', 'M17 61L21 46 33 41 44 48 47 61ZM49 60L52 52 58 52 61 60Z'),
       strokeDetail('M12 8L14 24 7 34M14 24L28 27M20 26L18 38M33 41L32 52 38 57'),
     ],
   },
-  // Tall stipes with fronds at the surface.
+  // Long brown fronds that sway from the rocks to the surface.
   kelp: {
     layers: [
       drawWater(5),
-      ...outlineStroke('brown', 2, 'M19 58Q14 42 19 26M44 58Q49 46 44 34'),
       outlinePath(
         'olive',
-        ['M19 27', 'M44 36']
-          .map(
-            (start) =>
-              `${start}q-10 2-15-8q8-1 12 4q-8-8-5-18q8 6 8 16q0-12 9-16q2 11-6 18q6-6 14-3q-6 9-17 7Z`,
-          )
-          .join(''),
+        'M14 57C2 46 14 38 7 28Q2 17 14 9C11 20 22 24 19 35Q15 46 16 57ZM48 57C38 47 50 40 45 32Q41 22 55 15C51 25 60 29 57 39Q52 48 50 57Z',
       ),
-      outlinePath('grey', 'M8 62Q10 53 20 54Q28 54 31 62Q35 54 44 54Q54 53 56 62Z'),
+      outlinePath('brown', 'M31 58C19 44 32 36 26 25Q22 12 37 4C32 16 42 22 38 34Q33 46 33 58Z'),
+      strokeDetail('M15 56C9 42 18 36 12 22M32 56C27 40 37 34 31 18M49 56C46 44 55 40 50 27'),
+      outlinePath('grey', 'M6 62Q8 54 16 55Q22 55 24 59Q32 52 40 59Q44 54 50 55Q57 55 58 62Z'),
     ],
   },
 };

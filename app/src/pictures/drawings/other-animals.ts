@@ -47,14 +47,16 @@ export const OTHER_ANIMAL_DRAWINGS = {
   // Broad striped mantle with a fin all round, short arms.
   cuttlefish: {
     layers: [
+      ...outlineStroke(
+        'straw',
+        2.2,
+        'M15 27Q7 26 5 19M14 30Q7 31 3.5 27M14 34Q7 33 3.5 37M15 37Q7 38 5 45',
+      ),
       outlinePath(
         'straw',
         'M23 22Q25 13 32 15Q37 11 43 15Q50 14 53 20Q61 22 60 28Q64 32 60 36Q61 42 53 44Q50 50 43 49Q37 53 32 49Q25 51 23 42Z',
       ),
-      outlinePath(
-        'straw',
-        'M25 23Q18 20 13 24Q7 24 2 21Q3 27 9 28.5L2 30 9 32.5 2 35 9 36.5Q4 38 3 44Q8 40 13 40Q18 44 25 41Z',
-      ),
+      outlinePath('straw', 'M25 23C7 18 7 46 25 41Z'),
       outlinePath('brown', 'M23 22C38 16 56 21 57 32C56 43 38 48 23 42Q26 32 23 22Z'),
       strokePath(
         'white',

@@ -22,12 +22,15 @@ interface FishParts {
   body: ColouredPath;
   /** Painted over the body's fill and under its outline. */
   markings: readonly Layer[];
-  /** Path data for the mouth, gill cover and other thin lines. */
+  /** A beak or lips, painted over the body's outline. */
+  mouth?: ColouredPath;
+  /** Path data for the gape, gill cover and other thin lines. */
   details: string;
   eye: readonly [x: number, y: number, radius?: number];
 }
 
-export function drawFish({ rotation, fins, body, markings, details, eye }: FishParts): Drawing {
+export function drawFish(parts: FishParts): Drawing {
+  const { rotation, fins, body, markings, mouth, details, eye } = parts;
   const [bodyColour, bodyPath] = body;
   return {
     rotation,
@@ -38,6 +41,7 @@ export function drawFish({ rotation, fins, body, markings, details, eye }: FishP
       strokeDetail(details),
       drawEye(...eye),
       strokePath('sea', OUTLINE_WIDTH, bodyPath),
+      ...(mouth ? [outlinePath(...mouth)] : []),
     ],
   };
 }

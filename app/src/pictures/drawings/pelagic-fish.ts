@@ -21,7 +21,7 @@ export const PELAGIC_FISH_DRAWINGS = {
     rotation: 38,
     fins: [
       'grey',
-      'M12 26L15 21 29 25 35 17 37 26 42 24 43 28 48 26 49 30ZM30 38L36 46 38 38 42 40 43 36 48 38 49 34ZM55 31Q58 23 64 21L60 32 64 43Q58 41 55 33Z',
+      'M12 26L15 21 29 25 35 17 37 26 42 24 43 28 48 26 49 30ZM30 38L36 46 38 38 42 40 43 36 48 38 49 34ZM54 31Q56 23 62 21L59 32 62 43Q56 41 54 33Z',
     ],
     body: ['silver', 'M-6 32Q8 24 26 24.5Q42 25 57 31V33Q42 39 26 39.5Q8 40 -6 32Z'],
     markings: [
@@ -90,20 +90,20 @@ export const PELAGIC_FISH_DRAWINGS = {
       strokePath('sea', 2.8, 'M14 11.5h.1M6 25.5h.1M26 37.5h.1M18 51.5h.1'),
     ],
   },
-  // Underbite with fangs, two small distant dorsal fins, chevrons.
+  // Underbite with fangs, two small distant dorsal fins, dark bars.
   barracuda: drawFish({
-    rotation: 40,
+    rotation: 42,
     fins: [
-      'sea',
-      'M21 27L24 20 29 27ZM42 28L45 21 49 29ZM42 36L45 43 49 35ZM20 38L24 43 26 38ZM56 30L65 23 62 32 65 41 56 34Z',
+      'grey',
+      'M22 26L25 18 30 26ZM42 27L46 19 49 28ZM42 35L46 43 49 34ZM21 37L25 43 27 37ZM55 29L64 22.5 60.5 31 64 40 55 33Z',
     ],
-    body: ['silver', 'M-3 29Q10 25 26 26Q44 26 58 30V34Q44 38 26 38.5Q4 40 -7 35.5L8 33.5Z'],
+    body: ['silver', 'M0 26Q12 23.5 26 24.5Q44 25 57 29V33Q44 37 26 38Q3 40 -7 33L10 32Z'],
     markings: [
-      strokePath('sea', 2.2, 'M21 27l-2 5M27 27l-2 5M33 27l-2 5M39 28l-2 4M45 29l-2 3M51 30l-1 2'),
-      fillPath('sea', 'M-5 35.5L-4 31.5 -2 35ZM-1 29.5L0 33.5 2 30.5Z'),
+      strokePath('sea', 2.2, 'M23 25l-2 6M29 25l-2 6M35 26l-2 5M41 27l-2 4M47 28l-1.5 3'),
+      fillPath('sea', 'M-6 33L-4.5 28 -2.5 33ZM-1 33L.5 29.5 2 33ZM2 27L3 31.5 5.5 29Z'),
     ],
-    details: 'M14 28Q17 33 13 38',
-    eye: [9.5, 29.8, 1.9],
+    details: 'M16 27Q19 32 15 37',
+    eye: [11.5, 28, 1.9],
   }),
   // Steep blunt head, scutes, sickle pectoral fin, deep fork.
   trevally: drawFish({
@@ -138,14 +138,11 @@ export const PELAGIC_FISH_DRAWINGS = {
   halfbeak: drawFish({
     rotation: -42,
     fins: ['yellow', 'M44 28L48 21 55 30ZM45 36L49 41 54 34ZM56 31L64 25 62 32 66 40 56 34Z'],
-    body: [
-      'white',
-      'M-6 33.5L10 32.5 9 30.5Q18 25.5 32 26Q47 26 58 31V34Q46 38 32 38Q18 38 10 35Z',
-    ],
+    body: ['white', 'M0 33.5L10 32.5 9 30.5Q18 25.5 32 26Q47 26 58 31V34Q46 38 32 38Q18 38 10 35Z'],
     markings: [
       fillPath('blue', 'M9 30.5Q18 25.5 32 26Q47 26 58 31Z'),
       strokePath('sea', 2.6, 'M27 30v2M34 30v2M41 30v2'),
-      strokePath('red', 4.4, 'M-7.5 33.5H-3'),
+      strokePath('red', 2.8, 'M-8 33.5H0'),
     ],
     details: 'M20 28Q23 32 20 36',
     eye: [15.5, 31.5],
@@ -155,10 +152,10 @@ export const PELAGIC_FISH_DRAWINGS = {
     rotation: 38,
     fins: [
       'blue',
-      'M14 29L13 16Q19 8 25 11Q31 7 35 12Q42 12 43 19L48 31ZM39 38L44 44 46 36ZM18 39L27 49 23 39ZM54 33Q56 25 62 20L59 34 63 44Q57 42 54 35Z',
+      'M14 29L13 16Q19 8 25 11Q31 7 35 12Q42 12 43 19L48 31ZM39 38L44 44 46 36ZM18 39L27 49 23 39ZM54 33Q56 25 61.5 20.5L59 34 63 44Q57 42 54 35Z',
     ],
-    body: ['white', 'M-7 33L8 32Q14 26 24 27Q41 28 56 33V35Q40 40 24 40.5Q13 40 5 36.5L11 35Z'],
-    markings: [fillPath('lagoon', 'M-7 33L8 32Q14 26 24 27Q41 28 56 33V34H11Z')],
+    body: ['white', 'M-6.5 32.5L8 32Q14 26 24 27Q41 28 56 33V35Q40 40 24 40.5Q13 40 5 36.5L11 35Z'],
+    markings: [fillPath('lagoon', 'M-6.5 32.5L8 32Q14 26 24 27Q41 28 56 33V34H11Z')],
     details: 'M19 27L18 14M25 26V12M31 27L33 13M37 28L40 17M18 30Q21 34 18 39',
     eye: [14, 32.3, 1.8],
   }),
@@ -167,7 +164,7 @@ export const PELAGIC_FISH_DRAWINGS = {
     rotation: 30,
     fins: [
       'blue',
-      'M6 23Q7 15 16 15Q36 16 51 27V31ZM28 38L31 44 50 36V33ZM12 39L19 47 20 39ZM51 31L62 21 56 32 62 42 51 34Z',
+      'M6 23Q7 15 16 15Q36 16 51 27V31ZM28 38L31 44 50 36V33ZM12 39L19 47 20 39ZM51 31L61 21.5 56 32 61 42 51 34Z',
     ],
     body: ['yellow', 'M1 35C0 24 4 21 12 22Q34 23 53 31V34Q32 40 15 41Q4 41 1 35Z'],
     markings: [

@@ -63,12 +63,10 @@ export const QUESTION_DRAWINGS = {
   habitat: {
     layers: [
       drawWater(24),
+      ...outlineStroke('green', 2, 'M7 58C3 48 11 44 7 34M14 58C11 51 18 48 15 41'),
       drawSeabed(56),
-      ...outlineStroke('purple', 3, 'M15 58V37M15 51Q7 49 7 42M15 48Q23 47 23 41'),
-      outlinePath(
-        'green',
-        'M48 59Q39 52 39 41Q45 45 47 52Q44 41 50 32Q53 42 51 52Q54 44 60 42Q59 53 52 59Z',
-      ),
+      outlinePath('grey', 'M41 60Q42 51 49 53Q59 45 60 60Z'),
+      outlinePath('yellow', traceSmallFish(22, 45, 23)),
       outlinePath('red', 'M32 36C27 27 20 22 20 14A12 12 0 0 1 44 14C44 22 37 27 32 36Z'),
       outlinePath('white', traceCircle(32, 14, 4.5)),
     ],
@@ -96,7 +94,8 @@ export const QUESTION_DRAWINGS = {
   // A fish and a question mark.
   species: {
     layers: [
-      outlinePath('orange', `M16 36Q22 26 32 29L31 38Z${traceSmallFish(2, 46, 54)}`),
+      outlinePath('red', 'M16 38Q21 26 31 28L31 38ZM19 54Q23 62 30 62V54Z'),
+      outlinePath('orange', traceSmallFish(2, 46, 54)),
       strokeDetail('M16 38Q20 46 16 54'),
       outlinePath('white', traceCircle(47, 16, 14)),
       strokePath('sea', 3.4, 'M42 12C42 5 52 5 52 12C52 16 47 15 47 19M47 24.5h.1M11 44h.1'),
@@ -113,15 +112,16 @@ export const QUESTION_DRAWINGS = {
       ),
     ],
   },
-  // A hanging spring scale.
+  // A hanging scale with a fish in its pan.
   weight: {
     layers: [
-      strokePath('sea', 2.6, 'M22 2.5H42M32 3V44'),
-      outlinePath('red', traceCircle(32, 22, 15.5)),
-      outlinePath('white', traceCircle(32, 22, 11.5)),
-      strokeDetail('M32 11v3M43 22h-3M21 22h3M32 33v-3M24 14l2 2M24 30l2-2M40 30l-2-2'),
-      outlinePath('water', traceSmallFish(11, 52, 44)),
-      strokePath('sea', 2.8, 'M32 22L38 16M19 50.5h.1'),
+      strokePath('sea', 1.8, 'M32 28L6 53M32 28L58 53'),
+      outlinePath('red', traceCircle(32, 16, 14.5)),
+      outlinePath('white', traceCircle(32, 16, 10.5)),
+      strokeDetail('M32 6v3M42 16h-3M22 16h3M25 9l2 2M25 23l2-2M39 23l-2-2'),
+      outlinePath('water', traceSmallFish(15, 47, 33)),
+      outlinePath('grey', 'M4 53H60Q55 62 42 62H22Q9 62 4 53Z'),
+      strokePath('sea', 2.8, 'M32 16L37 11M22 46h.1'),
     ],
   },
   price: {
@@ -190,12 +190,14 @@ export const QUESTION_DRAWINGS = {
       strokePath('sea', 9, 'M18 32h.1M32 32h.1M46 32h.1'),
     ],
   },
+  // An empty basket. A fish in a barred circle would read as a fishing ban.
   'nothing-caught': {
     layers: [
-      fillPath('white', BADGE_PATH),
-      outlinePath('water', traceSmallFish(11, 32, 41)),
-      strokePath('sea', 3, 'M18 31h.1'),
-      ...outlineStroke('red', 3.6, `${traceCircle(32, 32, 27.5)}M51 13L13 51`),
+      outlinePath('straw', 'M3 28L10 56Q29 66 48 56L55 28Z'),
+      strokeDetail('M7 44Q29 58 51 44M16 39L19 60M29 41V61M42 39L39 60'),
+      outlinePath('brown', 'M3 28A26 13 0 1 1 55 28A26 13 0 1 1 3 28Z'),
+      outlinePath('white', 'M8 28A21 9 0 1 1 50 28A21 9 0 1 1 8 28Z'),
+      ...outlineStroke('red', 4.4, 'M42 5L59 22M59 5L42 22'),
     ],
   },
   woman: {

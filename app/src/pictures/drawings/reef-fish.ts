@@ -1,26 +1,30 @@
 import { fillPath, outlinePath, outlineStroke, strokeDetail, strokePath } from '../drawing';
 import { drawEye, drawFish } from './parts';
 
+const THICK_LIPS_PATH = 'M11 37C8 29 -1 31 2 37ZM11 37C8 45 0 43 2.5 37Z';
+
 export const REEF_FISH_DRAWINGS = {
-  // Oval body, small mouth, long spiny dorsal fin.
+  // Oval body, small blunt snout, long spiny dorsal and anal fins.
   rabbitfish: drawFish({
     fins: [
-      'straw',
-      'M14 23L13 13 19 18 20 8 25 16 28 7 31 16 37 9 37 18 44 13 43 21Q51 21 48 31ZM28 47L32 57 35 49 41 54 41 47Q49 46 48 37ZM17 45L20 55 24 46ZM51 32L62 23Q58 34 62 45L51 36Z',
+      'yellow',
+      'M14 24L18 15 20 17.5 24 12.5 26 15.5 31 12 32 15.5 37.5 13.5 38 17 43 16Q50 20 48 31ZM27 44L32 52 33.5 49.5 38 51.5 39 48.5Q49 48 48 35ZM17 42L21 50 23 43ZM51 31L62.5 22 58.5 33 62.5 44 51 35Z',
     ],
     body: [
       'olive',
-      'M2 35Q3 32 6 30C10 21 20 18 29 19C39 20 46 27 50 32H53V36H50C45 43 38 48 28 48C17 48 9 43 6 38Q2 38 2 35Z',
+      'M2 34Q2 31 6 29C11 23 19 21 28 21C38 21 45 27 50 31.5H53V34.5H50C45 40 38 45 28 45C18 45 11 42 6 38Q2 37 2 34Z',
     ],
     markings: [
+      fillPath('silver', 'M6 38Q28 40 50 34.5C45 40 38 45 28 45C18 45 11 42 6 38Z'),
       strokePath(
         'white',
-        2.2,
-        'M23 24h.1M30 24h.1M37 26h.1M26 29h.1M33 30h.1M40 31h.1M46 34h.1M35 36h.1M41 38h.1M29 42h.1M35 42h.1M22 43h.1',
+        1.8,
+        'M22 26h.1M28 25h.1M34 26h.1M25 30h.1M31 30h.1M37 30h.1M42 30h.1M34 34h.1M40 34h.1',
       ),
     ],
-    details: 'M2 35.5H6M17 28Q20 35 15 41M21 35L28 34Q27 39 21 38',
-    eye: [12, 30],
+    details:
+      'M2 34.5H5.5M16 27Q19 34 15 40M20 34L27 33Q26 38 20 37M24 13L22 21M31 12L28 21M37 14L34 22M43 16L40 24M32 52L30 45M38 51L36 44',
+    eye: [11, 30.5],
   }),
   // Long sloping snout, blue streaks below the eye.
   emperor: drawFish({
@@ -50,9 +54,9 @@ export const REEF_FISH_DRAWINGS = {
         1.4,
         'M27 23q4 3 0 6M33 24q4 3 0 6q4 3 0 6q4 3 0 6M39 27q4 3 0 6q4 3 0 6M45 30q3 2.5 0 5',
       ),
-      strokePath('pink', 2.2, 'M12 34L18 32M12 39L17 38'),
-      outlinePath('white', 'M7 29Q1.5 30 1.5 34.5H10ZM2.5 34.5Q3 39 8 39.5L10 34.5Z'),
+      strokePath('pink', 2.2, 'M14 34L18 32.5M14 39L17 38'),
     ],
+    mouth: ['white', 'M8 28Q1 28 1.5 34.5L11 35ZM2.5 37Q4 42 9 41L11 35Z'],
     details: 'M19 25Q23 33 19 42M23 34L30 32Q30 39 23 38',
     eye: [14, 26.5],
   }),
@@ -76,11 +80,11 @@ export const REEF_FISH_DRAWINGS = {
     details: 'M19 27Q24 36 19 45M24 36C34 31 35 45 24 41',
     eye: [13, 28],
   }),
-  // Red body, triangular head, black flank spot, nearly square tail.
+  // Red body, triangular head, black flank spot, shallowly forked tail.
   snapper: drawFish({
     fins: [
       'pink',
-      'M19 22L22 12 26 15 29 12 32 16 35 14 38 19Q48 16 47 29ZM36 42L42 51Q47 46 47 36ZM20 43L26 53 29 44ZM50 30L62 22Q59 33 62 44L50 36Z',
+      'M19 22L22 12 26 15 29 12 32 16 35 14 38 19Q48 16 47 29ZM36 42L42 51Q47 46 47 36ZM20 43L26 53 29 44ZM50 30L62.5 20Q57 33 62.5 46L50 36Z',
     ],
     body: ['red', 'M2 34Q12 21 25 20Q39 20 49 30H53V36H49Q39 45 26 45Q12 45 3 38L9 36Z'],
     markings: [
@@ -133,8 +137,8 @@ export const REEF_FISH_DRAWINGS = {
     ],
     markings: [
       strokePath('water', 1.6, 'M28 24v5M33 24v7M38 26v6M43 31v6M33 36v7M38 36v5M28 42v2'),
-      outlinePath('water', 'M11 37C5 30 -1 34 2.5 37C-1 42 7 44 11 37ZM2.5 37H11'),
     ],
+    mouth: ['water', THICK_LIPS_PATH],
     details: 'M20 28Q24 37 18 45M24 35C31 31 31 41 24 39',
     eye: [15.5, 28],
   }),
@@ -152,8 +156,8 @@ export const REEF_FISH_DRAWINGS = {
         'M18 24Q32 22 44 28M21 30Q36 29 51 33M21 36Q34 37 44 36.5M58 29h.1M56 34h.1M59 38h.1M25 15.5h.1M39 19h.1M44 22h.1M41 46h.1',
       ),
       fillPath('yellow', 'M5 34Q7 24 16 21Q23 32 16 44L5 40Z'),
-      outlinePath('pink', 'M11 37C5 29 -1 34 2.5 37C-1 43 7 45 11 37ZM2.5 37H11'),
     ],
+    mouth: ['pink', THICK_LIPS_PATH],
     details: 'M16 21Q23 32 16 44',
     eye: [13, 29],
   }),
