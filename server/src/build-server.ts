@@ -36,7 +36,6 @@ export async function buildServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: handleError,
-    serializerOpts: { ajv: { allowUnionTypes: true } },
   });
   server.setValidatorCompiler(createValidatorCompiler());
   server.setErrorHandler(handleError);

@@ -15,17 +15,17 @@ const ALLOWED_CALLERS: Record<AccessRule, string> = {
 
 const PROBLEM_RESPONSE = {
   description: 'An error, identified by its stable `code`.',
-  content: { 'application/problem+json': { schema: { $ref: 'Problem#' } } },
+  content: { 'application/problem+json': { schema: { $ref: '#/components/schemas/Problem' } } },
 };
 
 /** Call it before any other route is registered. */
 export async function registerOpenApi(api: FastifyInstance): Promise<void> {
-  api.addSchema({ ...Problem, $id: 'Problem' });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Small Scale Fisheries Catch', version: '1' },
       components: {
+        schemas: { Problem },
         securitySchemes: {
           bearer: {
             type: 'http',
@@ -36,7 +36,6 @@ export async function registerOpenApi(api: FastifyInstance): Promise<void> {
         },
       },
     },
-    refResolver: { buildLocalReference: ({ $id }) => $id as string },
     transform: describeRoute,
   });
   api.get(
