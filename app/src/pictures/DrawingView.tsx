@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { getTransform, VIEW_BOX, type Drawing } from './drawing';
 
@@ -10,16 +10,18 @@ interface DrawingViewProps {
 /** Hidden from screen readers, because a caption always accompanies a drawing. */
 export function DrawingView({ drawing, size }: DrawingViewProps) {
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX} style={styles.svg} aria-hidden>
-      <G transform={getTransform(drawing)} strokeLinecap="round" strokeLinejoin="round">
-        {drawing.layers.map((layer, index) => (
-          <Path key={index} {...layer} />
-        ))}
-      </G>
-    </Svg>
+    <View aria-hidden style={styles.container}>
+      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+        <G transform={getTransform(drawing)} strokeLinecap="round" strokeLinejoin="round">
+          {drawing.layers.map((layer, index) => (
+            <Path key={index} {...layer} />
+          ))}
+        </G>
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  svg: { flexShrink: 0, pointerEvents: 'none' },
+  container: { pointerEvents: 'none' },
 });

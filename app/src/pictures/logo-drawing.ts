@@ -2,7 +2,7 @@ import { fillPath, strokePath, traceCircle, type Drawing } from './drawing';
 
 /**
  * The app's mark without its background, for launcher icons, which mask their own. It needs a
- * `sea` background and fits within a radius of 26 about the centre.
+ * `sea` background and fits within a radius of 26 around the centre.
  */
 export const LOGO_FOREGROUND: Drawing = {
   layers: [

@@ -4,6 +4,7 @@ import { BOAT_DRAWINGS } from './drawings/boats';
 import { COASTAL_FISH_DRAWINGS } from './drawings/coastal-fish';
 import { GEAR_DRAWINGS } from './drawings/gears';
 import { HABITAT_DRAWINGS } from './drawings/habitats';
+import { NET_DRAWINGS } from './drawings/nets';
 import { OTHER_ANIMAL_DRAWINGS } from './drawings/other-animals';
 import { PELAGIC_FISH_DRAWINGS } from './drawings/pelagic-fish';
 import { QUESTION_DRAWINGS } from './drawings/questions';
@@ -12,6 +13,7 @@ import { REEF_FISH_DRAWINGS } from './drawings/reef-fish';
 const DRAWINGS: Record<PictureName, Drawing> = {
   ...QUESTION_DRAWINGS,
   ...GEAR_DRAWINGS,
+  ...NET_DRAWINGS,
   ...BOAT_DRAWINGS,
   ...HABITAT_DRAWINGS,
   ...REEF_FISH_DRAWINGS,

@@ -18,7 +18,7 @@ export const PELAGIC_FISH_DRAWINGS = {
   }),
   // Long body, narrow wavy bars, finlets.
   kingfish: drawFish({
-    rotation: 38,
+    rotation: -38,
     fins: [
       'grey',
       'M12 26L15 21 29 25 35 17 37 26 42 24 43 28 48 26 49 30ZM30 38L36 46 38 38 42 40 43 36 48 38 49 34ZM54 31Q56 23 62 21L59 32 62 43Q56 41 54 33Z',
@@ -174,16 +174,15 @@ export const PELAGIC_FISH_DRAWINGS = {
     details: 'M1.5 36L7 37M12 28Q16 34 12 40M16 34L23 35 16 37',
     eye: [7.5, 32.5, 2],
   }),
-  // Ribbon body, long black spiny dorsal fin.
+  // Ribbon body, drawn arched, with a long black spiny dorsal fin.
   snoek: drawFish({
-    rotation: -40,
     fins: [
       'sea',
-      'M10 28L12 20 15 23 18 20 21 23 24 20 27 23 30 21 33 24 36 22 39 27 44 21 46 29ZM41 36L45 42 47 35ZM57 31L65 24 62 32 65 40 57 33Z',
+      'M14 25L12 17 17 19 18 13 22 16 25 11 28 15 32 11 34 16 39 13 40 19 49 18 47 27ZM42 32L42 39 47 37ZM53 41L62 48 54 47 48 54 51 42Z',
     ],
-    body: ['silver', 'M-5 31Q5 27 16 27Q42 27 59 31V33Q42 37.5 16 37.5Q2 37.5 -7 34L2 33Z'],
-    markings: [fillPath('blue', 'M10 27Q42 27 59 31V32L12 31Z')],
-    details: 'M10 28Q13 32 10 37M14 33L21 34',
-    eye: [5.5, 31.3, 2],
+    body: ['silver', 'M2 37C9 24 22 17 34 19Q49 22 54 42L51 43C44 28 32 27 22 32Q12 37 2 43L9 35Z'],
+    markings: [fillPath('blue', 'M15 24Q24 17 34 19Q49 22 54 42C44 22 29 21 18 28Z')],
+    details: 'M16 25Q20 28 19 33M23 28L29 26.5',
+    eye: [12.5, 30.5, 2],
   }),
 };

@@ -128,7 +128,7 @@ export const REEF_FISH_DRAWINGS = {
   // Forehead hump, thick lips, swept-back fins.
   wrasse: drawFish({
     fins: [
-      'green',
+      'olive',
       'M22 20L26 15Q40 14 54 18L46 29ZM30 46L33 51Q44 52 54 48L46 38ZM20 46L24 55 27 46ZM50 30L59 25Q65 34 59 42L50 38Z',
     ],
     body: [
