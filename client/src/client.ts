@@ -1,9 +1,11 @@
 /** The client's interface: all that screens can read and do. Commands reject with `ClientError`. */
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species, Taxon } from '@catch/domain/api/species';
+import type { SiteResults } from '@catch/domain/api/summary';
 import type { CountryPreset } from '@catch/domain/accounts';
 import type { FormConfig } from '@catch/domain/forms/form';
 import type { Language } from '@catch/domain/languages';
+import type { PlausibilityBounds } from '@catch/domain/plausibility/bounds';
 import type {
   Catalogue,
   DeviceState,
@@ -35,6 +37,10 @@ export interface Views {
   /** Oldest first. */
   drafts: View<StoredDraft[]>;
   syncStatus: View<SyncStatus>;
+  /** The cached reply of `GET /bounds`. Undefined until a sync has fetched it. */
+  bounds: View<PlausibilityBounds | undefined>;
+  /** The cached reply of `GET /results`. Undefined until a sync has fetched it. */
+  results: View<SiteResults | undefined>;
 }
 
 export interface Credentials {
@@ -67,7 +73,10 @@ export interface Records {
   createRecordId(): string;
   saveDraft(draft: StoredDraft): Promise<void>;
   discardDraft(draftId: string): Promise<void>;
-  /** Validates and stores a new or edited record as pending, and removes its draft, in one commit. */
+  /**
+   * Validates and stores a new or edited record as pending, and removes its draft, in one commit.
+   * An edit that has a draft is accepted even if its record was sent in the meantime.
+   */
   saveRecord(input: RecordInput): Promise<void>;
   deleteRecord(recordId: string): Promise<void>;
   correctRecordTime(recordId: string): Promise<void>;
@@ -103,8 +112,8 @@ export interface ServerApi {
 export interface Device {
   setLanguage(language: Language): Promise<void>;
   setServerUrl(serverUrl: string): Promise<void>;
-  /** The device's time, corrected by the offset learned at sync. If suspect, ask for the date. */
-  readClock(): { nowMs: number; isSuspect: boolean };
+  /** `nowMs` is `deviceMs` corrected by the offset learned at sync. If suspect, ask for the date. */
+  readClock(): { nowMs: number; deviceMs: number; isSuspect: boolean };
 }
 
 export interface Sync {

@@ -23,15 +23,27 @@ export class ClientError extends Error {
   readonly code: ClientErrorCode;
   readonly problem?: Problem;
   readonly rejection?: Rejection;
+  /** The HTTP status of a `problem` or `foreign_reply`. */
+  readonly status?: number;
 
   constructor(
     code: ClientErrorCode,
     message: string,
-    details: { problem?: Problem; rejection?: Rejection; cause?: unknown } = {},
+    details: { problem?: Problem; rejection?: Rejection; status?: number; cause?: unknown } = {},
   ) {
     super(message, { cause: details.cause });
     this.code = code;
     this.problem = details.problem;
     this.rejection = details.rejection;
+    this.status = details.status;
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ClientErrorCode[]): boolean {
+  return error instanceof ClientError && codes.includes(error.code);
+}
+
+/** Whether our server answered with the problem `problemCode`. */
+export function hasProblemCode(error: unknown, problemCode: string): boolean {
+  return error instanceof ClientError && error.problem?.code === problemCode;
 }

@@ -42,6 +42,8 @@ export interface LocalRecord extends RecordUpload {
   rejectReason?: string;
   /** An edit was rejected and the server keeps the version before it. */
   earlierVersionStands?: boolean;
+  /** A restored server lacks its form, site, species or author, and holds it for an admin. */
+  isHeld?: boolean;
   /** For a record rejected for the device's clock: what `correctRecordTime` would set. */
   correctedOccurredAt?: string;
   serverReceivedAt?: string;
@@ -70,7 +72,7 @@ export interface SyncStatus {
   /** The end of the last sync in which every step succeeded. */
   lastSyncAt?: string;
   lastConfigCheckAt?: string;
-  /** Pending and uploading records, and queued withdrawals. */
+  /** Pending and uploading records, and queued withdrawals and mistake reports. */
   pendingCount: number;
   rejectedCount: number;
   /** Rows that could not be read. They stay on disk. */

@@ -1,0 +1,127 @@
+/** Each profile's tokens, and requests made with them to that profile's own server. */
+import type { Tokens } from '@catch/domain/api/auth';
+import { ClientError, hasProblemCode } from '../errors';
+import { parseJson } from '../json';
+import type { Profile } from '../model';
+import { createSerialQueue } from '../serial-queue';
+import type { SecretStore } from '../services';
+import type { Store } from '../store/open-store';
+import { getProfile, updateProfile } from '../store/profiles';
+import { isTokens } from './reply-guards';
+import type { ApiRequest, SendRequest, Transport } from './transport';
+
+export type Sessions = ReturnType<typeof createSessions>;
+
+const getSecretKey = (profileId: string) => `tokens.${profileId}`;
+
+function isUnauthenticated(error: unknown): boolean {
+  return error instanceof ClientError && error.problem?.status === 401;
+}
+
+export function createSessions(store: Store, secrets: SecretStore, transport: Transport) {
+  const cachedTokens = new Map<string, Tokens>();
+  const activeRefreshes = new Map<string, Promise<void>>();
+  /** Orders all access to tokens, so that a slow refresh cannot undo a sign-in or a sign-out. */
+  const enqueue = createSerialQueue();
+
+  async function readTokens(profileId: string): Promise<Tokens | undefined> {
+    if (!cachedTokens.has(profileId)) {
+      const tokens = parseJson((await secrets.getSecret(getSecretKey(profileId))) ?? '');
+      if (isTokens(tokens)) cachedTokens.set(profileId, tokens);
+    }
+    return cachedTokens.get(profileId);
+  }
+
+  async function writeTokens(profileId: string, tokens: Tokens): Promise<void> {
+    cachedTokens.set(profileId, tokens);
+    await secrets.setSecret(getSecretKey(profileId), JSON.stringify(tokens));
+  }
+
+  async function deleteTokens(profileId: string): Promise<Tokens | undefined> {
+    const tokens = await readTokens(profileId);
+    cachedTokens.delete(profileId);
+    await secrets.deleteSecret(getSecretKey(profileId));
+    return tokens;
+  }
+
+  function setSessionState(profileId: string, sessionState: Profile['sessionState']) {
+    return store.commit((transaction) => {
+      if (getProfile(store, profileId).sessionState === sessionState) return;
+      updateProfile(store, transaction, profileId, { sessionState });
+    });
+  }
+
+  async function requireTokens(profileId: string): Promise<Tokens> {
+    const tokens = await readTokens(profileId);
+    if (tokens) return tokens;
+    await setSessionState(profileId, 'expired');
+    throw new ClientError('session_expired', `Profile ${profileId} has no valid tokens.`);
+  }
+
+  /** Replaces `staleTokens`, or deletes them if the server refuses their refresh token. */
+  async function refreshTokens(profileId: string, staleTokens: Tokens): Promise<void> {
+    const sendRequest = transport.createSender(getProfile(store, profileId).serverUrl);
+    const freshTokens = await fetchFreshTokens(sendRequest, staleTokens);
+    await enqueue(async () => {
+      if (cachedTokens.get(profileId) !== staleTokens) return;
+      // Refresh tokens do not rotate, so a failed write only costs a refresh at the next launch.
+      if (freshTokens) await writeTokens(profileId, freshTokens).catch(() => undefined);
+      else await deleteTokens(profileId);
+    });
+  }
+
+  function joinRefresh(profileId: string, staleTokens: Tokens): Promise<void> {
+    const refresh =
+      activeRefreshes.get(profileId) ??
+      refreshTokens(profileId, staleTokens).finally(() => activeRefreshes.delete(profileId));
+    activeRefreshes.set(profileId, refresh);
+    return refresh;
+  }
+
+  async function sendWithRefresh<Reply>(profileId: string, request: ApiRequest<Reply>) {
+    const { serverUrl } = getProfile(store, profileId);
+    const tokens = await enqueue(() => requireTokens(profileId));
+    try {
+      return await transport.createSender(serverUrl, tokens.accessToken)(request);
+    } catch (error) {
+      if (!isUnauthenticated(error)) throw error;
+    }
+    await joinRefresh(profileId, tokens);
+    const freshTokens = await enqueue(() => requireTokens(profileId));
+    return transport.createSender(serverUrl, freshTokens.accessToken)(request);
+  }
+
+  function createSender(profileId: string): SendRequest {
+    return async (request) => {
+      try {
+        return await sendWithRefresh(profileId, request);
+      } catch (error) {
+        if (hasProblemCode(error, 'member_deactivated')) {
+          await setSessionState(profileId, 'deactivated');
+        }
+        throw error;
+      }
+    };
+  }
+
+  return {
+    createSender,
+    storeTokens: (profileId: string, tokens: Tokens) =>
+      enqueue(() => writeTokens(profileId, tokens)),
+    /** Returns the removed tokens. */
+    removeTokens: (profileId: string) => enqueue(() => deleteTokens(profileId)),
+  };
+}
+
+async function fetchFreshTokens(
+  sendRequest: SendRequest,
+  { refreshToken }: Tokens,
+): Promise<Tokens | undefined> {
+  try {
+    const body = { refreshToken };
+    return await sendRequest({ method: 'POST', path: '/auth/refresh', body, isReply: isTokens });
+  } catch (error) {
+    if (isUnauthenticated(error)) return undefined;
+    throw error;
+  }
+}

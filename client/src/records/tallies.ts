@@ -1,0 +1,18 @@
+import { DAY_MS, getLocalDate, MINUTE_MS } from '@catch/domain/time';
+import type { ClientContext } from '../context';
+import type { Profile, Tally } from '../model';
+
+/** Counts the profile's records for the organisation's local day, and for its month so far. */
+export function readTallies(
+  { store, clock }: ClientContext,
+  { id: profileId, organisation: { utcOffsetMinutes } }: Profile,
+): Promise<{ today: Tally; month: Tally }> {
+  const getStartMs = (date: string) => Date.parse(date) - utcOffsetMinutes * MINUTE_MS;
+  const today = getLocalDate(clock.readClock().nowMs, utcOffsetMinutes);
+  const firstOfMonth = today.replace(/\d\d$/, '01');
+  const endMs = getStartMs(today) + DAY_MS;
+  return store.query(async (reader) => ({
+    today: await reader.readTally(profileId, getStartMs(today), endMs),
+    month: await reader.readTally(profileId, getStartMs(firstOfMonth), endMs),
+  }));
+}

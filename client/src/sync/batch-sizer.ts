@@ -1,0 +1,46 @@
+import type { StoredRecord } from '../store/stored-record';
+
+const MAX_BATCH_SIZE = 50;
+
+export type BatchSizer = ReturnType<typeof createBatchSizer>;
+
+/** Halves batches that fail, until a record that fails alone can be set behind the rest. */
+export function createBatchSizer() {
+  let batchSize = MAX_BATCH_SIZE;
+  let canGrow = true;
+  /** Ids of records that failed alone, least recently tried first. */
+  const isolatedIds = new Set<string>();
+
+  function selectIsolatedRecord(candidates: StoredRecord[]): StoredRecord[] {
+    const candidatesById = new Map(candidates.map((record) => [record.upload.id, record]));
+    return [...isolatedIds].flatMap((id) => candidatesById.get(id) ?? []).slice(0, 1);
+  }
+
+  return {
+    startRun(): void {
+      canGrow = true;
+    },
+    selectBatch(candidates: StoredRecord[]): StoredRecord[] {
+      const records = candidates.filter((record) => !isolatedIds.has(record.upload.id));
+      return records.length > 0 ? records.slice(0, batchSize) : selectIsolatedRecord(candidates);
+    },
+    recordSuccess(batch: StoredRecord[]): void {
+      // A record that failed alone and now succeeds shows that the link was at fault.
+      if (batch.some((record) => isolatedIds.has(record.upload.id))) isolatedIds.clear();
+      if (canGrow) batchSize = Math.min(batchSize * 2, MAX_BATCH_SIZE);
+    },
+    recordFailure(batch: StoredRecord[]): void {
+      const [first] = batch;
+      if (first && batch.length === 1) {
+        isolatedIds.delete(first.upload.id);
+        isolatedIds.add(first.upload.id);
+        return;
+      }
+      batchSize = Math.ceil(batch.length / 2);
+      canGrow = false;
+    },
+    resetSize(): void {
+      batchSize = MAX_BATCH_SIZE;
+    },
+  };
+}
