@@ -103,6 +103,8 @@ export interface CatalogueCommands {
 export interface ServerApi {
   /** Sends a Uint8Array as a file and any other body as JSON. A 204 gives undefined. */
   sendRequest<Reply>(method: string, path: string, body?: unknown): Promise<Reply>;
+  /** Like `sendRequest`, but to the server of the next sign-in, and without credentials. */
+  sendPublicRequest<Reply>(method: string, path: string, body?: unknown): Promise<Reply>;
   /** Durable storage of the active profile, for replies to show offline and unfinished admin work. */
   readCache<Value>(key: string): Promise<Value | undefined>;
   /** An undefined `value` deletes the entry. */

@@ -1,12 +1,16 @@
 import type { ServerApi } from './client';
 import type { ClientContext } from './context';
+import { getServerUrl } from './device';
 import { getActiveProfile } from './store/profiles';
 
-export function createServerApi({ store, sessions }: ClientContext): ServerApi {
+export function createServerApi(context: ClientContext): ServerApi {
+  const { store, sessions, transport } = context;
   return {
     async sendRequest(method, path, body) {
       return sessions.createSender(getActiveProfile(store).id)({ method, path, body });
     },
+    sendPublicRequest: (method, path, body) =>
+      transport.createSender(getServerUrl(context))({ method, path, body }),
     async readCache<Value>(key: string) {
       const profileId = getActiveProfile(store).id;
       const value = await store.query((reader) => reader.readCacheEntry(profileId, key));

@@ -13,7 +13,7 @@ export type DiskReader = ReturnType<typeof createDiskReader>;
 
 interface DiskRow extends Required<RowKey> {
   body: string;
-  category?: SqlValue;
+  isOnServer: boolean;
 }
 
 export function getUnreadableKey(table: TableName, { profileId, id = '' }: RowKey): RowKey {
@@ -21,7 +21,8 @@ export function getUnreadableKey(table: TableName, { profileId, id = '' }: RowKe
 }
 
 function convertRow({ profile_id, id, body, category }: SqlRow): DiskRow {
-  return { profileId: String(profile_id), id: String(id), body: String(body), category };
+  const isOnServer = category === 'sent' || category === 'withdrawn';
+  return { profileId: String(profile_id), id: String(id), body: String(body), isOnServer };
 }
 
 function formatPlaceholders(values: unknown[]): string {
@@ -30,7 +31,7 @@ function formatPlaceholders(values: unknown[]): string {
 
 export function createDiskReader(sql: SqlExecutor, memory: MemoryTables) {
   function reportUnreadable(table: TableName, row: DiskRow): void {
-    const isOnServer = row.category === 'sent' || row.category === 'withdrawn';
+    const { isOnServer } = row;
     memory.setRow('unreadable', getUnreadableKey(table, row), JSON.stringify({ isOnServer }));
   }
 

@@ -86,9 +86,9 @@ const REQUIRED_PROPERTIES: { [Kind in DocumentKind]: (keyof Documents[Kind])[] }
   cache: ['value'],
 };
 
-export const PRELOADED_KINDS = (Object.keys(REQUIRED_PROPERTIES) as DocumentKind[]).filter(
-  (kind) => kind !== 'cache',
-);
+export const PRELOADED_KINDS: DocumentKind[] = (
+  Object.keys(REQUIRED_PROPERTIES) as DocumentKind[]
+).filter((kind) => kind !== 'cache');
 
 /** Returns undefined if `body` is unreadable. */
 export function parseDocument<Kind extends DocumentKind>(

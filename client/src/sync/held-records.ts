@@ -29,14 +29,17 @@ export function holdRejectedRecords(context: SyncContext): Promise<void> {
 
 /** A session also ends when a restore removes its member, who then cannot sign in again. */
 export async function holdRecordsOfUnknownAuthor(context: SyncContext): Promise<void> {
-  const { isAuthorKnown } = await postHeldRecords(context, []);
-  if (isAuthorKnown) return;
-  await context.store.visitRecords(context.profileId, (records) =>
-    holdRecords(
-      context,
-      records.filter(({ state }) => state === 'pending' || state === 'sent'),
-    ),
-  );
+  const { store, transport, profileId } = context;
+  const sendRequest = transport.createSender(getProfile(store, profileId).serverUrl);
+  const anonymousContext = { ...context, sendRequest };
+  const reply = await postHeldRecords(anonymousContext, []);
+  if (!('isAuthorKnown' in reply) || reply.isAuthorKnown) return;
+  await store.visitRecords(profileId, (records) => {
+    const standing = records.filter(
+      (record) => ['pending', 'sent'].includes(record.state) || lacksServerReference(record),
+    );
+    return holdRecords(anonymousContext, standing);
+  });
 }
 
 async function holdRecords(context: SyncContext, records: StoredRecord[]): Promise<void> {
@@ -77,7 +80,7 @@ function claimRecords({ store, profileId }: SyncContext, ids: string[]): Promise
 }
 
 function postHeldRecords(context: SyncContext, records: RecordUpload[]): Promise<HeldRecordsReply> {
-  const { store, transport, profileId } = context;
+  const { store, profileId, sendRequest } = context;
   const profile = getProfile(store, profileId);
   const referencedIds = new Set(records.flatMap(listPossibleReferences));
   const isReferenced = ({ id }: { id: string }) => referencedIds.has(id);
@@ -88,7 +91,6 @@ function postHeldRecords(context: SyncContext, records: RecordUpload[]): Promise
     sites: (store.getRow('sites', { profileId })?.content ?? []).filter(isReferenced),
     species: listKnownSpecies(store, profile).filter(isReferenced),
   };
-  const sendRequest = transport.createSender(profile.serverUrl);
   return sendRequest({ method: 'POST', path: '/held-records', body, isReply: isHeldRecordsReply });
 }
 
