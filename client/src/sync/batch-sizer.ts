@@ -1,13 +1,15 @@
 import type { StoredRecord } from '../store/stored-record';
 
 const MAX_BATCH_SIZE = 50;
+/** A failed try at a larger size costs a timeout and a backoff, so growth is slow. */
+const SUCCESSES_BEFORE_GROWTH = 10;
 
 export type BatchSizer = ReturnType<typeof createBatchSizer>;
 
 /** Halves batches that fail, until a record that fails alone can be set behind the rest. */
 export function createBatchSizer() {
   let batchSize = MAX_BATCH_SIZE;
-  let canGrow = true;
+  let successCount = 0;
   /** Ids of records that failed alone, least recently tried first. */
   const isolatedIds = new Set<string>();
 
@@ -17,9 +19,6 @@ export function createBatchSizer() {
   }
 
   return {
-    startRun(): void {
-      canGrow = true;
-    },
     selectBatch(candidates: StoredRecord[]): StoredRecord[] {
       const records = candidates.filter((record) => !isolatedIds.has(record.upload.id));
       return records.length > 0 ? records.slice(0, batchSize) : selectIsolatedRecord(candidates);
@@ -27,17 +26,21 @@ export function createBatchSizer() {
     recordSuccess(batch: StoredRecord[]): void {
       // A record that failed alone and now succeeds shows that the link was at fault.
       if (batch.some((record) => isolatedIds.has(record.upload.id))) isolatedIds.clear();
-      if (canGrow) batchSize = Math.min(batchSize * 2, MAX_BATCH_SIZE);
+      successCount += 1;
+      if (successCount % SUCCESSES_BEFORE_GROWTH === 0) {
+        batchSize = Math.min(batchSize * 2, MAX_BATCH_SIZE);
+      }
     },
     recordFailure(batch: StoredRecord[]): void {
+      successCount = 0;
       const [first] = batch;
-      if (first && batch.length === 1) {
-        isolatedIds.delete(first.upload.id);
-        isolatedIds.add(first.upload.id);
+      if (!first || batch.length > 1) {
+        batchSize = Math.ceil(batch.length / 2);
         return;
       }
-      batchSize = Math.ceil(batch.length / 2);
-      canGrow = false;
+      isolatedIds.delete(first.upload.id);
+      isolatedIds.add(first.upload.id);
+      batchSize = MAX_BATCH_SIZE;
     },
     resetSize(): void {
       batchSize = MAX_BATCH_SIZE;

@@ -110,6 +110,7 @@ function isServerLikelyToAccept({ store, clock, profileId }: SyncContext): boole
   return (
     store.getRow('connectivity')?.isOnline === true &&
     getProfile(store, profileId).sessionState === 'active' &&
+    store.getRow('syncActivity', { profileId })?.failure?.code !== 'timeout' &&
     lastConfigCheckAt !== undefined &&
     clock.readClock().nowMs - Date.parse(lastConfigCheckAt) < RECENT_CONTACT_MS
   );

@@ -13,7 +13,6 @@ export async function uploadOutbox(context: SyncContext): Promise<void> {
   const wasOffered = (record: StoredRecord) => offeredKeys.has(getEntryKey(record));
   let refusal: unknown;
 
-  batchSizer.startRun();
   for (;;) {
     const batch = await claimBatch(context, (record) => !wasOffered(record));
     if (batch.length === 0) break;

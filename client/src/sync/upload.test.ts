@@ -154,7 +154,7 @@ describe('a batch that fails', () => {
     const timeOut: Interceptor = () => new Promise(() => phone.clock.advanceTimers(20_000));
     const isLarge = ({ records }: BatchRequest) => records.length > 10;
     phone.link.intercept(UPLOAD_ROUTE, failBatchesThat(isLarge, timeOut));
-    for (let attempt = 0; attempt < 4; attempt += 1) await reconnect(phone);
+    for (let attempt = 0; attempt < 5; attempt += 1) await reconnect(phone);
     expect(await listServerRecords(admin)).toHaveLength(120);
   });
 
