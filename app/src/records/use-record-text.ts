@@ -1,9 +1,9 @@
 import type { LocalRecord } from '@catch/client/model';
-import type { Species } from '@catch/domain/api/species';
 import { getAnswer, isAnswered, type Answer, type Answers } from '@catch/domain/forms/answers';
 import { getChoiceLabel, getFieldLabel, hasChoices, type FieldDef } from '@catch/domain/forms/form';
 import type { CatchLine } from '@catch/domain/records/record';
 import { sumLineWeights } from '@catch/domain/records/weight';
+import { getSpeciesName } from '@catch/domain/taxonomy/species';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../i18n/formatters';
 import { useCatalogue, useClient, useProfile } from '../state/app-context';
@@ -120,10 +120,4 @@ export function useRecordText() {
 
 function findChoice(field: FieldDef, value: string) {
   return hasChoices(field) ? field.choices?.find((choice) => choice.value === value) : undefined;
-}
-
-function getSpeciesName({ id, localNames, scientificName }: Species, language: string): string {
-  return (
-    localNames[language] || localNames.en || Object.values(localNames)[0] || scientificName || id
-  );
 }

@@ -1,5 +1,5 @@
 import type { LocalRecord } from '@catch/client/model';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Clock from 'lucide-react-native/icons/clock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/layout';
@@ -18,7 +18,7 @@ export function MistakeReports({ reports = [] }: Pick<LocalRecord, 'reports'>) {
         <Notice icon={MessageSquare} message={t('records.report.answer', { answer })} />
       ) : (
         <Tag
-          icon={isSent ? MessageSquare : Hourglass}
+          icon={isSent ? MessageSquare : Clock}
           tone={isSent ? 'info' : 'warning'}
           label={isSent ? t('records.report.waiting') : t('records.report.unsent')}
         />

@@ -1,3 +1,4 @@
+import { MAX_MESSAGE_LENGTH } from '@catch/domain/records/record';
 import { useMutation } from '@tanstack/react-query';
 import Flag from 'lucide-react-native/icons/flag';
 import Send from 'lucide-react-native/icons/send';
@@ -13,7 +14,8 @@ import { ErrorNotice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
 import { Tile } from '../../ui/Tile';
 
-const MAX_DETAILS_LENGTH = 400;
+/** Leaves room in the message for the label of the kind. */
+const MAX_DETAILS_LENGTH = MAX_MESSAGE_LENGTH - 100;
 
 /** Pictures let a monitor who does not write make a report. */
 const MISTAKE_KINDS = [

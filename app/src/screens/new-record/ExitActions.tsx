@@ -1,0 +1,64 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/Dialog';
+import { spacing } from '../../ui/theme';
+import { useIsCompact } from './use-is-compact';
+
+interface ExitActionsProps {
+  isEdit: boolean;
+  /** Discarding would lose something, so it needs confirmation. */
+  hasContent: boolean;
+  onPark: () => void;
+  onDiscard: () => void;
+}
+
+export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActionsProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmDiscard() {
+    setIsConfirming(false);
+    onDiscard();
+  }
+
+  return (
+    <>
+      {hasContent && !isEdit && (
+        <Button
+          variant="header"
+          icon={CirclePause}
+          iconPosition={isCompact ? 'only' : 'start'}
+          label={t('entry.parked.action')}
+          onPress={onPark}
+          style={styles.parkButton}
+        />
+      )}
+      <Button
+        variant="header"
+        icon={X}
+        iconPosition="only"
+        label={t('entry.discard.action')}
+        onPress={hasContent ? () => setIsConfirming(true) : onDiscard}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          destructive
+          title={isEdit ? t('entry.discard.editTitle') : t('entry.discard.title')}
+          message={t('entry.discard.message')}
+          confirmLabel={t('entry.discard.action')}
+          onConfirm={confirmDiscard}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  parkButton: { paddingHorizontal: spacing.xs },
+});

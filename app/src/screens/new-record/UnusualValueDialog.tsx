@@ -1,0 +1,67 @@
+import type { Finding } from '@catch/client/entry/findings';
+import { findLine, findQuestion } from '@catch/client/entry/questions';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/formatters';
+import { Picture } from '../../pictures/Picture';
+import { useRecordText } from '../../records/use-record-text';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { Card, Column, Row } from '../../ui/layout';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { useStepper } from './stepper-context';
+
+interface UnusualValueDialogProps {
+  findings: Finding[];
+  onConfirm: () => void;
+  onChange: () => void;
+}
+
+export function UnusualValueDialog({ findings, onConfirm, onChange }: UnusualValueDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={t('entry.unusual.title')} onClose={onChange}>
+      {findings.map((finding) => (
+        <FindingCard key={finding.id} finding={finding} />
+      ))}
+      <Button large icon={Check} label={t('entry.unusual.confirm')} onPress={onConfirm} />
+      {/* Last, and so nearest to Next, where a double tap must not confirm the value. */}
+      <Button large icon={Pencil} label={t('entry.unusual.change')} onPress={onChange} />
+    </Dialog>
+  );
+}
+
+function FindingCard({ finding: { kind, value, direction, step } }: { finding: Finding }) {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormatters();
+  const { describeLine, formatQuantity } = useRecordText();
+  const { form, resolved } = useStepper();
+  const question = step.kind === 'field' ? findQuestion(resolved, step) : undefined;
+  const line = findLine(resolved, question?.step.lineId);
+  const subject = line && describeLine(form.fields, line.values, resolved.lines.indexOf(line));
+
+  return (
+    <Card>
+      <Row>
+        <Picture name={subject?.picture ?? 'fishers'} />
+        <Column fill gap="xs">
+          <Text variant="heading">
+            {t(`entry.unusual.kinds.${kind}`, {
+              value: question ? formatQuantity(question.field, value) : formatWeight(value, 2),
+              name: subject?.title ?? '',
+            })}
+          </Text>
+          <Tag
+            tone="warning"
+            icon={direction === 'high' ? ArrowUp : ArrowDown}
+            label={t(`entry.unusual.directions.${direction}`)}
+          />
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { listOfferedChoices, type Question } from '@catch/client/entry/questions';
+import { getChoiceLabel } from '@catch/domain/forms/form';
+import { getSpeciesName } from '@catch/domain/taxonomy/species';
+import { useTranslation } from 'react-i18next';
+import { useCatalogue, useClient } from '../../../state/app-context';
+import { useStepper } from '../stepper-context';
+import { SpeciesLookUp } from './SpeciesLookUp';
+import { TilePicker, type PickerProps } from './TilePicker';
+
+/** The tiles of a choice, multiChoice or species question. */
+export function AnswerPicker({ question, ...props }: PickerProps & { question: Question }) {
+  const { language } = useTranslation().i18n;
+  if (question.field.type === 'species') return <SpeciesPicker {...props} />;
+  return (
+    <TilePicker
+      {...props}
+      items={listOfferedChoices(question)}
+      describeItem={(choice) => ({
+        value: choice.value,
+        label: getChoiceLabel(choice, language),
+        picture: choice.icon,
+      })}
+    />
+  );
+}
+
+function SpeciesPicker(props: PickerProps) {
+  const { language } = useTranslation().i18n;
+  const { catalogue } = useClient();
+  const { onAddTaxon } = useStepper();
+  const activeSpecies = useCatalogue().species.filter(({ active }) => active);
+  return (
+    <TilePicker
+      {...props}
+      items={activeSpecies}
+      searchItems={(query) => catalogue.searchSpecies(query)}
+      describeItem={(species) => ({
+        value: species.id,
+        label: getSpeciesName(species, language),
+        qualifier: species.scientificName,
+        picture: species.icon,
+      })}
+      renderSearchFooter={(query) =>
+        onAddTaxon && (
+          <SpeciesLookUp
+            key={query}
+            query={query}
+            onAddTaxon={onAddTaxon}
+            onSelect={props.onSelect}
+          />
+        )
+      }
+    />
+  );
+}

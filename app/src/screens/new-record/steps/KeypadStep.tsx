@@ -1,0 +1,108 @@
+import type { Question } from '@catch/client/entry/questions';
+import type { FieldDef } from '@catch/domain/forms/form';
+import { formatNumberEntry, parseNumberEntry } from '@catch/domain/forms/number-entry';
+import type { RejectionCode } from '@catch/domain/records/rejection';
+import { getNumberRange } from '@catch/domain/records/validate-answer';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../../i18n/formatters';
+import { useRecordText } from '../../../records/use-record-text';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { spacing, tones, typography } from '../../../ui/theme';
+import { useStepper } from '../stepper-context';
+import { Keypad } from './Keypad';
+import { Prompt } from './Prompt';
+import { NextButton, StepFrame, useCurrentLine } from './StepFrame';
+import { useQuestion } from './use-question';
+
+type NumberFault = RejectionCode | 'not_a_number';
+
+export function KeypadStep({ question }: { question: Question }) {
+  const { decimalMark } = useFormatters();
+  const { getLabel, getUnit } = useRecordText();
+  const { goNext } = useStepper();
+  const { prompt, rejection, canSkip, changeAnswer } = useQuestion(question);
+  const currentLine = useCurrentLine();
+  const { field, answer } = question;
+  const [text, setText] = useState(
+    typeof answer === 'number' ? formatNumberEntry(answer, decimalMark) : '',
+  );
+  const isBlank = text.trim() === '';
+  const fault = !isBlank && answer === undefined ? 'not_a_number' : rejection?.code;
+  const visibleFault = isBlank || text === '-' ? undefined : fault;
+
+  function changeText(typedText: string) {
+    setText(typedText.replace(/[.,]/g, decimalMark));
+    changeAnswer(parseNumberEntry(typedText));
+  }
+
+  return (
+    <StepFrame
+      action={
+        <NextButton kind={canSkip && isBlank ? 'skip' : 'next'} disabled={fault !== undefined} />
+      }
+      footer={<RangeMessage field={field} fault={visibleFault} />}
+    >
+      <Column gap="sm" justify="space-between" style={styles.page}>
+        <Prompt {...prompt} />
+        <Keypad
+          label={getLabel(field)}
+          text={text}
+          unit={getUnit(field)}
+          picture={currentLine?.picture}
+          decimalMark={field.type === 'decimal' ? decimalMark : undefined}
+          allowsNegative={getNumberRange(field).min < 0}
+          isInvalid={visibleFault !== undefined}
+          onChangeText={changeText}
+          onSubmit={fault ? undefined : () => goNext()}
+        />
+      </Column>
+    </StepFrame>
+  );
+}
+
+/** Always one line high, so that an error never moves the keys. */
+function RangeMessage({ field, fault }: { field: FieldDef; fault: NumberFault | undefined }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { formatQuantity } = useRecordText();
+  const { min, max } = getNumberRange(field);
+  const range = { min: formatNumber(min), max: formatQuantity(field, max) };
+
+  function describeFault(): string {
+    if (fault === 'not_a_number') return t('entry.number.notNumber');
+    if (fault === 'wrong_type') return t('entry.number.notWhole');
+    if (fault === 'too_many_decimals') return t('entry.number.tooManyDecimals');
+    return t('entry.number.outOfRange', range);
+  }
+
+  const hasRange = field.min !== undefined && field.max !== undefined;
+  return (
+    <Row gap="xs" justify="flex-end" style={styles.message}>
+      {fault ? (
+        <>
+          <Icon
+            icon={CircleAlert}
+            colour={tones.danger.foreground}
+            size={typography.label.lineHeight}
+          />
+          <Text role="alert" variant="label" colour={tones.danger.foreground}>
+            {describeFault()}
+          </Text>
+        </>
+      ) : (
+        hasRange && <Text variant="caption">{t('entry.number.range', range)}</Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Takes back half of the page's padding, so that a three-line prompt fits a screen 640 high.
+  page: { flexGrow: 1, marginVertical: -spacing.sm },
+  message: { minHeight: typography.caption.lineHeight },
+});

@@ -1,0 +1,97 @@
+import { validateDraftTime } from '@catch/client/entry/record-input';
+import { formatInstant, getLocalDate, getLocalTime, MINUTE_MS } from '@catch/domain/time';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../../i18n/formatters';
+import { useRecordText } from '../../../records/use-record-text';
+import { useClient, useProfile } from '../../../state/app-context';
+import { Button } from '../../../ui/Button';
+import { Card, Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { useStepper } from '../stepper-context';
+import { DateTimeDialog, type DateTimePart, type LocalDateTime } from './DateTimeDialog';
+import { Prompt } from './Prompt';
+import { NextButton, StepFrame } from './StepFrame';
+
+export function TimeStep() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { getRejectionReason } = useRecordText();
+  const { device, views } = useClient();
+  const { utcOffsetMinutes } = useProfile().organisation;
+  const { draft, changeDraft } = useStepper();
+  const [editedPart, setEditedPart] = useState<DateTimePart>();
+
+  const clock = device.readClock();
+  const rejection = validateDraftTime(draft, clock);
+  const { occurredAt, configId } = draft;
+  const value =
+    occurredAt === undefined
+      ? undefined
+      : {
+          date: getLocalDate(occurredAt, utcOffsetMinutes),
+          time: getLocalTime(occurredAt, utcOffsetMinutes),
+        };
+  const isToday = !clock.isSuspect && value?.date === getLocalDate(clock.nowMs, utcOffsetMinutes);
+  // A clock that was reset can be years out, so the calendar opens at the last sync.
+  const initialDate = getLocalDate(
+    views.syncStatus.getSnapshot().lastSyncAt ?? clock.nowMs,
+    utcOffsetMinutes,
+  );
+
+  function changeValue({ date, time }: LocalDateTime) {
+    const epochMs = Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
+    setEditedPart(undefined);
+    changeDraft((current) => ({ ...current, occurredAt: formatInstant(epochMs) }));
+  }
+
+  return (
+    <StepFrame
+      action={<NextButton disabled={!value || rejection !== undefined} />}
+      footer={
+        rejection && <Notice tone="danger" message={getRejectionReason({ configId, rejection })} />
+      }
+    >
+      <Prompt picture="date" text={t('entry.time.prompt')} />
+      {value ? (
+        <Card align="center" gap="xs">
+          <Text variant="number">{value.time}</Text>
+          <Text variant="heading" align="center">
+            {isToday
+              ? t('entry.time.today', { date: formatDate(value.date) })
+              : formatDate(value.date)}
+          </Text>
+        </Card>
+      ) : (
+        <Notice tone="warning" message={t('entry.time.clockSuspect')} />
+      )}
+      <Column gap="sm">
+        <Button
+          variant={value ? 'secondary' : 'primary'}
+          icon={CalendarDays}
+          label={value ? t('entry.time.changeDate') : t('entry.time.chooseDate')}
+          onPress={() => setEditedPart('date')}
+        />
+        {value && (
+          <Button
+            icon={Clock}
+            label={t('entry.time.changeTime')}
+            onPress={() => setEditedPart('hour')}
+          />
+        )}
+      </Column>
+      {editedPart && (
+        <DateTimeDialog
+          firstPart={editedPart}
+          value={value}
+          initialDate={initialDate}
+          onChange={changeValue}
+          onClose={() => setEditedPart(undefined)}
+        />
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,92 @@
+/** Holds the draft that is on screen, and writes each change to the device's store. */
+import type { Records, View } from '../client';
+import type { RecordInput } from '../model';
+import { hasAnswers, isEditDraft, type Draft } from './draft';
+import { improvePosition, type LocationFix } from './gps';
+import { createObservable } from './observable';
+
+export interface DraftSessionState {
+  draft: Draft;
+  /** The draft has changed since it was created, or was resumed from the store. */
+  isChanged: boolean;
+  /** `closing` and `closed` ignore changes, which would bring a saved draft back. */
+  phase: 'open' | 'closing' | 'closed';
+  /** The failure of the latest write. `draft` keeps every answer, so a retry loses nothing. */
+  error?: unknown;
+}
+
+/** Each closing command resolves to whether it closed the session, and never rejects. */
+export interface DraftSession extends View<DraftSessionState> {
+  updateDraft: (update: (draft: Draft) => Draft) => void;
+  acceptFix: (fix: LocationFix) => void;
+  saveRecord: (input: RecordInput) => Promise<boolean>;
+  /** Keeps the draft for later if it holds anything to come back to. */
+  parkDraft: () => Promise<boolean>;
+  discardDraft: () => Promise<boolean>;
+}
+
+type DraftStore = Pick<Records, 'saveDraft' | 'discardDraft' | 'saveRecord'>;
+
+export function createDraftSession(
+  store: DraftStore,
+  initialDraft: Draft,
+  isResumed = false,
+): DraftSession {
+  const { getSnapshot, setSnapshot, subscribe } = createObservable<DraftSessionState>({
+    draft: initialDraft,
+    isChanged: isResumed,
+    phase: 'open',
+  });
+
+  function setState(changes: Partial<DraftSessionState>) {
+    setSnapshot({ ...getSnapshot(), ...changes });
+  }
+
+  function setError(error: unknown) {
+    if (error !== getSnapshot().error) setState({ error });
+  }
+
+  function replaceDraft(draft: Draft, isChanged: boolean) {
+    if (getSnapshot().phase !== 'open' || draft === getSnapshot().draft) return;
+    setState({ draft, isChanged });
+    if (isChanged) store.saveDraft(draft).then(() => setError(undefined), setError);
+  }
+
+  async function closeSession(write: () => Promise<void>): Promise<boolean> {
+    if (getSnapshot().phase !== 'open') return false;
+    setState({ phase: 'closing' });
+    try {
+      await write();
+      setState({ phase: 'closed', error: undefined });
+      return true;
+    } catch (error) {
+      setState({ phase: 'open', error });
+      return false;
+    }
+  }
+
+  function discardDraft() {
+    return closeSession(async () => {
+      const { draft, isChanged } = getSnapshot();
+      if (isChanged) await store.discardDraft(draft.id);
+    });
+  }
+
+  return {
+    getSnapshot,
+    subscribe,
+    updateDraft: (update) => replaceDraft(update(getSnapshot().draft), true),
+    acceptFix(fix) {
+      const { draft, isChanged } = getSnapshot();
+      const position = improvePosition(draft.position, fix);
+      if (position !== draft.position) replaceDraft({ ...draft, position }, isChanged);
+    },
+    saveRecord: (input) => closeSession(() => store.saveRecord(input)),
+    parkDraft() {
+      const { draft, isChanged } = getSnapshot();
+      const hasContent = isEditDraft(draft) ? isChanged : hasAnswers(draft);
+      return hasContent ? closeSession(() => store.saveDraft(draft)) : discardDraft();
+    },
+    discardDraft,
+  };
+}

@@ -1,0 +1,68 @@
+/** The order of a draft's steps. */
+import isEqual from 'fast-deep-equal';
+import type { Draft, Step } from './draft';
+import type { EntryForm } from './entry-form';
+import type { Question, ResolvedDraft } from './questions';
+
+/** Lists the steps that Next and Back pass through. Individuals are reached only on request. */
+export function listSteps(form: EntryForm, resolved: ResolvedDraft): Step[] {
+  const { openingQuestions, closingQuestions } = splitTripQuestions(form, resolved);
+  const lineQuestions = resolved.lines.flatMap((line) => line.questions);
+  const catchSteps: Step[] = resolved.asksCatch ? [{ kind: 'catch' }] : [];
+  return [
+    { kind: 'site' },
+    { kind: 'time' },
+    { kind: 'gps' },
+    ...[...openingQuestions, ...lineQuestions].map(({ step }) => step),
+    ...catchSteps,
+    ...closingQuestions.map(({ step }) => step),
+    { kind: 'review' },
+  ];
+}
+
+export function findStepIndex(steps: Step[], step: Step): number {
+  return steps.findIndex((candidate) => isEqual(candidate, step));
+}
+
+/** A question is incomplete if its answer is invalid, or it was neither answered nor skipped. */
+export function isQuestionIncomplete(
+  form: EntryForm,
+  { field, answer, isSkipped }: Question,
+): boolean {
+  return (answer === undefined && !isSkipped) || form.validateAnswer(field, answer) !== undefined;
+}
+
+/** Returns the first step that still needs the monitor, or undefined if the draft is complete. */
+export function findIncompleteStep(
+  form: EntryForm,
+  draft: Draft,
+  resolved: ResolvedDraft,
+): Step | undefined {
+  if (draft.landingSiteId === undefined) return { kind: 'site' };
+  if (draft.occurredAt === undefined) return { kind: 'time' };
+
+  const findIncompleteQuestion = (questions: Question[]) =>
+    questions.find((question) => isQuestionIncomplete(form, question));
+  const { openingQuestions, closingQuestions } = splitTripQuestions(form, resolved);
+  const catchQuestions = resolved.lines
+    .flatMap((line) => [line, ...line.individuals])
+    .flatMap((group) => group.questions);
+  const incompleteQuestion = findIncompleteQuestion([...openingQuestions, ...catchQuestions]);
+  if (incompleteQuestion) return incompleteQuestion.step;
+  if (resolved.asksCatch && !draft.isCatchFinished) return { kind: 'catch' };
+  return findIncompleteQuestion(closingQuestions)?.step;
+}
+
+/** From 0 to 1. The whole catch counts as one step, so a new line never moves the bar back. */
+export function getProgress(form: EntryForm, { step }: Draft, resolved: ResolvedDraft): number {
+  const tripSteps = listSteps(form, { ...resolved, lines: [] });
+  const tripStep: Step = 'lineId' in step ? { kind: 'catch' } : step;
+  return (findStepIndex(tripSteps, tripStep) + 1) / tripSteps.length;
+}
+
+function splitTripQuestions({ closingFields }: EntryForm, { questions }: ResolvedDraft) {
+  return {
+    openingQuestions: questions.filter(({ field }) => !closingFields.has(field)),
+    closingQuestions: questions.filter(({ field }) => closingFields.has(field)),
+  };
+}
