@@ -1,13 +1,13 @@
 /** The sync protocol between a device and the server. */
 import { Type, type Static, type TSchema } from 'typebox';
-import type { FormConfig } from '../forms/form';
 import type { Rejection, RejectionCode } from '../records/rejection';
 import type { MistakeReport, RecordUpload } from '../records/record';
 import { CatchRecordSchema, MistakeReportSchema, RawUpload } from './catch-record';
 import { allowNull, Instant, Uuid } from './common';
+import { FormConfigSchema } from './forms';
 import { Role } from './members';
-import type { LandingSite } from './sites';
-import type { Species } from './species';
+import { LandingSite } from './sites';
+import { Species } from './species';
 
 /**
  * Opaque marker of one state of a member's records on the server. A device sends the newest one
@@ -135,14 +135,22 @@ export type RecordCheckReply = Static<typeof RecordCheckReply>;
  * Body of `POST /held-records`: records whose form, site, species or author a restored server
  * lacks, with the device's copies of those. They wait for an admin to accept them.
  */
-export interface HeldRecordsRequest {
-  authorProof: string;
+export const RawHeldRecords = Type.Object({
+  authorProof: Type.String(),
+  records: RawBatch.properties.records,
+  configs: Type.Array(FormConfigSchema),
+  sites: Type.Array(LandingSite),
+  species: Type.Array(Species),
+});
+export type RawHeldRecords = Static<typeof RawHeldRecords>;
+
+/** A well-formed `RawHeldRecords`. */
+export interface HeldRecordsRequest extends RawHeldRecords {
   records: RecordUpload[];
-  configs: FormConfig[];
-  sites: LandingSite[];
-  species: Species[];
 }
 
-export interface HeldRecordsReply {
-  held: string[];
-}
+export const HeldRecordsReply = Type.Object({
+  held: Type.Array(Uuid),
+  isAuthorKnown: Type.Boolean({ description: 'Whether the server has the member.' }),
+});
+export type HeldRecordsReply = Static<typeof HeldRecordsReply>;

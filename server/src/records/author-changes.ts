@@ -1,4 +1,4 @@
-/** What an author's upload, withdrawal or mistake report does to a record. Each is idempotent. */
+/** What an author's upload, withdrawal or mistake report does to a record. */
 import type { Receipt } from '@catch/domain/api/sync';
 import { isWithinDuplicateWindow } from '@catch/domain/records/duplicate';
 import type { MistakeReport } from '@catch/domain/records/record';
@@ -103,8 +103,10 @@ function findTwinId(changes: ChangeSet, content: ContentColumns): string | null 
   return twin?.id ?? null;
 }
 
-/** Call once for each record, when both it and its withdrawal have arrived. */
-export function applyWithdrawal(changes: ChangeSet, row: RecordRow): void {
+/** Not idempotent: `saveWithdrawals` says which withdrawals to apply. */
+export function applyWithdrawal(changes: ChangeSet, id: string): void {
+  const row = changes.getRow(id);
+  if (!row) return;
   if (row.corrected) {
     changes.updateRow(row, { needsReview: true }, { action: 'lateWithdrawal' });
     return;

@@ -3,15 +3,20 @@ import type { BatchReply, RawBatch, RecordsRevision } from '@catch/domain/api/sy
 import type { MistakeReport } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
 import type { Queries } from '../database/connect';
-import { applyReport, applyUpload } from './author-changes';
+import { applyReport, applyUpload, applyWithdrawal } from './author-changes';
 import { ChangeSet, type ChangeContext } from './change-set';
 import { checkUploads, type CheckedUpload } from './check-uploads';
 import { isUuid, parseReport } from './parse-input';
 import type { Author } from './record-rows';
-import { ConcurrentInsertError, loadRows, lockAuthor, saveChanges } from './record-store';
+import {
+  ConcurrentInsertError,
+  loadRows,
+  lockAuthor,
+  saveChanges,
+  saveWithdrawals,
+} from './record-store';
 import type { RecordServices } from './record-services';
 import { formatRevision, readRevision } from './revision-log';
-import { applyWithdrawals } from './withdrawals';
 
 interface CheckedBatch {
   uploads: CheckedUpload[];
@@ -50,7 +55,7 @@ export async function ingestBatch(
   };
 }
 
-export async function storeBatch(
+async function storeBatch(
   transaction: Queries,
   context: ChangeContext,
   batch: CheckedBatch,
@@ -58,38 +63,48 @@ export async function storeBatch(
   const { author } = context;
   await lockAuthor(transaction, author);
   const previousRevision = await readRevision(transaction, author, [batch.claimedRevision]);
-  const storedRows = await loadBatchRows(transaction, author, batch);
-  const storedIds = new Set(storedRows.map((row) => row.id));
+  const contents = batch.uploads.flatMap((upload) => upload.content ?? []);
+  const storedRows = await loadRows(transaction, author.orgId, listRecordIds(batch), contents);
   const changes = new ChangeSet(context, storedRows);
+  const unstoredIds = contents.map(({ id }) => id).filter((id) => !changes.getRow(id));
+  const idsToWithdraw = await saveWithdrawals(
+    transaction,
+    author,
+    batch.withdrawalIds,
+    unstoredIds,
+  );
 
-  const results = batch.uploads.map((upload) => applyUpload(changes, upload));
-  const hasWithdrawals = await applyWithdrawals(transaction, changes, {
-    requestedIds: batch.withdrawalIds,
-    insertedIds: [...changes.changedRows.keys()].filter((id) => !storedIds.has(id)),
-  });
-  const reported = batch.reports.filter((report) => applyReport(changes, report));
+  const { results, reported } = applyBatch(changes, batch, idsToWithdraw);
   const mustPull = markUnexpectedRows(changes, batch.withdrawalIds);
 
-  const hasChanges = hasWithdrawals || changes.changedRows.size > 0;
+  const hasChanges = idsToWithdraw.length > 0 || changes.changedRows.size > 0;
   const revision = hasChanges
     ? await saveChanges(transaction, changes, previousRevision)
     : previousRevision;
   return {
     results,
-    reported: reported.map((report) => report.id),
+    reported,
     previousRevision: formatRevision(mustPull ? revision : previousRevision),
     revision: formatRevision(revision),
   };
 }
 
-function loadBatchRows(transaction: Queries, { orgId }: Author, batch: CheckedBatch) {
-  const ids = [
-    ...batch.uploads.map((upload) => upload.submittedId).filter((id) => isUuid(id)),
-    ...batch.withdrawalIds,
-    ...batch.reports.map((report) => report.recordId),
+function listRecordIds({ uploads, withdrawalIds, reports }: CheckedBatch): string[] {
+  return [
+    ...uploads.map((upload) => upload.submittedId).filter((id) => isUuid(id)),
+    ...withdrawalIds,
+    ...reports.map((report) => report.recordId),
   ];
-  const contents = batch.uploads.flatMap((upload) => upload.content ?? []);
-  return loadRows(transaction, orgId, ids, contents);
+}
+
+function applyBatch(changes: ChangeSet, batch: CheckedBatch, idsToWithdraw: string[]) {
+  const unstoredIds = idsToWithdraw.filter((id) => !changes.getRow(id));
+  // Stored records are withdrawn first, so that one deleted and entered again is no duplicate.
+  for (const id of idsToWithdraw) applyWithdrawal(changes, id);
+  const results = batch.uploads.map((upload) => applyUpload(changes, upload));
+  for (const id of unstoredIds) applyWithdrawal(changes, id);
+  const storedReports = batch.reports.filter((report) => applyReport(changes, report));
+  return { results, reported: storedReports.map((report) => report.id) };
 }
 
 /**

@@ -56,7 +56,10 @@ export class ConcurrentInsertError extends ProblemError {
 }
 
 /** Serialises the writers of one author's records, so that revisions commit in sequence. */
-export async function lockAuthor(transaction: Queries, { memberId }: Author): Promise<void> {
+export async function lockAuthor(
+  transaction: Queries,
+  { memberId }: Pick<Author, 'memberId'>,
+): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtextextended(${memberId}, 0))`.execute(transaction);
 }
 
@@ -85,6 +88,31 @@ export async function loadRows(
       LIMIT 2
     ) AS stored`.execute(queries);
   return rows;
+}
+
+/**
+ * Stores the withdrawals of `requestedIds`, and returns the ids whose withdrawal has yet to be
+ * applied: the new ones, and earlier ones among `unstoredIds`. A retry is therefore never applied
+ * again, which would undo an admin's restore.
+ */
+export async function saveWithdrawals(
+  transaction: Queries,
+  { orgId, memberId }: Author,
+  requestedIds: string[],
+  unstoredIds: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ recordId: string }>`
+    WITH added AS (
+      INSERT INTO record_withdrawals (org_id, member_id, record_id)
+      SELECT ${orgId}, ${memberId}, unnest(${requestedIds}::uuid[])
+      ON CONFLICT DO NOTHING RETURNING record_id
+    )
+    SELECT record_id FROM added
+    UNION
+    SELECT record_id FROM record_withdrawals
+    WHERE org_id = ${orgId} AND member_id = ${memberId} AND record_id = ANY (${unstoredIds})
+  `.execute(transaction);
+  return rows.map((row) => row.recordId);
 }
 
 /** Writes the rows, their history and their changed days as the revision after `revision`. */

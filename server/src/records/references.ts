@@ -1,13 +1,11 @@
 /** Looks up the forms, sites and species that some records name. */
-import type { RawUpload } from '@catch/domain/api/catch-record';
+import type { RawAnswers, RawUpload } from '@catch/domain/api/catch-record';
 import type { RecordVersion } from '@catch/domain/records/record';
 import type { Rejection } from '@catch/domain/records/rejection';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
+import { adoptSpecies } from '../species/adopt-species';
 import type { CompiledForm, FormCache } from './form-cache';
-
-/** An AphiaID or a UUID. */
-const SPECIES_ID_PATTERN = /^[0-9a-f-]{1,36}$/;
 
 type ReferringRecord = Pick<RawUpload, 'configId' | 'landingSiteId' | 'values' | 'lines'>;
 
@@ -33,11 +31,7 @@ export async function loadReferences(
   const namedSpeciesIds = records.flatMap((record) =>
     listSpeciesIds(record, forms.get(record.configId)?.speciesKeys ?? []),
   );
-  const speciesIds = await findSpeciesIds(
-    queries,
-    orgId,
-    [...new Set(namedSpeciesIds)].filter((id) => SPECIES_ID_PATTERN.test(id)),
-  );
+  const speciesIds = await adoptSpecies(queries, orgId, namedSpeciesIds);
 
   function validateAnswers(record: RecordVersion): Rejection | undefined {
     const form = forms.get(record.configId);
@@ -64,26 +58,12 @@ function findFormsAndSites(queries: Queries, orgId: string, records: ReferringRe
     .executeTakeFirstOrThrow();
 }
 
-async function findSpeciesIds(queries: Queries, orgId: string, ids: string[]) {
-  const rows = await queries
-    .selectFrom('species')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where(sql<boolean>`id = ANY (${ids})`)
-    .execute();
-  return new Set(rows.map((row) => row.id));
+function listSpeciesIds(record: ReferringRecord, speciesKeys: string[]): string[] {
+  return listAnswerSets(record)
+    .flatMap((answers) => speciesKeys.map((key) => answers[key]))
+    .filter((answer) => typeof answer === 'string');
 }
 
-export function listSpeciesIds(
-  { values, lines }: ReferringRecord,
-  speciesKeys: string[],
-): string[] {
-  const lineAnswerSets = (lines ?? []).flatMap((line) => [
-    line.values,
-    ...(line.individuals ?? []),
-  ]);
-  const answerSets = [values, ...lineAnswerSets];
-  return speciesKeys
-    .flatMap((key) => answerSets.map((answers) => answers[key]))
-    .filter((answer) => typeof answer === 'string');
+export function listAnswerSets({ values, lines }: ReferringRecord): RawAnswers[] {
+  return [values, ...(lines ?? []).flatMap((line) => [line.values, ...(line.individuals ?? [])])];
 }

@@ -1,6 +1,7 @@
 import type { Api } from '../http/api';
 import type { ServerServices } from '../services';
 import { FormCache } from './form-cache';
+import { registerHeldRoutes } from './held/routes';
 import { registerReadRoutes } from './read-routes';
 import { registerReviewRoutes } from './review-routes';
 import { registerSyncRoutes } from './sync-routes';
@@ -11,4 +12,5 @@ export function registerRecordRoutes(api: Api, services: ServerServices): void {
   registerSyncRoutes(api, recordServices);
   registerReadRoutes(api, recordServices);
   registerReviewRoutes(api, recordServices);
+  registerHeldRoutes(api, recordServices);
 }

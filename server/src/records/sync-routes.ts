@@ -14,15 +14,13 @@ import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
+import { assertBatchSize, RECORDS_BODY_LIMIT_BYTES } from './batch-limits';
 import { ingestBatch } from './ingest';
 import { findMissingIds, pullChanges } from './pull-changes';
 import type { RecordServices } from './record-services';
 import { loadRows } from './record-store';
 import { formatRevision, readRevision } from './revision-log';
 import { readSyncManifest } from './sync-manifest';
-
-/** Applies after decompression. */
-export const RECORDS_BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 
 export function registerSyncRoutes(api: Api, services: RecordServices): void {
   const { queries } = services;
@@ -113,10 +111,4 @@ export function registerSyncRoutes(api: Api, services: RecordServices): void {
       return { missing, revision: formatRevision(revision) };
     },
   );
-}
-
-function assertBatchSize({ records, withdrawals = [], reports = [] }: RawBatch): void {
-  if (Math.max(records.length, withdrawals.length, reports.length) > MAX_BATCH_SIZE) {
-    throw new ProblemError('too_large', `Each list holds at most ${MAX_BATCH_SIZE} items.`);
-  }
 }

@@ -1,9 +1,13 @@
+import type { RawUpload } from '@catch/domain/api/catch-record';
 import type { HistoryEntry } from '@catch/domain/api/records';
+import type { RawHeldRecords } from '@catch/domain/api/sync';
 import type { Answers } from '@catch/domain/forms/answers';
 import type { CatchLine, GpsStatus, MistakeReport, RecordFlag } from '@catch/domain/records/record';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export type HistoryEvent = Pick<HistoryEntry, 'action' | 'reason' | 'before' | 'after'>;
+
+export type Definitions = Pick<RawHeldRecords, 'configs' | 'sites' | 'species'>;
 
 export interface RecordTables {
   records: {
@@ -60,6 +64,28 @@ export interface RecordTables {
   /** Every withdrawal received, so that one applies once, and even before its record arrives. */
   recordWithdrawals: { orgId: string; memberId: string; recordId: string };
   recordRevisions: { orgId: string; memberId: string; sequence: number; token: string };
+  /** Records that wait for an admin, because a restored server lacks something that they name. */
+  heldRecords: {
+    orgId: string;
+    memberId: string;
+    id: string;
+    authorName: string;
+    occurredAt: string;
+    updatedAt: string;
+    sizeBytes: number;
+    upload: JSONColumnType<RawUpload>;
+    /** Why the last attempt to accept it failed. */
+    rejectReason: string | null;
+  };
+  /** The device's copies of the forms, sites and species that held records name. */
+  heldDefinitions: {
+    orgId: string;
+    memberId: string;
+    kind: keyof Definitions;
+    id: string;
+    sizeBytes: number;
+    definition: JSONColumnType<object>;
+  };
   /** Days whose totals are stale. Written in the transaction that changes a record. */
   changedDays: { orgId: string; localDate: string };
 }

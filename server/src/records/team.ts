@@ -18,8 +18,9 @@ export async function readTeamActivity(
     .selectFrom('members')
     .leftJoin(selectMonthCounts(queries, admin, month).as('counts'), 'memberId', 'members.id')
     .select(['members.id as memberId', 'displayName', 'status', 'daysWorked', 'recordCount'])
-    .select(({ selectFrom }) =>
-      selectFrom('sessions')
+    .select((builder) =>
+      builder
+        .selectFrom('sessions')
         .select(({ fn }) => fn.max('lastUsedAt').as('lastUsedAt'))
         .whereRef('sessions.accountId', '=', 'members.accountId')
         .as('lastSeenAt'),

@@ -92,7 +92,7 @@ CREATE TABLE held_records (
   updated_at timestamptz NOT NULL,
   size_bytes integer NOT NULL,
   upload json NOT NULL,
-  rejection json,
+  reject_reason text,
   PRIMARY KEY (org_id, member_id, id)
 );
 

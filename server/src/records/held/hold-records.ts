@@ -1,0 +1,68 @@
+import type { RawUpload } from '@catch/domain/api/catch-record';
+import type { RawHeldRecords } from '@catch/domain/api/sync';
+import { sql } from 'kysely';
+import type { Author } from '../../auth/author-proof';
+import type { Queries } from '../../database/connect';
+import { ProblemError } from '../../http/problems';
+import { getSubmittedId, parseUpload } from '../parse-input';
+import { lockAuthor } from '../record-store';
+import { saveDefinitions } from './definitions';
+
+/** About 25,000 ordinary records. It bounds what an author proof alone can store. */
+export const MAX_HELD_BYTES_PER_AUTHOR = 20 * 1024 * 1024;
+
+/** Returns the ids that are now held. A malformed record is left out. */
+export async function holdRecords(
+  queries: Queries,
+  author: Author,
+  request: RawHeldRecords,
+): Promise<string[]> {
+  const parsedUploads = request.records.map((input) => parseUpload(input).rawUpload);
+  const uploads = parsedUploads.filter((upload) => upload !== undefined);
+  if (uploads.length === 0) return [];
+
+  await queries.transaction().execute(async (transaction) => {
+    await lockAuthor(transaction, author);
+    for (const upload of uploads) await saveNewestVersion(transaction, author, upload);
+    await saveDefinitions(transaction, author, request, uploads);
+    await assertWithinQuota(transaction, author);
+  });
+  return request.records.filter((_input, index) => parsedUploads[index]).map(getSubmittedId);
+}
+
+async function saveNewestVersion(transaction: Queries, author: Author, upload: RawUpload) {
+  const uploadJson = JSON.stringify(upload);
+  const columns = {
+    authorName: author.displayName,
+    occurredAt: upload.occurredAt,
+    updatedAt: upload.updatedAt,
+    sizeBytes: Buffer.byteLength(uploadJson),
+    upload: uploadJson,
+    rejectReason: null,
+  };
+  await transaction
+    .insertInto('heldRecords')
+    .values({ ...columns, orgId: author.orgId, memberId: author.memberId, id: upload.id })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['orgId', 'memberId', 'id'])
+        .doUpdateSet(columns)
+        .where('heldRecords.updatedAt', '<', upload.updatedAt),
+    )
+    .execute();
+}
+
+async function assertWithinQuota(transaction: Queries, { orgId, memberId }: Author) {
+  const sumBytes = (table: string) => sql`(
+    SELECT coalesce(sum(size_bytes), 0) FROM ${sql.table(table)}
+    WHERE org_id = ${orgId} AND member_id = ${memberId})`;
+  const { sizeBytes } = await transaction
+    .selectNoFrom(
+      sql<number>`${sumBytes('heldRecords')} + ${sumBytes('heldDefinitions')}`.as('sizeBytes'),
+    )
+    .executeTakeFirstOrThrow();
+  if (sizeBytes > MAX_HELD_BYTES_PER_AUTHOR) {
+    const detail = `An author's held records may take at most ${MAX_HELD_BYTES_PER_AUTHOR} bytes.`;
+    throw new ProblemError('too_large', detail);
+  }
+}
