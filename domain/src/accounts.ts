@@ -52,3 +52,11 @@ export function normaliseEmail(email: string): string {
 export function getDefaultDisplayName(email: string): string {
   return email.slice(0, Math.min(email.indexOf('@'), DISPLAY_NAME_LENGTH.maxLength));
 }
+
+/** Returns one name for each line that is not blank. */
+export function parseNameList(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .filter((name) => name !== '');
+}

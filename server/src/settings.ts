@@ -5,8 +5,6 @@ import ipaddr from 'ipaddr.js';
 type Environment = Record<string, string | undefined>;
 
 const MIN_SECRET_LENGTH = 32;
-/** Refuses a secret made by repeating a few characters. 32 random hex digits pass. */
-const MIN_DISTINCT_SECRET_CHARACTERS = 8;
 const MAX_PORT = 65_535;
 const NAMED_PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -23,8 +21,7 @@ const SETTING_RULES = {
   },
   AUTH_SECRET: {
     expected: `${MIN_SECRET_LENGTH} or more random characters, as from "openssl rand -base64 32"`,
-    isValid: (value) =>
-      value.length >= MIN_SECRET_LENGTH && new Set(value).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+    isValid: (value) => value.length >= MIN_SECRET_LENGTH,
   },
   SMTP_URL: {
     expected: 'a URL such as smtps://USER:PASSWORD@HOST:465',

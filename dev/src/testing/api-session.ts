@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CountryPreset } from '@catch/domain/accounts';
 import type { Tokens } from '@catch/domain/api/auth';
 import type { Membership } from '@catch/domain/api/members';
+import type { Mail } from '@catch/server/services';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -97,6 +98,32 @@ export async function enrolMonitor(
   const code = await issueCard(admin, displayName);
   const tokens = await createApiSession(admin.serverUrl).fetchBody<Tokens>('POST', '/auth/redeem', {
     code,
+  });
+  return openMemberSession(admin.serverUrl, tokens);
+}
+
+/** Returns the code in the newest of `messages` that was sent to `email`. */
+export function findMailedCode(messages: Mail[], email: string): string {
+  const message = messages.findLast(({ to }) => to === email);
+  const code = /code=([\w-]+)/.exec(message?.text ?? '')?.[1];
+  if (!code) throw new Error(`No mail to ${email} holds a code.`);
+  return code;
+}
+
+export function createEmailAddress(): string {
+  return `member-${randomUUID()}@example.org`;
+}
+
+/** Invites a member, and redeems the code that arrives in `messages`. */
+export async function enrolByMail(
+  admin: ApiSession,
+  messages: Mail[],
+  { email = createEmailAddress(), role = 'monitor' } = {},
+): Promise<MemberSession> {
+  await admin.fetchBody('POST', '/members', { email, role });
+  const tokens = await createApiSession(admin.serverUrl).fetchBody<Tokens>('POST', '/auth/redeem', {
+    code: findMailedCode(messages, email),
+    password: TEST_PASSWORD,
   });
   return openMemberSession(admin.serverUrl, tokens);
 }

@@ -8,20 +8,24 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { problem } = classifyError(error);
+  const { problem } = classifyError(error, request);
   if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
   if (problem.retryAfterSeconds) void reply.header('retry-after', problem.retryAfterSeconds);
   void reply.status(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
-function classifyError(error: FastifyError | ProblemError): ProblemError {
+function classifyError(error: FastifyError | ProblemError, request: FastifyRequest): ProblemError {
   if (error instanceof ProblemError) return error;
   if (isUnstorableValueError(error)) {
     return new ProblemError('malformed_request', `A value cannot be stored: ${error.message}`);
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 404) return new ProblemError('not_found');
-  if (statusCode === 413) return new ProblemError('too_large', message);
+  if (statusCode === 413)
+    return new ProblemError(
+      'too_large',
+      `The body exceeds ${request.routeOptions.bodyLimit} bytes.`,
+    );
   if (statusCode === 415) return new ProblemError('unsupported_media_type', message);
   if (statusCode < 500) return new ProblemError('malformed_request', message);
   if (isTransientDatabaseError(error))

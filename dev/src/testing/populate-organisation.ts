@@ -1,0 +1,58 @@
+/** An organisation with one of everything, for tests that try every route. */
+import { randomUUID } from 'node:crypto';
+import type { LandingSite } from '@catch/domain/api/sites';
+import type { Species } from '@catch/domain/api/species';
+import type { BatchReply } from '@catch/domain/api/sync';
+import type { FormConfig } from '@catch/domain/forms/form';
+import { DAY_MS, formatInstant } from '@catch/domain/time';
+import { generateSecret, hashSecret } from '@catch/server/auth/secrets';
+import { runAggregation } from '@catch/server/summary/aggregation';
+import { generateLanding } from '../demo/generate-landing';
+import { createRandom } from '../random';
+import { enrolMonitor, registerOrganisation, type MemberSession } from './api-session';
+import type { TestServer } from './test-server';
+
+/** Every name in the organisation is `name`. */
+export async function populateOrganisation(server: TestServer, name: string) {
+  const admin = await registerOrganisation(server.url, { name });
+  const monitor = await enrolMonitor(admin, name);
+  const site = await admin.fetchBody<LandingSite>('POST', '/sites', { name });
+  const species = await admin.fetchBody<Species>('POST', '/species', { localNames: { en: name } });
+  const share = await admin.fetchBody<{ id: string }>('POST', '/report-shares', {
+    name,
+    filters: {},
+  });
+  const sessions = await admin.fetchBody<{ id: string }[]>(
+    'GET',
+    `/members/${monitor.member.id}/sessions`,
+  );
+  const readKey = await createReadKey(server, admin.organisation.id, name);
+  const record = await uploadLanding(monitor, site, server.clock.now() - 2 * DAY_MS);
+  await runAggregation(server.services);
+
+  const rows = [monitor.member, site, species, share, readKey, record, ...sessions];
+  const knownIds = [record.configId, ...rows.map(({ id }) => id)];
+  return { admin, monitor, readKey: readKey.key, knownIds };
+}
+
+export async function uploadLanding(author: MemberSession, site: LandingSite, occurredMs: number) {
+  const config = await author.fetchBody<FormConfig>('GET', '/config');
+  const species = await author.fetchBody<Species[]>('GET', '/species');
+  const record = generateLanding({ random: createRandom(1), config, site, species }, occurredMs);
+  const { results } = await author.fetchBody<BatchReply>('POST', '/records:batch', {
+    records: [record],
+  });
+  if (results[0]?.status !== 'sent')
+    throw new Error(`The upload failed: ${JSON.stringify(results)}`);
+  return record;
+}
+
+async function createReadKey({ database, clock }: TestServer, orgId: string, name: string) {
+  const id = randomUUID();
+  const key = generateSecret();
+  await database.queries
+    .insertInto('readKeys')
+    .values({ orgId, id, name, keyHash: hashSecret(key), createdAt: formatInstant(clock.now()) })
+    .execute();
+  return { id, key };
+}
