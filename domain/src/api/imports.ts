@@ -1,13 +1,16 @@
 import { Type, type Static } from 'typebox';
-import type { FieldDef } from '../forms/form';
 import { MAX_IMPORT_MEGABYTES } from '../imports/limits';
 import type { ImportNote } from '../imports/notes';
 import { QUESTION_ROLES, SITE_COLUMN_ROLES, SPECIES_COLUMN_ROLES } from '../imports/roles';
 import { Latitude, Longitude, TranslationsSchema } from './common';
+import { FieldDefSchema } from './forms';
 
-export const IMPORT_DESCRIPTION =
-  `Send the file's bytes as application/octet-stream, up to ${MAX_IMPORT_MEGABYTES} MB. ` +
-  'A 413 or 422 problem names its cause in `note`. Nothing is stored.';
+/** The part of a route's schema that every import shares. */
+export const UPLOAD_SCHEMA = {
+  description: `Stores nothing. A file may hold ${MAX_IMPORT_MEGABYTES} MB. A 413 or 422 names its cause in "note".`,
+  consumes: ['application/octet-stream'],
+  body: Type.Unknown({ description: "The file's bytes." }),
+};
 
 const Notes = Type.Array(
   Type.Unsafe<ImportNote>(
@@ -124,7 +127,7 @@ const ImportedQuestion = Type.Object({
 export type ImportedQuestion = Static<typeof ImportedQuestion>;
 
 export const FormImport = Type.Object({
-  fields: Type.Array(Type.Unsafe<FieldDef>({ type: 'object', additionalProperties: true })),
+  fields: Type.Array(FieldDefSchema),
   notes: Notes,
   questions: Type.Array(ImportedQuestion),
   suggestedMapping: Mapping,

@@ -18,6 +18,8 @@ const FILE_MESSAGES = {
   column_missing: 'The sheet has no column "{{name}}".',
   survey_missing: 'This is not an XLSForm: it has no sheet named "survey".',
   no_questions: 'The form has no question that can be imported.',
+  group_unbalanced: '"{{type}}" has no matching begin or end. Add the missing row.',
+  too_many_questions: 'The form has more than {{max}} questions. Shorten it.',
   too_many_choices: 'The questions have more than {{max}} choices in all. Shorten the lists.',
 };
 
@@ -48,12 +50,9 @@ const FORM_MESSAGES = {
   metadata_skipped: '"{{name}}" was left out: each record has its own time, place and author.',
   calculation_skipped: '"{{name}}" was left out: it is calculated or read-only.',
   never_asked: '"{{name}}" was left out: it is disabled, or its condition is never true.',
-  question_limit: '"{{name}}" was left out: a form holds at most {{max}} questions.',
   type_missing: 'The row has no type, and was left out.',
-  group_unbalanced: '"{{type}}" has no matching begin or end. Add the missing row.',
   asked_as_text: '"{{name}}" is asked as text: the app has no question of type "{{type}}".',
   choices_missing: '"{{name}}" is asked as text: its list "{{list}}" is not in this file.',
-  choice_limit: '"{{name}}" is asked as text: it has more than {{max}} choices.',
   choice_merged: 'The choice "{{value}}" of "{{name}}" is repeated, and is offered once.',
   choice_renamed: 'The choice "{{value}}" of "{{name}}" is stored as "{{key}}".',
   choice_never_offered: 'The choice "{{value}}" was left out of "{{name}}" by its filter.',
@@ -78,6 +77,9 @@ const FORM_MESSAGES = {
   repeat_flattened:
     'Only the catch repeats, so the questions of "{{name}}" are optional and asked once.',
   moved_to_lines: '"{{name}}" is now asked for each line of the catch.',
+  moved_to_individuals: '"{{name}}" is now asked for each measured individual.',
+  group_empty: 'The group "{{name}}" was left out: none of its questions was imported.',
+  group_title_skipped: 'The title of the group "{{name}}" is not shown. Its questions are kept.',
   order_changed: '"{{name}}" is now asked before the repeat that it followed.',
   replaced_by_step: '"{{name}}" is replaced by the app\'s own step, without its rules.',
   fixed_key: '"{{name}}" counts in totals and reports as "{{key}}".',

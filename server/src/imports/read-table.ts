@@ -1,4 +1,5 @@
 /** Reads the bytes of a CSV or an xlsx workbook as sheets of text. */
+import { MAX_IMPORT_BYTES } from '@catch/domain/imports/limits';
 import { ImportError } from './import-error';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
@@ -20,6 +21,7 @@ export async function readTable(bytes: Uint8Array): Promise<Sheet[]> {
   const rawSheets = hasSignature(bytes, ZIP_SIGNATURE)
     ? await readWorkbook(bytes)
     : [{ name: '', rows: readCsv(bytes) }];
+  assertTextLength(rawSheets);
   const sheets = rawSheets.map(({ name, rows }) => ({
     name,
     rows: rows.map((cells) => cells.map(cleanCell)),
@@ -30,6 +32,15 @@ export async function readTable(bytes: Uint8Array): Promise<Sheet[]> {
 
 export function hasValues(cells: string[]): boolean {
   return cells.some((cell) => cell !== '');
+}
+
+/** A workbook stores a repeated text once, so its cells can hold far more than its bytes. */
+function assertTextLength(sheets: Sheet[]): void {
+  let textLength = 0;
+  for (const cells of sheets.flatMap(({ rows }) => rows)) {
+    for (const cell of cells) textLength += cell.length;
+  }
+  if (textLength > MAX_IMPORT_BYTES) throw new ImportError('file_too_complex');
 }
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {

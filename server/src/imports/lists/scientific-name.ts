@@ -1,0 +1,37 @@
+import { getBundledTaxa } from '@catch/domain/taxonomy/bundled-taxa';
+import { normaliseScientificName } from '@catch/domain/taxonomy/scientific-name';
+import { collapseSpaces } from '../words';
+
+const HIGHER_TAXON = /^[a-z]+(idae|inae|formes|oidea|oidei|poda)$/;
+const GENUS_ONLY = /^[a-z]{3,} spp?\.?$/i;
+const BINOMIAL =
+  /^[a-z]{2,}(us|a|is|es|on|um|x|ys|ps|as|er|os) [a-z]{2,}(us|a|is|um|i|ae|ns|es|or|os|on|x|ps|fer|ger)$/;
+
+let bundledNames: Set<string> | undefined;
+
+/** Removes what lists add to a name: codes and authors in brackets, asterisks and question marks. */
+export function cleanSpeciesName(text: string): string {
+  return collapseSpaces(text.replace(/\([^()]*\)|\[[^[\]]*\]|[*?_]/g, ' '));
+}
+
+export function formatScientificName(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
+}
+
+export function isHigherTaxonName(cleanName: string): boolean {
+  return HIGHER_TAXON.test(normaliseScientificName(cleanName));
+}
+
+/** Beyond the bundled list it judges by Latin endings, which is right for most names, not all. */
+export function looksScientific(cleanName: string): boolean {
+  const name = normaliseScientificName(cleanName);
+  bundledNames ??= new Set(
+    getBundledTaxa().map((taxon) => normaliseScientificName(taxon.scientificname)),
+  );
+  return (
+    bundledNames.has(name) ||
+    HIGHER_TAXON.test(name) ||
+    BINOMIAL.test(name) ||
+    GENUS_ONLY.test(cleanName)
+  );
+}
