@@ -1,8 +1,10 @@
 import { mergeConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
-import { colours } from './src/ui/theme.ts';
 import { SHARED_CONFIG } from './vite.shared.mts';
+
+/** The header's colour, as in index.html. */
+const THEME_COLOUR = '#06424A';
 
 export default mergeConfig(SHARED_CONFIG, {
   build: { chunkSizeWarningLimit: 1500, reportCompressedSize: false },
@@ -15,8 +17,8 @@ export default mergeConfig(SHARED_CONFIG, {
         name: 'Small Scale Fisheries Catch',
         short_name: 'SSF Catch',
         description: "Record fishers' catches at the beach, with or without a signal.",
-        theme_color: colours.sea,
-        background_color: colours.sea,
+        theme_color: THEME_COLOUR,
+        background_color: THEME_COLOUR,
         icons: [
           { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
           { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
