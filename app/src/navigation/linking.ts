@@ -4,7 +4,7 @@ import { STACK_ROUTES, type TabParams } from './routes';
 const LINK_SCHEME = 'ssfcatch://';
 
 const TAB_PATHS: Record<keyof TabParams, string> = {
-  Home: '',
+  Home: 'home',
   MyRecords: 'my-records',
   SyncStatus: 'sync',
   Settings: 'settings',

@@ -10,7 +10,7 @@ import { createRandom } from '../random';
 import { enrolMonitor, registerOrganisation, type MemberSession } from '../testing/api-session';
 import { generateLanding, type LandingContext } from './generate-landing';
 
-const DEMO_ORGANISATION_NAME = 'Demo Fisheries (made-up data)';
+const DEMO_ORGANISATION_NAME = 'Demo Fisheries';
 export const DEMO_ADMIN = { email: 'admin@demo.example', password: 'demo password' };
 const DEMO_MONITOR_NAMES = ['Amina', 'Baraka', 'Mwanaisha', 'Juma'] as const;
 
