@@ -1,0 +1,108 @@
+import { expect, type Page } from '@playwright/test';
+import { AppPage } from './app-page';
+import { HomePage } from './home-page';
+
+/** Answers to the Kenya preset's form, as the screens name them. A number left out is skipped. */
+export interface Landing {
+  site?: string;
+  gear?: string;
+  fishers?: number;
+  /** Empty for a trip that caught nothing. */
+  lines?: { species: string; count?: number; weight?: number; price?: number }[];
+}
+
+const DEFAULT_LINES = [{ species: 'Rabbitfish', count: 12, weight: 4.5 }];
+
+export class NewRecordPage extends AppPage {
+  readonly prompt = this.page.getByTestId('prompt');
+  readonly numberInput = this.page.getByTestId('number-input');
+  readonly gpsStatus = this.page.getByTestId('gps-status');
+  readonly nextButton = this.getButton('Next');
+
+  async openFromHome() {
+    await new HomePage(this.page).openTile('New record');
+  }
+
+  /** Opens New record and passes the site, time and GPS steps. It suits any form. */
+  async startRecord(site = 'Gazi') {
+    await this.openFromHome();
+    await this.passFixedSteps(site);
+  }
+
+  async passFixedSteps(site = 'Gazi') {
+    await this.chooseTiles(site);
+    await this.nextButton.click();
+    await this.nextButton.click();
+  }
+
+  /** Answers consecutive single-choice questions. */
+  async chooseTiles(...names: string[]) {
+    for (const name of names) await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async pressKeys(keys: string) {
+    for (const key of keys) await this.pressButton(/\d/.test(key) ? key : 'Decimal mark');
+  }
+
+  /** Answers consecutive number questions on the keypad. */
+  async tapNumbers(...values: number[]) {
+    for (const value of values) {
+      await this.pressKeys(String(value));
+      await this.nextButton.click();
+    }
+  }
+
+  /** Answers consecutive number questions on a hardware keyboard. `undefined` skips one. */
+  async typeNumbers(...values: (number | undefined)[]) {
+    for (const value of values) {
+      await this.numberInput.fill(String(value ?? ''));
+      await this.numberInput.press('Enter');
+    }
+  }
+
+  async searchTiles(query: string) {
+    await this.pressButton('Search');
+    await this.fillField('Search', query);
+  }
+
+  /** A row of the review, or of a line's page. */
+  getAnswerRow(label: string) {
+    return this.page
+      .getByRole('button')
+      .filter({ has: this.page.getByText(label, { exact: true }) });
+  }
+
+  /** Answers the Kenya preset's trip questions, and ends at the species grid. */
+  async answerTrip({ gear = 'Handline', fishers = 2 }: Landing = {}) {
+    await this.chooseTiles(gear, 'Dhow', 'Seagrass', String(fishers));
+    await this.typeNumbers(undefined);
+  }
+
+  /** Answers the Kenya preset's catch questions, and finishes the catch. */
+  async answerCatch({ lines = DEFAULT_LINES }: Landing = {}) {
+    for (const { species, count, weight, price } of lines) {
+      await this.pressButton(species);
+      await this.typeNumbers(count, weight, price);
+    }
+    await this.pressButton(lines.length > 0 ? 'Done' : 'Caught nothing');
+  }
+
+  /** Goes from any tab to the review of a landing on the Kenya preset's form. */
+  async enterLanding(landing: Landing = {}) {
+    await this.startRecord(landing.site);
+    await this.answerTrip(landing);
+    await this.answerCatch(landing);
+  }
+
+  async saveRecord() {
+    await this.pressButton('Save');
+    await expect(this.getHeading('My records')).toBeVisible();
+  }
+}
+
+/** Records and saves a landing on the Kenya preset's form, from any tab. Ends at My records. */
+export async function recordLanding(page: Page, landing: Landing = {}) {
+  const newRecord = new NewRecordPage(page);
+  await newRecord.enterLanding(landing);
+  await newRecord.saveRecord();
+}
