@@ -1,11 +1,13 @@
 /** Schemas that the batch endpoints of sites and species share. */
 import { Type, type Static, type TSchema } from 'typebox';
+import { MAX_ROW_COUNT } from '../imports/limits';
 
-export const MAX_BATCH_ROWS = 5000;
-export const MAX_BATCH_BYTES = 4 * 1024 * 1024;
+/** Any file that can be previewed can be applied in one request. */
+export const MAX_BATCH_ROWS = MAX_ROW_COUNT;
+export const MAX_BATCH_BYTES = 8 * 1024 * 1024;
 
 /** The most sites, or species, that an admin can give an organisation. Every phone caches them all. */
-export const MAX_LIST_LENGTH = 20_000;
+export const MAX_LIST_LENGTH = 25_000;
 
 export function createBatchSchema<Row extends TSchema>(row: Row) {
   return Type.Object({ rows: Type.Array(row, { maxItems: MAX_BATCH_ROWS }) });

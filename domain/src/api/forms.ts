@@ -60,7 +60,7 @@ export const FormConfigSchema = Type.Object({
 });
 
 export const FormConfigQuery = Type.Object({
-  since: Type.Optional(Type.Integer({ description: 'The version that the caller holds.' })),
+  since: allowMissing(Type.Integer({ description: 'The version that the caller holds.' })),
 });
 
 function allowMissing<Schema extends TSchema>(schema: Schema) {

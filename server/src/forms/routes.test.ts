@@ -37,6 +37,10 @@ test('an unchanged form answers 204', async () => {
   expect((await admin.sendRequest('GET', '/config?since=1')).status).toBe(204);
 });
 
+test('a caller that holds no version can leave since empty', async () => {
+  expect(await admin.fetchBody('GET', '/config?since=')).toMatchObject({ version: 1 });
+});
+
 test('a phone that is ahead of a restored server gets the form', async () => {
   expect(await admin.fetchBody('GET', '/config?since=5')).toMatchObject({ version: 1 });
 });
@@ -139,7 +143,7 @@ test('a condition nested 100,000 deep is refused', async () => {
     },
     body: `{"fields":[{"key":"note","type":"text","showWhen":${showWhen}}]}`,
   });
-  expect(response.status).toBeOneOf([400, 413, 422]);
+  expect(response.status).toBe(400);
 });
 
 test('a label that PostgreSQL cannot store is a malformed request', async () => {

@@ -88,6 +88,7 @@ export function registerSpeciesRoutes(api: Api, { database: { queries } }: Serve
     '/species/order',
     {
       config: { access: 'admin' },
+      bodyLimit: MAX_BATCH_BYTES,
       schema: {
         summary: 'Sets the order of the species tiles',
         body: SpeciesOrder,
