@@ -1,10 +1,14 @@
 import { MINUTE_MS } from '@catch/domain/time';
 import compress from '@fastify/compress';
 import cors, { type FastifyCorsOptions } from '@fastify/cors';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, {
+  type FastifyInstance,
+  type FastifyLoggerOptions,
+  type FastifyRequest,
+} from 'fastify';
 import { enforceAccessRules } from './auth/access';
 import { handleError } from './http/error-handler';
-import { createLoggerOptions, type LogStream } from './http/logging';
+import { LOG_SERIALIZERS } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { ProblemError } from './http/problems';
 import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/request-bodies';
@@ -20,17 +24,17 @@ const PREFLIGHT_CACHE_SECONDS = 86_400;
 
 export interface ServerOptions {
   /** Without it, nothing is logged. */
-  logStream?: LogStream;
+  logger?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
   /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
   trustProxy?: string | false;
 }
 
 export async function buildServer(
   services: ServerServices,
-  { logStream, trustProxy }: ServerOptions = {},
+  { logger, trustProxy }: ServerOptions = {},
 ): Promise<FastifyInstance> {
   const server = Fastify({
-    logger: logStream && createLoggerOptions(logStream),
+    logger: logger && { ...logger, serializers: LOG_SERIALIZERS },
     trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -21,7 +21,7 @@ async function runServer(): Promise<void> {
     clock: { now: Date.now },
     settings: { ...settings, appDirectory: APP_DIRECTORY },
   };
-  const server = await buildServer(services, { logStream: process.stdout, trustProxy });
+  const server = await buildServer(services, { logger: { level: 'info' }, trustProxy });
   const stopSignal = waitForStopSignal();
   await server.listen({ host, port }).catch((cause: Error) => {
     throw new Error(`Cannot listen on HOST and PORT: ${cause.message}`, { cause });

@@ -17,7 +17,7 @@ const NEW_PASSWORD = 'a different password';
 
 const logLines: string[] = [];
 const server = await startTestServer({
-  serverOptions: { logStream: { write: (line) => logLines.push(line) } },
+  serverOptions: { logger: { stream: { write: (line) => logLines.push(line) } } },
 });
 afterAll(server.stop);
 const { sendRequest, fetchBody } = createApiSession(server.url);

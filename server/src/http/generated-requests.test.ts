@@ -8,13 +8,9 @@ import { afterAll, expect, test } from 'vitest';
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_ROUTE = Number(process.env.FUZZ_RUNS ?? 25);
 
-let lastErrorLog = '';
-const logStream = {
-  write(line: string) {
-    if (line.includes('Request failed')) lastErrorLog = line;
-  },
-};
-const server = await startTestServer({ serverOptions: { logStream } });
+const errorLogs: string[] = [];
+const logger = { level: 'error', stream: { write: (line: string) => errorLogs.push(line) } };
+const server = await startTestServer({ serverOptions: { logger } });
 afterAll(server.stop);
 const routes = await listRoutes(server.services);
 const { admin, knownIds } = await populateOrganisation(server, 'Generated');
@@ -24,7 +20,7 @@ test.each(routes)('no request to $method $url causes a server error', async (rou
     createRequestArbitrary(route, knownIds),
     async ({ path, body }) => {
       const { status } = await admin.sendRequest(route.method, path, body);
-      expect(status, lastErrorLog).toBeLessThan(500);
+      expect(status, errorLogs.at(-1)).toBeLessThan(500);
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: RUNS_PER_ROUTE });
