@@ -1,16 +1,10 @@
 import { Type, type Static } from 'typebox';
 import { allowNull, Instant, LocalDate, Name, TranslationsSchema, Uuid } from './common';
 import { Species } from './species';
-import { LocalMonth } from './summary';
+import { DateRange, LocalMonth } from './summary';
 
 const MAX_FILTER_LENGTH = 200;
 const FilterValue = Type.String({ minLength: 1, maxLength: MAX_FILTER_LENGTH });
-
-export const DateRange = Type.Object({
-  from: Type.Optional(LocalDate),
-  to: Type.Optional(LocalDate),
-});
-export type DateRange = Static<typeof DateRange>;
 
 export const ReportFilters = Type.Object({
   ...DateRange.properties,
@@ -20,8 +14,15 @@ export const ReportFilters = Type.Object({
 });
 export type ReportFilters = Static<typeof ReportFilters>;
 
+const RateSum = Type.Optional(Type.Number({ description: 'Absent in a shared report.' }));
+
 export const Rate = Type.Object(
-  { value: Type.Number(), tripCount: Type.Integer({ description: 'The trips in both sums.' }) },
+  {
+    value: Type.Number(),
+    tripCount: Type.Integer({ description: 'The trips in both sums.' }),
+    numerator: RateSum,
+    denominator: RateSum,
+  },
   { description: 'A ratio of sums, to four decimal places.' },
 );
 export type Rate = Static<typeof Rate>;

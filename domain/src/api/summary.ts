@@ -4,6 +4,24 @@ import { allowNull, LocalDate, Uuid } from './common';
 
 export const LocalMonth = Type.String({ description: 'YYYY-MM' });
 
+export const DateRange = Type.Object({
+  from: Type.Optional(LocalDate),
+  to: Type.Optional(LocalDate),
+});
+export type DateRange = Static<typeof DateRange>;
+
+export const AggregatesQuery = Type.Object({
+  ...DateRange.properties,
+  lastDays: Type.Optional(
+    Type.Integer({
+      minimum: 1,
+      maximum: 3660,
+      description: 'In place of `from`: this many days, ending at `asOf`.',
+    }),
+  ),
+});
+export type AggregatesQuery = Static<typeof AggregatesQuery>;
+
 const AsOf = allowNull(
   Type.String({ format: 'date', description: "Local yesterday at the daily job's last run." }),
 );

@@ -3,7 +3,7 @@ import { MIN_GROUP_SIZE } from '../disclosure';
 import type { RecordAnswers } from '../records/record';
 import type { PlausibilityBounds, UsualRange } from './bounds';
 import type { GetSpeciesGroup } from './find-unusual-values';
-import { listMeasurements, type Measurement, type MeasureKind } from './measurements';
+import { listMeasurements, type MeasureKind } from './measurements';
 
 /**
  * The factors below and above the median that are always usual. Three is halfway, on a logarithmic
@@ -19,15 +19,15 @@ const MEDIAN_FACTORS: Record<MeasureKind, { below: number; above: number }> = {
 const DECILE_FACTOR = 1.25;
 const SIGNIFICANT_DIGITS = 2;
 
-/** A scope without `landingSiteId` covers the organisation. */
-interface Scope {
+/** A key without `landingSiteId` covers the organisation. */
+interface SampleKey {
+  kind: MeasureKind;
   landingSiteId?: string;
   speciesId?: string;
   group?: string;
 }
 
-interface Sample extends Scope {
-  kind: MeasureKind;
+interface Sample extends SampleKey {
   values: number[];
   landings: Set<RecordAnswers>;
 }
@@ -48,42 +48,39 @@ export function createEmptyBounds(): PlausibilityBounds {
 }
 
 function collectSamples(landings: RecordAnswers[], getSpeciesGroup: GetSpeciesGroup): Sample[] {
-  const samples = new Map<string, Sample>();
-
-  function addMeasurement(landing: RecordAnswers, measurement: Measurement) {
-    const { kind, value } = measurement;
-    for (const scope of listScopes(measurement, landing.landingSiteId, getSpeciesGroup)) {
-      const key = `${kind}/${scope.landingSiteId}/${scope.speciesId}/${scope.group}`;
-      const sample: Sample = samples.get(key) ?? {
-        ...scope,
-        kind,
-        values: [],
-        landings: new Set(),
-      };
+  const siteSamples = new Map<string, Sample>();
+  for (const landing of landings) {
+    const { landingSiteId } = landing;
+    for (const { kind, speciesId, value } of listMeasurements(landing)) {
+      if (value <= 0 || (kind !== 'catchPerFisher' && !speciesId)) continue;
+      const sample = getOrCreateSample(siteSamples, { kind, landingSiteId, speciesId });
       sample.values.push(value);
       sample.landings.add(landing);
-      samples.set(key, sample);
     }
   }
-
-  for (const landing of landings) {
-    for (const measurement of listMeasurements(landing)) {
-      if (measurement.value > 0) addMeasurement(landing, measurement);
-    }
-  }
-  return [...samples.values()];
+  return [...siteSamples.values(), ...poolSamples([...siteSamples.values()], getSpeciesGroup)];
 }
 
-function listScopes(
-  { kind, speciesId }: Measurement,
-  landingSiteId: string,
-  getSpeciesGroup: GetSpeciesGroup,
-): Scope[] {
-  if (kind === 'catchPerFisher') return [{ landingSiteId }, {}];
-  if (speciesId === undefined) return [];
-  // Prices and lengths differ too much within a group to judge a rare species by them.
-  const group = kind === 'unitWeight' ? getSpeciesGroup(speciesId) : undefined;
-  return [{ landingSiteId, speciesId }, { speciesId }, ...(group ? [{ group }] : [])];
+/** Merges the samples of sites into those of the organisation and of groups of species. */
+function poolSamples(siteSamples: Sample[], getSpeciesGroup: GetSpeciesGroup): Sample[] {
+  const pooledSamples = new Map<string, Sample>();
+  for (const { kind, speciesId, values, landings } of siteSamples) {
+    // Prices and lengths differ too much within a group to judge a rare species by them.
+    const group = kind === 'unitWeight' && speciesId ? getSpeciesGroup(speciesId) : undefined;
+    for (const key of [{ kind, speciesId }, ...(group ? [{ kind, group }] : [])]) {
+      const pooled = getOrCreateSample(pooledSamples, key);
+      for (const value of values) pooled.values.push(value);
+      for (const landing of landings) pooled.landings.add(landing);
+    }
+  }
+  return [...pooledSamples.values()];
+}
+
+function getOrCreateSample(samples: Map<string, Sample>, key: SampleKey): Sample {
+  const id = `${key.kind}/${key.landingSiteId}/${key.speciesId}/${key.group}`;
+  const sample = samples.get(id) ?? { ...key, values: [], landings: new Set() };
+  samples.set(id, sample);
+  return sample;
 }
 
 function computeRange({ kind, values }: Sample): UsualRange {

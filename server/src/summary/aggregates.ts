@@ -1,6 +1,11 @@
 /** Reads the totals of days as the job last stored them. */
-import type { DateRange } from '@catch/domain/api/reports';
-import type { Aggregates, DailyAggregate, DayTotal } from '@catch/domain/api/summary';
+import type {
+  Aggregates,
+  AggregatesQuery,
+  DailyAggregate,
+  DayTotal,
+} from '@catch/domain/api/summary';
+import { addDays } from '@catch/domain/time';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
@@ -13,12 +18,14 @@ const MAX_ROW_COUNT = 300_000;
 export async function readAggregates(
   queries: Queries,
   orgId: string,
-  { from = '-infinity', to = 'infinity' }: DateRange,
+  { from, to = 'infinity', lastDays }: AggregatesQuery,
 ): Promise<Aggregates> {
+  const asOf = await readAsOf(queries, orgId);
+  const firstDate = from ?? (asOf && lastDays ? addDays(asOf, 1 - lastDays) : '-infinity');
   const totals = sql`period_start AS date, landing_site_id,
     sum(trip_count) AS record_count, sum(weight_kg) AS total_weight_kg`;
   const isInRange = sql`org_id = ${orgId} AND period = 'day' AND scope = ${SCOPES.siteAndGear}
-    AND period_start BETWEEN ${from} AND ${to}`;
+    AND period_start BETWEEN ${firstDate} AND ${to}`;
 
   const species = await sql<DailyAggregate>`
     SELECT ${totals}, species_id, org_id FROM species_totals WHERE ${isInRange} AND species_id <> ''
@@ -33,5 +40,5 @@ export async function readAggregates(
     SELECT ${totals} FROM trip_totals WHERE ${isInRange}
     GROUP BY date, landing_site_id
     ORDER BY date, landing_site_id`.execute(queries);
-  return { asOf: await readAsOf(queries, orgId), days: days.rows, species: species.rows };
+  return { asOf, days: days.rows, species: species.rows };
 }

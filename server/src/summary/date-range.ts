@@ -1,4 +1,4 @@
-import type { DateRange } from '@catch/domain/api/reports';
+import type { DateRange } from '@catch/domain/api/summary';
 import { ProblemError } from '../http/problems';
 
 /** A reversed range would otherwise look like a period without landings. */

@@ -29,7 +29,8 @@ interface BreakdownRow extends ReportFigures {
 
 function selectRate(numerator: string, denominator: string, tripCount: string) {
   return sql.raw(`CASE WHEN sum(${denominator}) > 0 THEN json_build_object(
-    'value', round(sum(${numerator}) / sum(${denominator}), 4), 'tripCount', sum(${tripCount})) END`);
+    'value', round(sum(${numerator}) / sum(${denominator}), 4), 'tripCount', sum(${tripCount}),
+    'numerator', sum(${numerator}), 'denominator', sum(${denominator})) END`);
 }
 
 const CATCH_FIGURES = sql`

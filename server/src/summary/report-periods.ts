@@ -1,5 +1,6 @@
 /** Chooses the fewest rollup rows that add up to the current totals of a date range. */
-import type { DateRange, ReportFilters } from '@catch/domain/api/reports';
+import type { ReportFilters } from '@catch/domain/api/reports';
+import type { DateRange } from '@catch/domain/api/summary';
 import { getMonth, listDatesOfMonth, listMonths } from '@catch/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationScope } from '../auth/identify-caller';

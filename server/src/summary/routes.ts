@@ -1,5 +1,9 @@
-import { DateRange } from '@catch/domain/api/reports';
-import { Aggregates, PlausibilityBoundsSchema, SiteResults } from '@catch/domain/api/summary';
+import {
+  Aggregates,
+  AggregatesQuery,
+  PlausibilityBoundsSchema,
+  SiteResults,
+} from '@catch/domain/api/summary';
 import { getCallerMember, getCallerOrganisation } from '../auth/access';
 import type { Api } from '../http/api';
 import type { ServerServices } from '../services';
@@ -19,7 +23,7 @@ export function registerSummaryRoutes(api: Api, services: ServerServices): void 
       config: { access: 'reader' },
       schema: {
         summary: "Returns the daily totals of the job's last run, both dates included",
-        querystring: DateRange,
+        querystring: AggregatesQuery,
         response: { 200: Aggregates },
       },
     },

@@ -75,7 +75,10 @@ function suppressFigures<Row extends ReportFigures>(row: Row): Row {
 
 function suppressRate(rate: Rate | null, otherTripCount = 0): Rate | null {
   if (!rate || rate.tripCount - otherTripCount < MIN_GROUP_SIZE) return null;
-  return { ...rate, value: Number(rate.value.toPrecision(RATE_SIGNIFICANT_DIGITS)) };
+  return {
+    tripCount: rate.tripCount,
+    value: Number(rate.value.toPrecision(RATE_SIGNIFICANT_DIGITS)),
+  };
 }
 
 function selectUsedNames({
