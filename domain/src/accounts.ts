@@ -1,4 +1,5 @@
 /** Rules for accounts and organisations, shared by the app's forms and the API's schemas. */
+import { normaliseText } from './text';
 
 export const COUNTRY_PRESETS = ['MG', 'TZ', 'MZ', 'ZA', 'KE'] as const;
 export type CountryPreset = (typeof COUNTRY_PRESETS)[number];
@@ -59,4 +60,14 @@ export function parseNameList(text: string): string[] {
     .split('\n')
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter((name) => name !== '');
+}
+
+/** Returns the first of `names` that repeats an earlier or a taken one, ignoring case and accents. */
+export function findRepeatedName(names: string[], takenNames: string[]): string | undefined {
+  const seenNames = new Set(takenNames.map(normaliseText));
+  for (const name of names) {
+    if (seenNames.has(normaliseText(name))) return name;
+    seenNames.add(normaliseText(name));
+  }
+  return undefined;
 }

@@ -3,7 +3,7 @@ import { webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import type { ServerServices, ServerSettings } from '../services';
 
-type Audience = 'api' | 'author-proof';
+type Audience = 'api' | 'author-proof' | 'download';
 
 /** Importing the key costs as much as a verification, so it is done once. */
 const signingKeys = new WeakMap<ServerSettings, Promise<webcrypto.CryptoKey>>();
