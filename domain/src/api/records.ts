@@ -1,6 +1,6 @@
 /** Reading and reviewing the records that the server holds. */
 import { Type, type Static } from 'typebox';
-import { RECORD_FLAGS } from '../records/record';
+import { MAX_RECORDS_PER_DECISION, RECORD_FLAGS } from '../records/record';
 import {
   CatchRecordSchema,
   Message,
@@ -112,7 +112,7 @@ export const ReviewRequest = Type.Object({
   reason: Message,
   records: Type.Array(Type.Object({ id: Uuid, basedOn: BasedOn }), {
     minItems: 1,
-    maxItems: MAX_PAGE_SIZE,
+    maxItems: MAX_RECORDS_PER_DECISION,
   }),
 });
 export type ReviewRequest = Static<typeof ReviewRequest>;

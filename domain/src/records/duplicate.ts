@@ -14,7 +14,7 @@ export function getContentKey({ landingSiteId, values, lines }: RecordAnswers): 
   return landingSiteId + serialiseAnswers(values) + lines.map(serialiseLine).sort().join('');
 }
 
-function serialiseLine({ values, individuals = [] }: CatchLine): string {
+export function serialiseLine({ values, individuals = [] }: CatchLine): string {
   return `(${serialiseAnswers(values)}${individuals.map(serialiseAnswers).sort().join('')})`;
 }
 

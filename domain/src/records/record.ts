@@ -10,6 +10,9 @@ import type {
 /** Limits a mistake report, its answer, and an admin's reason for a change. */
 export const MAX_MESSAGE_LENGTH = 2000;
 
+/** Limits the records that an admin keeps, excludes or restores in one request. */
+export const MAX_RECORDS_PER_DECISION = 250;
+
 export const GPS_STATUSES = ['ok', 'low', 'unavailable'] as const;
 export type GpsStatus = (typeof GPS_STATUSES)[number];
 

@@ -1,0 +1,144 @@
+import type { MemberActivity, TeamActivity } from '@catch/domain/api/team';
+import { getLocalDate } from '@catch/domain/time';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import dayjs from 'dayjs';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/formatters';
+import { useClient, useProfile } from '../../state/app-context';
+import { buildPath, useServerQuery } from '../../state/server-data';
+import { Button } from '../../ui/Button';
+import { DataTable } from '../../ui/DataTable';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconDisc } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import type { ReviewParams } from './routes';
+import { SideBySide } from './SideBySide';
+
+const MONTH_FORMAT = 'YYYY-MM';
+
+export function TeamScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<ReviewParams, 'Team'>>();
+  const { params } = useRoute<RouteProp<ReviewParams, 'Team'>>();
+  const { nowMs } = useClient().device.readClock();
+  const today = getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes);
+  const month = params?.month ?? today.slice(0, MONTH_FORMAT.length);
+  const query = useServerQuery<TeamActivity>(buildPath('/team', { month }));
+
+  return (
+    <Screen title={t('team.title')} width="wide">
+      <SideBySide>
+        <Column>
+          <MonthStepper
+            month={month}
+            onChange={(newMonth) => navigation.setParams({ month: newMonth })}
+          />
+          <QueryState query={query}>
+            {({ members }) => <ActivityTable members={members} />}
+          </QueryState>
+        </Column>
+        {query.data?.members.length ? <SilentPhones team={query.data} /> : null}
+      </SideBySide>
+    </Screen>
+  );
+}
+
+function MonthStepper({ month, onChange }: { month: string; onChange: (month: string) => void }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const addMonths = (count: number) =>
+    onChange(dayjs(month).add(count, 'month').format(MONTH_FORMAT));
+  return (
+    <Row justify="space-between">
+      <Button
+        label={t('common.previousMonth')}
+        icon={ChevronLeft}
+        iconPosition="only"
+        onPress={() => addMonths(-1)}
+      />
+      <Heading aria-level={2} align="center">
+        {formatMonth(month)}
+      </Heading>
+      <Button
+        label={t('common.nextMonth')}
+        icon={ChevronRight}
+        iconPosition="only"
+        onPress={() => addMonths(1)}
+      />
+    </Row>
+  );
+}
+
+function ActivityTable({ members }: { members: MemberActivity[] }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  if (members.length === 0) {
+    return (
+      <EmptyState icon={Users} title={t('team.emptyTitle')} message={t('team.emptyMessage')} />
+    );
+  }
+  return (
+    <DataTable
+      label={t('team.title')}
+      items={members}
+      getKey={({ memberId }) => memberId}
+      columns={[
+        { heading: t('team.member'), getText: ({ displayName }) => displayName },
+        {
+          heading: t('team.daysWorked'),
+          numeric: true,
+          getText: ({ daysWorked }) => formatNumber(daysWorked),
+        },
+        {
+          heading: t('team.records'),
+          numeric: true,
+          getText: ({ recordCount }) => formatNumber(recordCount),
+        },
+      ]}
+    />
+  );
+}
+
+function SilentPhones({ team: { members, silentAfterDays: days } }: { team: TeamActivity }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  const silentMembers = members.filter(({ isSilent }) => isSilent);
+  return (
+    <Column gap="sm">
+      <Heading aria-level={2}>{t('team.silentTitle')}</Heading>
+      {silentMembers.length === 0 ? (
+        <Notice tone="success" message={t('team.noneSilent', { days })} />
+      ) : (
+        <Text variant="caption">{t('team.silentMessage', { days })}</Text>
+      )}
+      {silentMembers.map(({ memberId, displayName, lastSeenAt }) => (
+        <ListRow
+          key={memberId}
+          leading={<IconDisc icon={WifiOff} tone="warning" />}
+          title={displayName}
+          subtitle={
+            lastSeenAt
+              ? t('team.lastSeen', { time: formatDateTime(lastSeenAt) })
+              : t('team.signedOut')
+          }
+          onPress={() => navigation.navigate('AdminRecords', { memberId })}
+        />
+      ))}
+    </Column>
+  );
+}
