@@ -1,7 +1,7 @@
 /** Recognises the columns of a list of sites by their headings and contents. */
 import { findMaximum, getShare } from '../statistics';
 import { createWordSet, hasAnyWord } from '../words';
-import { parseCoordinate, parsePosition, type Axis } from './coordinates';
+import { parseCoordinate, parsePosition, type Axis } from '@catch/domain/coordinates';
 import {
   getTextShare,
   NAME_WORDS,

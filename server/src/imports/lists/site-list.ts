@@ -3,7 +3,12 @@ import type { ImportedSite, ListImportQuery, SiteImport } from '@catch/domain/ap
 import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
 import { normaliseText } from '@catch/domain/text';
 import type { Sheet } from '../read-table';
-import { parseCoordinate, parsePosition, type Axis, type Position } from './coordinates';
+import {
+  parseCoordinate,
+  parsePosition,
+  type Axis,
+  type Position,
+} from '@catch/domain/coordinates';
 import { getEntryText, readList, type ListEntry } from './read-list';
 import { SITE_LIST } from './site-columns';
 

@@ -1,5 +1,5 @@
 /** Reads the choices of the site and species questions as entries of the organisation's lists. */
-import { parsePosition } from '../lists/coordinates';
+import { parsePosition } from '@catch/domain/coordinates';
 import type { SpeciesCandidate } from '../lists/match-species';
 import { cleanSpeciesName, looksScientific } from '../lists/scientific-name';
 import type { SiteCandidate } from '../lists/site-list';

@@ -1,0 +1,69 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { ErrorNotice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+
+interface EditDialogProps {
+  title: string;
+  isChanged: boolean;
+  /** Undefined for an item that is not stored yet. */
+  isActive: boolean | undefined;
+  saving: { isPending: boolean; error: unknown };
+  onSave: (change: { active?: boolean }) => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a site's or species' form: it saves, retires, restores and guards typed text. */
+export function EditDialog({
+  title,
+  isChanged,
+  isActive,
+  saving,
+  onSave,
+  onClose,
+  children,
+}: EditDialogProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // Both states use one Dialog, because iOS cannot present a modal while it dismisses another.
+  if (isConfirming) {
+    return (
+      <Dialog title={t('catalogue.discardTitle')} onClose={() => setIsConfirming(false)}>
+        <Text>{t('catalogue.discardMessage')}</Text>
+        <Button variant="danger" label={t('catalogue.discard')} onPress={onClose} />
+        <Button label={t('common.cancel')} onPress={() => setIsConfirming(false)} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title={title} onClose={isChanged ? () => setIsConfirming(true) : onClose}>
+      {children}
+      <ErrorNotice error={saving.error} />
+      <Button
+        variant="primary"
+        icon={Check}
+        label={t('common.save')}
+        busy={saving.isPending}
+        onPress={() => onSave({})}
+      />
+      {isActive !== undefined && (
+        <>
+          <Button
+            icon={isActive ? Archive : ArchiveRestore}
+            label={isActive ? t('catalogue.retire') : t('catalogue.restore')}
+            disabled={saving.isPending}
+            onPress={() => onSave({ active: !isActive })}
+          />
+          <Text variant="caption">{t('catalogue.retireHint')}</Text>
+        </>
+      )}
+    </Dialog>
+  );
+}
