@@ -162,3 +162,12 @@ export function runDailyJob(
     clock: { now: () => Date.parse(`${addDays(asOf, 1)}T00:30Z`) },
   });
 }
+
+/** One fisher's landing of `weight` kilograms of octopus. */
+export function buildLanding(
+  date: string,
+  weight: number,
+  overrides: Partial<Landing> = {},
+): Landing {
+  return { date, fishers: 1, lines: [{ species: 'Octopus', count: 1, weight }], ...overrides };
+}
