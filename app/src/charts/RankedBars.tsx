@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '../pictures/Picture';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { colours, sizes, spacing } from '../ui/theme';
+
+/** More bars than this are better read from a table. */
+export const MAX_RANKED_COUNT = 10;
+
+const APPEARANCES = {
+  normal: { pictureSize: sizes.picture, barHeight: spacing.md, variant: 'label' },
+  large: { pictureSize: 1.5 * sizes.picture, barHeight: spacing.xl, variant: 'heading' },
+} as const;
+
+export interface RankedItem {
+  key: string;
+  label: string;
+  picture?: string;
+  value: number;
+  valueText: string;
+  /** Shown below the bar. */
+  note?: string;
+}
+
+interface RankedBarsProps {
+  label: string;
+  items: RankedItem[];
+  /** `large` is for showing to a group of people. */
+  size?: keyof typeof APPEARANCES;
+}
+
+/** A horizontal bar chart whose names wrap above their bars, where a chart's axis would cut them. */
+export function RankedBars({ label, items, size = 'normal' }: RankedBarsProps) {
+  const { pictureSize, barHeight, variant } = APPEARANCES[size];
+  const maxValue = Math.max(...items.map((item) => item.value));
+  const getPercentage = (value: number) => (maxValue > 0 ? (100 * value) / maxValue : 0);
+  return (
+    <Column role="list" aria-label={label} gap="sm">
+      {items.map((item) => (
+        <Row key={item.key} role="listitem">
+          {item.picture ? <Picture name={item.picture} size={pictureSize} /> : null}
+          <Column fill gap="xs">
+            <Row wrap justify="space-between" style={styles.caption}>
+              <Text variant={variant}>{item.label}</Text>
+              <Text variant={variant} colour={colours.inkMuted}>
+                {item.valueText}
+              </Text>
+            </Row>
+            <View style={styles.track}>
+              <View
+                style={[styles.bar, { height: barHeight, width: `${getPercentage(item.value)}%` }]}
+              />
+            </View>
+            {item.note ? <Text variant="caption">{item.note}</Text> : null}
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { rowGap: 0 },
+  track: { backgroundColor: colours.shallows },
+  bar: { backgroundColor: colours.lagoon },
+});

@@ -1,0 +1,161 @@
+import type { Report, ReportFigures } from '@catch/domain/api/reports';
+import { listMonths } from '@catch/domain/calendar';
+import { useTranslation } from 'react-i18next';
+import { ChartCard } from '../../charts/ChartCard';
+import { ChartTable } from '../../charts/ChartTable';
+import { ColumnChart } from '../../charts/ColumnChart';
+import { MAX_RANKED_COUNT, RankedBars } from '../../charts/RankedBars';
+import { useFormatters } from '../../i18n/formatters';
+import { PART_SEPARATOR } from '../../records/use-record-text';
+import { MEASURES, readMeasure, type Measure } from './report-measures';
+import type { ReportText } from './use-report-text';
+import type { ReactNode } from 'react';
+
+/** The chart shows the last ten years. Its table has every month. */
+const MAX_CHART_MONTH_COUNT = 120;
+
+interface MeasureProps {
+  measure: Measure;
+  text: ReportText;
+}
+
+/** One measure by month, site and gear. */
+export function ReportBreakdowns({ report, ...props }: MeasureProps & { report: Report }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const { getSiteName, getGearName } = props.text;
+  return (
+    <>
+      <Breakdown
+        {...props}
+        title={t('reports.byMonth')}
+        rows={[...report.byMonth].reverse()}
+        getKey={(row) => row.month}
+        heading={t('reports.columns.month')}
+        getName={(row) => formatMonth(row.month)}
+        chart={<MonthChart rows={report.byMonth} measure={props.measure} />}
+      />
+      <Breakdown
+        {...props}
+        title={t('reports.bySite')}
+        rows={report.bySite}
+        getKey={(row) => row.landingSiteId}
+        heading={t('reports.columns.site')}
+        getName={(row) => getSiteName(row.landingSiteId)}
+      />
+      <Breakdown
+        {...props}
+        title={t('reports.byGear')}
+        rows={report.byGear}
+        getKey={(row) => row.gear ?? ''}
+        heading={t('reports.columns.gear')}
+        getName={(row) => getGearName(row.gear)}
+      />
+      {report.bySite.length > 1 && report.byMonth.length > 1 && (
+        <Breakdown
+          {...props}
+          title={t('reports.bySiteAndMonth')}
+          rows={[...report.bySiteAndMonth].reverse()}
+          getKey={(row) => row.month + row.landingSiteId}
+          heading={t('reports.columns.site')}
+          getName={(row) =>
+            getSiteName(row.landingSiteId) + PART_SEPARATOR + formatMonth(row.month)
+          }
+          chart={null}
+        />
+      )}
+    </>
+  );
+}
+
+interface BreakdownProps<Row> extends MeasureProps {
+  title: string;
+  heading: string;
+  rows: Row[];
+  getKey: (row: Row) => string;
+  getName: (row: Row) => string;
+  /** Replaces the ranked bars. */
+  chart?: ReactNode;
+}
+
+function Breakdown<Row extends ReportFigures>(props: BreakdownProps<Row>) {
+  const {
+    title,
+    heading,
+    rows,
+    getKey,
+    getName,
+    measure,
+    text,
+    chart = <RankingChart {...props} />,
+  } = props;
+  const { t } = useTranslation();
+  if (rows.length === 0) return null;
+
+  const measureName = t(`reports.measures.${measure}`);
+  const unit = text.getUnit(measure);
+  const valueColumn = {
+    heading: unit,
+    getText: (row: Row) => text.formatValue(measure, readMeasure(row, measure)?.value),
+    numeric: true,
+  };
+  const tripColumn = {
+    heading: text.getUnit('tripCount'),
+    getText: (row: Row) => text.formatValue('tripCount', readMeasure(row, measure)?.tripCount),
+    numeric: true,
+  };
+  const isTripCount = measure === 'tripCount';
+  return (
+    <ChartCard
+      title={title}
+      caption={
+        isTripCount ? measureName : t('reports.measureWithUnit', { measure: measureName, unit })
+      }
+    >
+      {chart}
+      <ChartTable
+        label={title}
+        items={rows}
+        getKey={getKey}
+        columns={[{ heading, getText: getName }, ...(isTripCount ? [] : [valueColumn]), tripColumn]}
+      />
+    </ChartCard>
+  );
+}
+
+function RankingChart<Row extends ReportFigures>({
+  title,
+  rows,
+  getKey,
+  getName,
+  measure,
+  text,
+}: BreakdownProps<Row>) {
+  const items = rows
+    .flatMap((row) => {
+      const value = readMeasure(row, measure)?.value;
+      if (value === undefined) return [];
+      return {
+        key: getKey(row),
+        label: getName(row),
+        value,
+        valueText: text.formatQuantity(measure, value),
+      };
+    })
+    .sort((left, right) => right.value - left.value);
+  return <RankedBars label={title} items={items.slice(0, MAX_RANKED_COUNT)} />;
+}
+
+function MonthChart({ rows, measure }: { rows: Report['byMonth']; measure: Measure }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const values = new Map(rows.map((row) => [row.month, readMeasure(row, measure)?.value]));
+  const months = listMonths(rows[0]!.month, rows.at(-1)!.month).slice(-MAX_CHART_MONTH_COUNT);
+  return (
+    <ColumnChart
+      label={t('reports.byMonth')}
+      columns={months.map((month) => ({ label: formatMonth(month), value: values.get(month) }))}
+      decimalPlaces={MEASURES[measure].decimalPlaces}
+    />
+  );
+}

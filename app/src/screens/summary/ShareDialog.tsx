@@ -1,0 +1,135 @@
+import type { CreatedReportShare, ReportFilters, ReportShare } from '@catch/domain/api/reports';
+import { useMutation } from '@tanstack/react-query';
+import Link from 'lucide-react-native/icons/link';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/formatters';
+import { useClient, useServices } from '../../state/app-context';
+import { useServerMutation, useServerQuery } from '../../state/server-data';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog, Dialog } from '../../ui/Dialog';
+import { Card, Column } from '../../ui/layout';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { QueryState } from '../../ui/QueryState';
+import { Heading, Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import type { ReportText } from './use-report-text';
+
+const SHARES_PATH = '/report-shares';
+const MAX_NAME_LENGTH = 120;
+
+interface ShareDialogProps {
+  filters: ReportFilters;
+  text: ReportText;
+  onClose: () => void;
+}
+
+export function ShareDialog({ filters, text, onClose }: ShareDialogProps) {
+  const { t } = useTranslation();
+  const query = useServerQuery<ReportShare[]>(SHARES_PATH);
+  return (
+    <Dialog title={t('reports.share.title')} onClose={onClose}>
+      <Text variant="label">{text.describeFilters(filters)}</Text>
+      <Text variant="caption">{t('reports.share.explanation')}</Text>
+      <NewShare filters={filters} />
+      <QueryState query={query}>
+        {(shares) => (
+          <>
+            {shares.length > 0 && <Heading aria-level={2}>{t('reports.share.links')}</Heading>}
+            {shares.map((share) => (
+              <ActiveShare key={share.id} share={share} text={text} />
+            ))}
+          </>
+        )}
+      </QueryState>
+    </Dialog>
+  );
+}
+
+function NewShare({ filters }: { filters: ReportFilters }) {
+  const { t } = useTranslation();
+  const { api } = useClient();
+  const [name, setName] = useState('');
+  const creation = useServerMutation(() =>
+    api.sendRequest<CreatedReportShare>('POST', SHARES_PATH, { name, filters }),
+  );
+  if (creation.data) return <CreatedLink url={creation.data.url} />;
+  return (
+    <>
+      <TextField
+        label={t('reports.share.name')}
+        hint={t('reports.share.nameHint')}
+        value={name}
+        onChangeText={setName}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <ErrorNotice error={creation.error} />
+      <Button
+        label={t('reports.share.create')}
+        variant="primary"
+        icon={Link}
+        disabled={name.trim() === ''}
+        busy={creation.isPending}
+        onPress={() => creation.mutate()}
+      />
+    </>
+  );
+}
+
+function CreatedLink({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const sending = useMutation({ mutationFn: () => files.shareText(url) });
+  return (
+    <>
+      <Notice
+        tone="success"
+        message={sending.data === 'copied' ? t('reports.share.copied') : t('reports.share.created')}
+      >
+        <Text selectable variant="caption">
+          {url}
+        </Text>
+      </Notice>
+      <ErrorNotice error={sending.error} />
+      <Button label={t('reports.share.send')} variant="primary" onPress={() => sending.mutate()} />
+    </>
+  );
+}
+
+function ActiveShare({ share, text }: { share: ReportShare; text: ReportText }) {
+  const { t } = useTranslation();
+  const { api } = useClient();
+  const { formatDateTime } = useFormatters();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const revocation = useServerMutation(() =>
+    api.sendRequest('DELETE', `${SHARES_PATH}/${share.id}`),
+  );
+  const revokeLabel = t('reports.share.revokeNamed', { name: share.name });
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="strong">{share.name}</Text>
+        <Text variant="caption">{text.describeFilters(share.filters)}</Text>
+        <Text variant="caption">{formatDateTime(share.createdAt)}</Text>
+      </Column>
+      <Button
+        label={t('reports.share.revoke')}
+        accessibilityLabel={revokeLabel}
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={revokeLabel}
+          message={t('reports.share.revokeMessage')}
+          confirmLabel={t('reports.share.revoke')}
+          destructive
+          busy={revocation.isPending}
+          error={revocation.error}
+          onConfirm={() => revocation.mutate()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReportFigures } from '@catch/domain/api/reports';
+
+/** In the order of display. */
+export const MEASURES = {
+  weightKg: { quantity: 'weight', decimalPlaces: 1 },
+  tripCount: { quantity: 'count', decimalPlaces: 0 },
+  kgPerFisherTrip: { quantity: 'weight', decimalPlaces: 2 },
+  kgPerFisherHour: { quantity: 'weight', decimalPlaces: 2 },
+  kgPerTrip: { quantity: 'weight', decimalPlaces: 2 },
+  pricePerKg: { quantity: 'money', decimalPlaces: 2 },
+  value: { quantity: 'money', decimalPlaces: 0 },
+} as const;
+
+export type Measure = keyof typeof MEASURES;
+
+/** A measure's value, with the number of trips that it comes from. */
+export interface Reading {
+  value: number;
+  tripCount: number;
+}
+
+/** Returns undefined where the measure is unknown or withheld. */
+export function readMeasure(
+  figures: Partial<ReportFigures> & { tripCount: number },
+  measure: Measure,
+): Reading | undefined {
+  const figure = figures[measure];
+  if (typeof figure !== 'number') return figure ?? undefined;
+  const pricedTripCount = measure === 'value' ? figures.pricePerKg?.tripCount : undefined;
+  return { value: figure, tripCount: pricedTripCount ?? figures.tripCount };
+}
+
+export function listKnownMeasures(figures: ReportFigures): Measure[] {
+  return (Object.keys(MEASURES) as Measure[]).filter((measure) => figures[measure] !== null);
+}
