@@ -19,6 +19,8 @@ const AXES = {
 const MAX_TEXT_LENGTH = 100;
 const DERIVED_DECIMAL_PLACES = 7;
 const COORDINATE = /^'?([A-Z]*)\s*([+-]?)\s*(\d[^A-Z]*)([A-Z]*)$/;
+/** As a spreadsheet writes a number in scientific format. Its E is not East. */
+const EXPONENT_NUMBER = /^-?\d([.,]\d+)?E[+-]\d+$/i;
 const UNIT_MARKS = /[°º˚*'‘’′´`"“”″:\s]+/;
 
 /** `headingWords` may give the hemisphere of unsigned values, as in "Latitude (S)". */
@@ -28,8 +30,8 @@ export function parseCoordinate(
   headingWords: string[] = [],
 ): number | undefined {
   if (text.length > MAX_TEXT_LENGTH) return undefined;
-  const match = COORDINATE.exec(
-    text
+  const plainText = EXPONENT_NUMBER.test(text) ? String(Number(text.replace(',', '.'))) : text;
+  const match = COORDINATE.exec(plainText
       .trim()
       .toUpperCase()
       .replace(/[−–—‑]/g, '-'),
@@ -70,6 +72,7 @@ function parseDegrees(text: string): number | undefined {
 /** Parses both coordinates from one cell. Text that can be read in two ways gives undefined. */
 export function parsePosition(text: string): Position | undefined {
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return undefined;
+  if (EXPONENT_NUMBER.test(text)) return undefined;
   const [, wktLon = '', wktLat] = /^POINT ?\((\S+) (\S+)\)$/i.exec(text) ?? [];
   if (wktLat) return parsePair(wktLat, wktLon);
   // ODK's geopoint: latitude, longitude, altitude and accuracy.

@@ -5,15 +5,15 @@ import Papa from 'papaparse';
 import { ImportError } from './import-error';
 import { findMaximum, findMode } from './statistics';
 
-/** What spreadsheets write in our users' locales. Given all, chardet takes short lists for Czech. */
-const ENCODINGS = new Set(['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1']);
+/** The only code page of our users' locales is Windows-1252: chardet takes short lists for Czech. */
+const UNICODE_ENCODINGS = new Set(['UTF-8', 'UTF-16LE', 'UTF-16BE']);
 /** On a tie the earlier wins: a comma may also be a decimal mark. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROW_COUNT = 200;
 const MIN_CONSISTENT_SHARE = 0.3;
 
 export function readCsv(bytes: Uint8Array): string[][] {
-  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.has(name))?.name;
+  const encoding = analyse(bytes).find(({ name }) => UNICODE_ENCODINGS.has(name))?.name;
   const text = iconv
     .decode(bytes, encoding ?? 'windows-1252')
     .replace(/\r{1,2}\n|\r/g, '\n')

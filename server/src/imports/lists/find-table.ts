@@ -21,7 +21,7 @@ export interface Table {
 }
 
 const SAMPLE_ROW_COUNT = 200;
-const MISSING_VALUE = /^(#?n\/a|na|nan|null|[-–—?]+)$/i;
+const MISSING_VALUE = /^(#?n\/a|na|nan|null|[-–—?.`*=_]+)$/i;
 /** The least score of a column whose heading or contents really are those of names. */
 const CONFIDENT_SCORE = 0.4;
 

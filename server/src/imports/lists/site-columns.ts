@@ -79,7 +79,7 @@ function scoreNameColumn(column: Column): number {
 
 function scoreNameHeading({ words }: Column): number {
   const hasNameWord = hasAnyWord(words, NAME_WORDS);
-  if (hasAnyWord(words, OTHER_SUBJECT_WORDS)) return 0.1;
+  if (hasAnyWord(words, OTHER_SUBJECT_WORDS)) return hasAnyWord(words, SITE_WORDS) ? 0.1 : 0;
   if (hasAnyWord(words, SITE_WORDS)) return hasNameWord ? 1.2 : 1;
   if (hasAnyWord(words, PLACE_WORDS)) return hasNameWord ? 0.8 : 0.7;
   // In an XLSForm's choices, "name" is a code and "label" the name.

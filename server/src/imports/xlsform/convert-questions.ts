@@ -81,10 +81,20 @@ function convertQuestion(
   if (role && !fixedField) report('replaced_by_step');
   else if (!question.type) report('type_unsupported', { type: question.sourceType });
   else {
-    const shape = fixedField ?? { type: question.type, level: getLevel(question, conversion.plan) };
+    const shape = fixedField ?? { type: question.type, level: chooseLevel(question, conversion) };
     return createField(question, shape, conversion, report);
   }
   return undefined;
+}
+
+/** Without a repeat of lines, a question follows a mapped one that its condition depends on. */
+function chooseLevel(question: Question, { plan, targets }: Conversion): FieldLevel {
+  const level = getLevel(question, plan);
+  if (level !== 'trip' || plan.lineRepeat) return level;
+  const references = [...question.groups, question].flatMap(
+    ({ cells }) => cells.get('relevant')?.match(/(?<=\$\{)[^{}]+/g) ?? [],
+  );
+  return references.some((name) => targets.get(name)?.level === 'line') ? 'line' : level;
 }
 
 function createField(

@@ -72,7 +72,7 @@ export function planForm(
     const name = mapping[role];
     if (!name) continue;
     const question = findQuestion(name);
-    if (question && canAssignRole(question, role, plan))
+    if (question && !plan.roles.has(question) && fitsRole(question, role, plan))
       assignRole(question, role, plan, currency, notes);
     else notes.push(createNote('mapping_refused', { name, key: role }, question?.location));
   }
@@ -90,15 +90,6 @@ function findFixedKeys(questions: Question[], plan: RepeatPlan): QuestionMapping
     );
   });
   return Object.fromEntries(matches.map(({ name }) => [name, name]));
-}
-
-function canAssignRole(question: Question, role: QuestionRole, plan: FormPlan): boolean {
-  const hasLines =
-    plan.lineRepeat !== undefined ||
-    [...plan.roles.values()].some((assigned) => getFixedField(assigned)?.level === 'line');
-  return (
-    !plan.roles.has(question) && fitsRole(question, role, plan) && (role !== 'length' || hasLines)
-  );
 }
 
 function assignRole(

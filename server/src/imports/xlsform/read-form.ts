@@ -18,7 +18,12 @@ export function readForm(sheets: Sheet[], query: FormImportQuery, context: Organ
   const { surveyRows, choiceRows } = readFormSheets(sheets, query.language, notes);
   const { questions, groups } = readSurvey(surveyRows, choiceRows, notes);
   assertSize(questions);
-  const plan = planForm(questions, query, context.currency, notes);
+  const plan = removeUnreachableIndividuals(
+    questions,
+    planForm(questions, query, context.currency, notes),
+    context,
+    notes,
+  );
   for (const group of groups) reportGroup(group, questions, plan, notes);
   const fields = convertQuestions(questions, plan, context, notes);
   if (fields.length === 0) throw new ImportError('no_questions');
@@ -34,6 +39,22 @@ export function readForm(sheets: Sheet[], query: FormImportQuery, context: Organ
     siteCandidates: listMapped('site').flatMap(readSiteChoices),
     speciesCandidates: listMapped('species').flatMap(readSpeciesChoices),
   };
+}
+
+/** Individuals belong to a line, so a plan that leaves no field on the lines can have none. */
+function removeUnreachableIndividuals(
+  questions: Question[],
+  plan: FormPlan,
+  context: OrganisationContext,
+  notes: ImportNote[],
+): FormPlan {
+  const levels = convertQuestions(questions, plan, context, []).map(({ level }) => level);
+  if (levels.includes('line') || !levels.includes('individual')) return plan;
+  const roles = new Map([...plan.roles].filter(([, role]) => role !== 'length'));
+  for (const [{ name, location }, key] of plan.roles) {
+    if (key === 'length') notes.push(createNote('mapping_refused', { name, key }, location));
+  }
+  return { ...plan, individualRepeat: undefined, roles };
 }
 
 function assertSize(questions: Question[]): void {
