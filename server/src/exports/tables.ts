@@ -1,3 +1,10 @@
 export interface ExportTables {
-  readKeys: { orgId: string; id: string; name: string; keyHash: Buffer; createdAt: string };
+  readKeys: {
+    orgId: string;
+    id: string;
+    name: string;
+    keyHash: Buffer;
+    createdAt: string;
+    lastUsedAt: string | null;
+  };
 }

@@ -1,0 +1,181 @@
+/**
+ * The columns of every export format. A field's column is named by its key. Every other name is
+ * either a reserved key or holds a slash, which no key can, so the two never collide.
+ */
+import type { FieldLevel, FieldType } from '@catch/domain/forms/form';
+import { ProblemError } from '../http/problems';
+import type { ExportSource } from './export-source';
+import { getExportLabel, listHistoricalFields, type HistoricalField } from './form-history';
+import {
+  createTextExpressions,
+  LIST_SEPARATOR,
+  selectAnswer,
+  type TextEscaper,
+  type TextExpressions,
+} from './text-expressions';
+
+export type ColumnType = 'text' | 'integer' | 'decimal' | 'boolean' | 'date' | 'datetime';
+
+export interface Column {
+  name: string;
+  type: ColumnType;
+  /** An expression on the rows of `buildTableQuery`. */
+  sql: string;
+  description: string;
+  /** Computed once for a record, however many rows the record gives. */
+  isPerRecord?: boolean;
+  field?: HistoricalField;
+}
+
+export interface ExportTable {
+  level: FieldLevel;
+  columns: Column[];
+}
+
+/** A PostgreSQL query returns at most 1,664 columns. */
+const MAX_COLUMNS = 1600;
+
+const COLUMN_TYPES: Record<FieldType, ColumnType> = {
+  text: 'text',
+  integer: 'integer',
+  decimal: 'decimal',
+  choice: 'text',
+  multiChoice: 'text',
+  species: 'text',
+  'photoless-boolean': 'boolean',
+};
+
+const STATUS_SQL = `CASE WHEN withdrawn THEN 'withdrawn' WHEN excluded THEN 'excluded' ELSE 'counted' END`;
+const WEIGHT_SQL = `CASE WHEN fully_weighed OR total_weight_kg > 0 OR lines = '[]'
+  THEN trim_scale(total_weight_kg) END`;
+const FLAGS_SQL = `nullif(array_to_string(flags, '${LIST_SEPARATOR}'), '')`;
+
+export async function defineTable(
+  source: ExportSource,
+  level: FieldLevel,
+  escapeText: TextEscaper = (textSql) => textSql,
+): Promise<ExportTable> {
+  const text = createTextExpressions(source.orgId, escapeText);
+  const fields = (await listHistoricalFields(source)).filter((field) => field.level === level);
+  const defineLevelColumns = {
+    trip: defineLandingColumns,
+    line: defineLineColumns,
+    individual: defineIndividualColumns,
+  }[level];
+  const columns = [
+    ...defineLeadingColumns(text).map((column) => ({ ...column, isPerRecord: true })),
+    ...fields.map((field) => defineAnswerColumn(field, text)),
+    ...fields.flatMap((field) => defineCodeColumns(field, text)),
+    ...defineLevelColumns(text),
+    defineColumn('record/status', 'text', STATUS_SQL, 'counted, withdrawn or excluded'),
+  ];
+  assertColumnCount(level, columns.length);
+  return { level, columns };
+}
+
+function assertColumnCount(level: FieldLevel, columnCount: number): void {
+  if (columnCount <= MAX_COLUMNS) return;
+  throw new ProblemError(
+    'unprocessable',
+    `The level "${level}" has ${columnCount} columns, and an export allows ${MAX_COLUMNS}. Read /feed instead.`,
+  );
+}
+
+function defineColumn(name: string, type: ColumnType, sql: string, description: string): Column {
+  return { name, type, sql, description };
+}
+
+/** JSON is the only output in which PostgreSQL writes RFC 3339. */
+function selectInstant(columnName: string): string {
+  return `(to_jsonb(${columnName}) ->> 0)`;
+}
+
+function defineLeadingColumns(text: TextExpressions): Column[] {
+  return [
+    defineColumn('record_id', 'text', 'id', 'Id of the landing, the same in every table'),
+    defineColumn('occurred_at', 'datetime', selectInstant('occurred_at'), 'Local time of landing'),
+    defineColumn('date', 'date', 'local_date', 'Local date of landing'),
+    defineColumn('landing_site', 'text', text.selectSiteName('landing_site_id'), 'Site name'),
+  ];
+}
+
+function defineAnswerColumn(field: HistoricalField, text: TextExpressions): Column {
+  const type = COLUMN_TYPES[field.type];
+  const sql = type === 'text' ? text.selectTextAnswer(field) : selectAnswer(field);
+  return { ...defineColumn(field.key, type, sql, getExportLabel(field)), field };
+}
+
+function defineCodeColumns(field: HistoricalField, text: TextExpressions): Column[] {
+  if (field.type === 'species') return defineSpeciesColumns(field.key, selectAnswer(field), text);
+  if (field.key !== 'gear') return [];
+  const sql = text.selectGearCode(`config_id || ${selectAnswer(field)}`);
+  return [defineColumn('gear/fao_code', 'text', sql, "ISSCFG code in the landing's form version")];
+}
+
+function defineSpeciesColumns(prefix: string, idSql: string, text: TextExpressions): Column[] {
+  return [
+    defineColumn(
+      `${prefix}/scientific_name`,
+      'text',
+      text.selectScientificName(idSql),
+      'Scientific name',
+    ),
+    defineColumn(`${prefix}/aphia_id`, 'integer', text.selectAphiaId(idSql), 'AphiaID in WoRMS'),
+    defineColumn(`${prefix}/fao_code`, 'text', text.selectSpeciesCode(idSql), 'FAO ASFIS code'),
+    defineColumn(`${prefix}/local_name`, 'text', text.selectLocalName(idSql), 'Local name'),
+  ];
+}
+
+function defineLandingColumns(text: TextExpressions): Column[] {
+  return [
+    defineColumn('lat', 'decimal', 'lat', 'Latitude (WGS 84), blank without a GPS fix'),
+    defineColumn('lon', 'decimal', 'lon', 'Longitude (WGS 84), blank without a GPS fix'),
+    defineColumn('record/gps_accuracy_m', 'decimal', 'gps_accuracy_m', 'GPS accuracy in metres'),
+    defineColumn('record/gps_status', 'text', 'gps_status', 'ok, low or unavailable'),
+    defineColumn(
+      'record/line_count',
+      'integer',
+      'jsonb_array_length(lines)',
+      'Catch lines: 0 if nothing was caught',
+    ),
+    defineColumn(
+      'record/weight_kg',
+      'decimal',
+      WEIGHT_SQL,
+      'Sum of the known weights: 0 if nothing was caught, blank if nothing was weighed',
+    ),
+    defineColumn(
+      'record/fully_weighed',
+      'boolean',
+      'fully_weighed::text',
+      'The weight is that of the whole catch. Use only these landings in catch rates',
+    ),
+    defineColumn('record/landing_site_id', 'text', 'landing_site_id', 'Id of the site'),
+    defineColumn('record/member_id', 'text', 'member_id', 'Id of the monitor'),
+    defineColumn('record/member_name', 'text', text.selectMemberName('member_id'), 'Monitor'),
+    defineColumn('record/form_version', 'integer', 'config_version', 'Version of the form used'),
+    defineColumn(
+      'record/received_at',
+      'datetime',
+      selectInstant('server_received_at'),
+      'Local time of upload',
+    ),
+    defineColumn('record/flags', 'text', FLAGS_SQL, `Review flags, joined by ${LIST_SEPARATOR}`),
+  ];
+}
+
+function defineLineColumns(): Column[] {
+  const sql = `id::text || '_' || line_number`;
+  return [defineColumn('line/id', 'text', sql, "record_id and the catch line's number")];
+}
+
+function defineIndividualColumns(text: TextExpressions): Column[] {
+  const idSql = `id::text || '_' || line_number || '_' || individual_number`;
+  const speciesField = { key: 'species', level: 'line', type: 'species' } as const;
+  return [
+    defineColumn('individual/id', 'text', idSql, "line/id and the individual's number"),
+    ...defineLineColumns(),
+    defineColumn('line/species', 'text', text.selectTextAnswer(speciesField), 'Id of the species'),
+    ...defineSpeciesColumns('line/species', selectAnswer(speciesField), text),
+  ];
+}

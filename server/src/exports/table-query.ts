@@ -1,0 +1,69 @@
+import type { FieldLevel } from '@catch/domain/forms/form';
+import pg from 'pg';
+import type { ExportTable } from './columns';
+import type { ExportSource } from './export-source';
+
+const FETCH_ROW_COUNT = 500;
+
+/** A row's values as PostgreSQL writes them, in the order of its table's columns. */
+export type TextRow = (string | null)[];
+
+/** Dates are compared as instants in the session's time zone, which lets an index serve them. */
+export function buildRecordFilter({ orgId, options }: ExportSource): string {
+  const { from, to, landingSiteId, includeWithdrawn, includeExcluded } = options;
+  const conditions = [`org_id = ${pg.escapeLiteral(orgId)}`];
+  if (from) conditions.push(`occurred_at >= ${pg.escapeLiteral(from)}::date`);
+  if (to) conditions.push(`occurred_at < ${pg.escapeLiteral(to)}::date + 1`);
+  if (landingSiteId) conditions.push(`landing_site_id = ${pg.escapeLiteral(landingSiteId)}`);
+  if (!includeWithdrawn) conditions.push('NOT withdrawn');
+  if (!includeExcluded) conditions.push('NOT excluded');
+  return conditions.join(' AND ');
+}
+
+/** Rows come oldest first, with each record's lines and individuals in the order of entry. */
+export function buildTableQuery(source: ExportSource, { level, columns }: ExportTable): string {
+  const recordOutputs = columns.flatMap(({ sql, isPerRecord }, index) =>
+    isPerRecord ? [`(${sql})::text AS column_${index}`] : [],
+  );
+  const outputs = columns.map(({ sql, isPerRecord }, index) =>
+    isPerRecord ? `column_${index}` : sql,
+  );
+  const recordsSql = `
+    SELECT *, ${recordOutputs.join(', ')} FROM records
+    WHERE ${buildRecordFilter(source)}
+    ORDER BY occurred_at, id`;
+  return `SELECT ${outputs.join(', ')} FROM (${expandRecords(recordsSql, level)}) AS expanded`;
+}
+
+/** OFFSET 0 stops the planner from inlining `line_answers` into every column that reads it. */
+function expandRecords(recordsSql: string, level: FieldLevel): string {
+  if (level === 'trip') return recordsSql;
+  const linesSql = `
+    SELECT *, line -> 'values' AS line_answers
+    FROM (${recordsSql}) AS record,
+      jsonb_array_elements(lines) WITH ORDINALITY AS elements (line, line_number)
+    OFFSET 0`;
+  if (level === 'line') return linesSql;
+  return `
+    SELECT * FROM (${linesSql}) AS catch_line,
+      jsonb_array_elements(line -> 'individuals')
+        WITH ORDINALITY AS elements (individual_answers, individual_number)`;
+}
+
+/** For the formats that need each value apart. Fetches only as fast as the caller consumes. */
+export async function* readRowBatches(source: ExportSource, table: ExportTable) {
+  const { connection } = source;
+  await connection.query(
+    `DECLARE export_rows NO SCROLL CURSOR FOR ${buildTableQuery(source, table)}`,
+  );
+  for (;;) {
+    const { rows } = await connection.query<TextRow>({
+      text: `FETCH ${FETCH_ROW_COUNT} FROM export_rows`,
+      rowMode: 'array',
+      types: { getTypeParser: () => String },
+    });
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await connection.query('CLOSE export_rows');
+}

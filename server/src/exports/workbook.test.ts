@@ -1,0 +1,89 @@
+import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
+import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
+import readWorkbook from 'read-excel-file/node';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+let server: TestServer;
+let fixture: ExportFixture;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.setTime('2026-03-20T09:00:00Z');
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  fixture = await createExportFixture(server);
+});
+
+async function readSheet(name: string) {
+  const response = await fixture.fetchExport('workbook.xlsx');
+  const sheets = await readWorkbook(Buffer.from(await response.arrayBuffer()));
+  const [header = [], ...rows] = sheets.find(({ sheet }) => sheet === name)!.data;
+  return rows.map((row) => Object.fromEntries(header.map((key, index) => [key, row[index]])));
+}
+
+test('numbers, booleans and local dates have their own types', async () => {
+  await fixture.storeRecord({
+    occurredAt: '2026-03-10T03:00:00Z',
+    gpsStatus: 'ok',
+    lat: -4.05,
+    lon: 39.7,
+    gpsAccuracyM: 5,
+  });
+  expect(await readSheet('Landings')).toMatchObject([
+    {
+      occurred_at: new Date('2026-03-10T06:00:00Z'),
+      date: new Date('2026-03-10'),
+      fishers: 2,
+      lat: -4.05,
+      'record/fully_weighed': true,
+    },
+  ]);
+});
+
+test('text is kept as typed, and is never a formula', async () => {
+  const notes = ['=1+1', 'two\nlines', 'Ilha de Moçambique', '<b>&amp;', '007'];
+  for (const note of notes) await fixture.storeRecord({ values: { fishers: 1, note } });
+  expect(await readSheet('Landings')).toMatchObject(notes.map((note) => ({ note })));
+});
+
+test('an unknown weight is an empty cell', async () => {
+  await fixture.storeRecord({
+    lines: [...fixture.buildLines(0), { values: { species: fixture.species.id } }],
+  });
+  expect(await readSheet('Catches')).toMatchObject([{ weight: 0 }, { weight: null }]);
+});
+
+test('the dictionary gives each field its type, unit, versions and newest label', async () => {
+  expect(await readSheet('Dictionary')).toContainEqual({
+    sheet: 'Catches',
+    column: 'weight',
+    type: 'decimal',
+    unit: 'kg',
+    form_versions: '1, 2',
+    description: 'Weight',
+  });
+});
+
+test('a retired choice keeps its label and FAO code', async () => {
+  const choices = [{ value: 'dema', labels: { sw: 'Dema' }, faoCode: '08.2' }];
+  await fixture.publishForm({ key: 'gear', type: 'choice', choices });
+  await fixture.publishForm({ key: 'fishers', type: 'integer' });
+  expect(await readSheet('Choices')).toContainEqual({
+    column: 'gear',
+    value: 'dema',
+    label: 'Dema',
+    fao_code: '08.2',
+    form_versions: '3',
+  });
+});
+
+test("a workbook one row past Excel's limit is refused, with what to do instead", async () => {
+  await fixture.exceedWorkbookLimit();
+  expect(await (await fixture.fetchExport('workbook.xlsx')).json()).toMatchObject({
+    status: 422,
+    code: 'workbook_too_large',
+    rowCount: 1_048_576,
+    detail: expect.stringContaining('download the CSV files'),
+  });
+});
