@@ -2,7 +2,7 @@
 import { MAX_FORM_BYTES } from '@catch/domain/api/forms';
 import type { FormImportQuery } from '@catch/domain/api/imports';
 import { MAX_CHOICES, MAX_FIELDS } from '@catch/domain/forms/validate-form';
-import type { ImportNote } from '@catch/domain/imports/notes';
+import { createNote, type ImportNote } from '@catch/domain/imports/notes';
 import type { QuestionRole } from '@catch/domain/imports/roles';
 import { ImportError } from '../import-error';
 import type { Sheet } from '../read-table';
