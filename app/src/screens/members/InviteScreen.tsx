@@ -1,5 +1,6 @@
 import { DISPLAY_NAME_LENGTH, isEmailAddress } from '@catch/domain/accounts';
 import type { Member, NewMember, Role } from '@catch/domain/api/members';
+import { useQueryClient } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ const ROLES: Role[] = ['monitor', 'admin'];
 export function InviteScreen() {
   const { t, i18n } = useTranslation();
   const { api } = useClient();
+  const queryClient = useQueryClient();
   const [email, setEmail] = useState('');
   const [emailError, setEmailError] = useState<string>();
   const [name, setName] = useState('');
@@ -36,7 +38,8 @@ export function InviteScreen() {
     if (!isValid) return;
     invitation.mutate(
       { email: email.trim(), displayName: name.trim() || undefined, role, language },
-      { onSuccess: clearForm },
+      // After a failed mail the member exists all the same, and belongs in the list.
+      { onSuccess: clearForm, onError: () => queryClient.invalidateQueries() },
     );
   }
 
