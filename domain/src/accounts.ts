@@ -1,5 +1,5 @@
 /** Rules for accounts and organisations, shared by the app's forms and the API's schemas. */
-import { normaliseText } from './text';
+import { MAX_NAME_LENGTH, normaliseText } from './text';
 
 export const COUNTRY_PRESETS = ['MG', 'TZ', 'MZ', 'ZA', 'KE'] as const;
 export type CountryPreset = (typeof COUNTRY_PRESETS)[number];
@@ -23,7 +23,7 @@ export function hasLengthWithin(
   return length >= limits.minLength && length <= limits.maxLength;
 }
 
-export const DISPLAY_NAME_LENGTH = { minLength: 1, maxLength: 120 };
+export const DISPLAY_NAME_LENGTH = { minLength: 1, maxLength: MAX_NAME_LENGTH };
 export const MAX_MONITORS_PER_REQUEST = 200;
 
 /** Crockford's base 32, which has no I, L, O or U. */

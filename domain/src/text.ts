@@ -1,3 +1,6 @@
+export const MAX_NAME_LENGTH = 120;
+export const MAX_LABEL_LENGTH = 1000;
+
 /** Lower-cases `text`, strips accents and collapses white space, for searching and matching. */
 export function normaliseText(text: string): string {
   return text

@@ -1,8 +1,8 @@
 import { Type, type Static } from 'typebox';
-import { DISPLAY_NAME_LENGTH, EMAIL_PATTERN, MAX_EMAIL_LENGTH, PASSWORD_LENGTH } from '../accounts';
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH, PASSWORD_LENGTH } from '../accounts';
+import { Name } from './common';
 
 export const Email = Type.String({ maxLength: MAX_EMAIL_LENGTH, pattern: EMAIL_PATTERN.source });
-export const DisplayName = Type.String({ ...DISPLAY_NAME_LENGTH, pattern: '\\S' });
 export const LanguageTag = Type.String({
   maxLength: 35,
   pattern: '^[a-z]{2,3}(-[A-Za-z0-9]{1,8})*$',
@@ -18,7 +18,7 @@ export type Tokens = Static<typeof Tokens>;
 export const RegisterRequest = Type.Object({
   email: Email,
   password: NewPassword,
-  displayName: Type.Optional(DisplayName),
+  displayName: Type.Optional(Name),
   deviceName: Type.Optional(DeviceName),
 });
 export type RegisterRequest = Static<typeof RegisterRequest>;

@@ -1,9 +1,7 @@
 /** Schemas that several endpoints share. The app imports only types from `api/`. */
 import { Type, type Static, type TSchema } from 'typebox';
 import type { Translations } from '../languages';
-
-export const MAX_NAME_LENGTH = 120;
-export const MAX_LABEL_LENGTH = 1000;
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../text';
 
 export const Uuid = Type.String({ format: 'uuid' });
 export const Instant = Type.String({ format: 'date-time' });

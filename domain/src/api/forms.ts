@@ -1,14 +1,8 @@
 import { Type, type Static, type TSchema } from 'typebox';
 import { OPERATORS, SITE_FIELD, type Condition } from '../forms/condition';
 import { FIELD_LEVELS, FIELD_TYPES } from '../forms/form';
-import {
-  allowNull,
-  Instant,
-  MAX_LABEL_LENGTH,
-  MAX_NAME_LENGTH,
-  TranslationsSchema,
-  Uuid,
-} from './common';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../text';
+import { allowNull, Instant, TranslationsSchema, Uuid } from './common';
 
 export const MAX_FORM_BYTES = 4 * 1024 * 1024;
 

@@ -1,7 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { COUNTRY_PRESETS, MAX_MONITORS_PER_REQUEST, ORGANISATION_NAME_LENGTH } from '../accounts';
-import { DisplayName, Email, LanguageTag } from './auth';
-import { allowNull, Instant, Uuid } from './common';
+import { Email, LanguageTag } from './auth';
+import { allowNull, Instant, Name, Uuid } from './common';
 
 export const Organisation = Type.Object({
   id: Uuid,
@@ -63,7 +63,7 @@ export type OrganisationChange = Static<typeof OrganisationChange>;
 
 export const NewMember = Type.Object({
   email: Type.Optional(Email),
-  displayName: Type.Optional(DisplayName),
+  displayName: Type.Optional(Name),
   role: Role,
   language: Type.Optional(LanguageTag),
 });
@@ -78,7 +78,7 @@ export const NewMonitors = Type.Object({
           description: 'With it, a repeated request adds nobody twice.',
         }),
       ),
-      displayName: DisplayName,
+      displayName: Name,
     }),
     { minItems: 1, maxItems: MAX_MONITORS_PER_REQUEST },
   ),
@@ -89,7 +89,7 @@ export type NewMonitors = Static<typeof NewMonitors>;
 export const MemberChange = Type.Object({
   role: Type.Optional(Role),
   status: Type.Optional(Type.Enum(['active', 'deactivated'])),
-  displayName: Type.Optional(DisplayName),
+  displayName: Type.Optional(Name),
 });
 export type MemberChange = Static<typeof MemberChange>;
 

@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { createBatchSchema } from './batch';
-import { allowNull, MAX_NAME_LENGTH, Name, TranslationsSchema, Uuid } from './common';
+import { MAX_NAME_LENGTH } from '../text';
+import { allowNull, Name, TranslationsSchema, Uuid } from './common';
 
 /** The largest value of a PostgreSQL integer. */
 export const MAX_APHIA_ID = 2 ** 31 - 1;

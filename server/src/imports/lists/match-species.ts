@@ -1,6 +1,5 @@
 /** Matches the species of a file to the taxonomy, and merges those that are the same. */
 import { randomUUID } from 'node:crypto';
-import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '@catch/domain/api/common';
 import type { ImportedSpecies } from '@catch/domain/api/imports';
 import type { Species, Taxon } from '@catch/domain/api/species';
 import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
@@ -8,7 +7,7 @@ import type { Translations } from '@catch/domain/languages';
 import { normaliseScientificName } from '@catch/domain/taxonomy/scientific-name';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
 import type { Taxonomy } from '@catch/domain/taxonomy/taxonomy';
-import { normaliseText } from '@catch/domain/text';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, normaliseText } from '@catch/domain/text';
 import { createSpeciesIndex } from '../../species/species-index';
 import { formatScientificName } from './scientific-name';
 

@@ -1,7 +1,6 @@
-import { MAX_NAME_LENGTH } from '@catch/domain/api/common';
 import type { ImportedSite, ListImportQuery, SiteImport } from '@catch/domain/api/imports';
 import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
-import { normaliseText } from '@catch/domain/text';
+import { MAX_NAME_LENGTH, normaliseText } from '@catch/domain/text';
 import type { Sheet } from '../read-table';
 import {
   parseCoordinate,

@@ -1,5 +1,5 @@
 /** Derives the labels, prompts and picture of a question or choice. */
-import { MAX_LABEL_LENGTH } from '@catch/domain/api/common';
+import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import type { FieldDef } from '@catch/domain/forms/form';
 import { truncateText } from '@catch/domain/imports/notes';
 import type { Translations } from '@catch/domain/languages';

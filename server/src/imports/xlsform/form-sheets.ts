@@ -1,5 +1,5 @@
 /** Reads an XLSForm's sheets as rows with canonical column names and texts by language tag. */
-import { MAX_LABEL_LENGTH } from '@catch/domain/api/common';
+import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { MAX_ROW_COUNT } from '@catch/domain/imports/limits';
 import {
   createNote,
