@@ -43,7 +43,10 @@ export const FieldDefSchema = Type.Object({
   showWhen: Type.Optional(ConditionSchema),
 });
 
-export const FieldMeaningSchema = Type.Pick(FieldDefSchema, ['key', 'type', 'level', 'unit']);
+export const PublishedFieldSchema = Type.Object({
+  ...FieldDefSchema.properties,
+  retiredChoices: Type.Array(ChoiceSchema),
+});
 
 export const FormConfigSchema = Type.Object({
   id: Uuid,

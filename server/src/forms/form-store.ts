@@ -1,3 +1,4 @@
+import { extendFieldHistory, type PublishedField } from '@catch/domain/forms/field-history';
 import type { FormConfig } from '@catch/domain/forms/form';
 import type { FieldMeaning } from '@catch/domain/forms/validate-form';
 import { sql } from 'kysely';
@@ -35,6 +36,25 @@ export async function listFieldMeanings(queries: Queries, orgId: string): Promis
     ORDER BY field.key, recovered, version DESC
   `.execute(queries);
   return rows.map((row) => ({ ...row, unit: row.unit ?? undefined }));
+}
+
+/** Reads one version at a time, because each may be megabytes long. */
+export async function readFieldHistory(queries: Queries, orgId: string): Promise<PublishedField[]> {
+  const versions = await queries
+    .selectFrom('formConfigs')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .orderBy('recovered', 'desc')
+    .orderBy('version')
+    .execute();
+  let history: PublishedField[] = [];
+  for (const { id } of versions) {
+    const config = await selectConfigs(queries, orgId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    history = extendFieldHistory(history, config.fields);
+  }
+  return history;
 }
 
 function selectConfigs(queries: Queries, orgId: string) {

@@ -1,10 +1,10 @@
 import { IdParams } from '@catch/domain/api/common';
 import {
-  FieldMeaningSchema,
   FormConfigQuery,
   FormConfigSchema,
   MAX_FORM_BYTES,
   NewFormConfig,
+  PublishedFieldSchema,
 } from '@catch/domain/api/forms';
 import { formatInstant } from '@catch/domain/time';
 import { Type } from 'typebox';
@@ -12,7 +12,7 @@ import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
-import { findConfig, getActiveConfig, listFieldMeanings } from './form-store';
+import { findConfig, getActiveConfig, readFieldHistory } from './form-store';
 import { publishForm } from './publish-form';
 
 export function registerFormRoutes(
@@ -59,11 +59,11 @@ export function registerFormRoutes(
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Lists every key that a version of the form has used, with what it must keep',
-        response: { 200: Type.Array(FieldMeaningSchema) },
+        summary: 'Lists every key that a version of the form has used, with its last definition',
+        response: { 200: Type.Array(PublishedFieldSchema) },
       },
     },
-    (request) => listFieldMeanings(queries, getCallerMember(request).orgId),
+    (request) => readFieldHistory(queries, getCallerMember(request).orgId),
   );
 
   api.get(
