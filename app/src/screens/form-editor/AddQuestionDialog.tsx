@@ -1,0 +1,81 @@
+import type { FieldDef, FieldLevel, FieldType } from '@catch/domain/forms/form';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Picture } from '../../pictures/Picture';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { Grid } from '../../ui/Grid';
+import { Divider } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { Tile } from '../../ui/Tile';
+import { addField, createNewField, listReadyMadeFields, restoreField } from './draft/edit-fields';
+import { useEditor } from './editor-context';
+import { MAX_TEXT_LENGTH } from './input-limits';
+import { LevelSelect, TypeSelect } from './question/meaning-selects';
+import { useEditorNavigation } from './use-editor-navigation';
+import { useFormText } from './use-form-text';
+
+const MIN_TILE_WIDTH = 120;
+
+export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { draft, editFields, inputLanguage: language } = useEditor();
+  const { openQuestion } = useEditorNavigation();
+  const { getName, formatLanguageLabel } = useFormText();
+  const [name, setName] = useState('');
+  const [type, setType] = useState<FieldType>('choice');
+  const [level, setLevel] = useState<FieldLevel>('trip');
+  const readyMadeFields = listReadyMadeFields(draft);
+
+  function addNewQuestion() {
+    const field = createNewField(draft, { name, language, type, level });
+    // Edits the rendered draft, so that a double tap adds one question.
+    editFields(() => addField(draft.fields, field));
+    onClose();
+    openQuestion(field.key);
+  }
+
+  function addReadyMadeQuestion(field: FieldDef) {
+    editFields((current) => restoreField(current, field));
+    onClose();
+    openQuestion(field.key);
+  }
+
+  return (
+    <Dialog title={t('editor.add.title')} onClose={onClose}>
+      {readyMadeFields.length > 0 && (
+        <>
+          <Text>{t('editor.add.readyMade')}</Text>
+          <Grid minColumnWidth={MIN_TILE_WIDTH}>
+            {readyMadeFields.map((field) => (
+              <Tile
+                key={field.key}
+                label={getName(field)}
+                picture={<Picture name={field.icon} />}
+                onPress={() => addReadyMadeQuestion(field)}
+              />
+            ))}
+          </Grid>
+          <Divider />
+          <Text>{t('editor.add.own')}</Text>
+        </>
+      )}
+      <TextField
+        label={formatLanguageLabel(t('editor.question.name'), language)}
+        hint={t('editor.add.nameHint')}
+        value={name}
+        onChangeText={setName}
+        maxLength={MAX_TEXT_LENGTH}
+      />
+      <TypeSelect value={type} onChange={setType} />
+      <LevelSelect value={level} onChange={setLevel} />
+      <Button
+        variant="primary"
+        label={t('editor.add.confirm')}
+        disabled={name.trim() === ''}
+        onPress={addNewQuestion}
+      />
+    </Dialog>
+  );
+}

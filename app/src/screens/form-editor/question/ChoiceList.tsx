@@ -1,0 +1,101 @@
+import type { Choice, FieldDef } from '@catch/domain/forms/form';
+import { normaliseText } from '@catch/domain/text';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/Button';
+import { Column, Row } from '../../../ui/layout';
+import { TextField } from '../../../ui/TextField';
+import { addChoice, listRetiredChoices, restoreChoice } from '../draft/edit-fields';
+import { moveItem } from '../draft/items';
+import { useEditor } from '../editor-context';
+import { MAX_TEXT_LENGTH } from '../input-limits';
+import { ItemRow, OrderRow } from '../ItemRow';
+import { OrderToggle, RetiredItemsButton } from '../ListTools';
+import { PagedList } from '../PagedList';
+import { useFormText } from '../use-form-text';
+import { ChoiceDialog } from './ChoiceDialog';
+
+export function ChoiceList({ field }: { field: FieldDef }) {
+  const { t } = useTranslation();
+  const { draft, updateField } = useEditor();
+  const { getName } = useFormText();
+  const [isOrdering, setIsOrdering] = useState(false);
+  const [openValue, setOpenValue] = useState<string>();
+  const { key, choices = [] } = field;
+  const openChoice = choices.find((choice) => choice.value === openValue);
+
+  function renderChoice(choice: Choice) {
+    const { value, faoCode } = choice;
+    if (!isOrdering) {
+      const caption = faoCode && t('editor.choices.faoCaption', { faoCode });
+      return (
+        <ItemRow key={value} item={choice} caption={caption} onPress={() => setOpenValue(value)} />
+      );
+    }
+    return (
+      <OrderRow
+        key={value}
+        item={choice}
+        index={choices.indexOf(choice)}
+        itemCount={choices.length}
+        onMove={(index) => updateField(key, { choices: moveItem(choices, value, index) })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedList items={choices} getName={getName} renderItem={renderChoice} />
+      <NewChoiceField field={field} />
+      <Row gap="sm" wrap>
+        {choices.length > 1 && <OrderToggle isOrdering={isOrdering} onChange={setIsOrdering} />}
+        <RetiredItemsButton
+          title={t('editor.list.retiredChoices')}
+          items={listRetiredChoices(draft, field)}
+          onRestore={(choice) => updateField(key, { choices: restoreChoice(draft, field, choice) })}
+        />
+      </Row>
+      {openChoice && (
+        <ChoiceDialog field={field} choice={openChoice} onClose={() => setOpenValue(undefined)} />
+      )}
+    </>
+  );
+}
+
+/** Keeps the focus after each addition, so that a list can be typed in one go. */
+function NewChoiceField({ field }: { field: FieldDef }) {
+  const { t } = useTranslation();
+  const { draft, updateField, inputLanguage: language } = useEditor();
+  const { formatLanguageLabel } = useFormText();
+  const [name, setName] = useState('');
+  const [addedName, setAddedName] = useState<string>();
+  const normalisedName = normaliseText(name);
+  const isDuplicate =
+    normalisedName !== '' &&
+    field.choices?.some(({ labels }) => normaliseText(labels[language] ?? '') === normalisedName);
+  const canAdd = normalisedName !== '' && !isDuplicate;
+
+  function submitName() {
+    if (!canAdd) return;
+    updateField(field.key, { choices: addChoice(draft, field, { name, language }) });
+    setAddedName(name.trim());
+    setName('');
+  }
+
+  return (
+    <Column gap="sm">
+      <TextField
+        label={formatLanguageLabel(t('editor.choices.new'), language)}
+        hint={addedName && t('editor.choices.added', { name: addedName })}
+        error={isDuplicate ? t('editor.choices.duplicate') : undefined}
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={submitName}
+        submitBehavior="submit"
+        maxLength={MAX_TEXT_LENGTH}
+      />
+      <Button icon={Plus} label={t('editor.choices.add')} disabled={!canAdd} onPress={submitName} />
+    </Column>
+  );
+}
