@@ -1,11 +1,10 @@
 /** An organisation with one of everything, for tests that try every route. */
-import { randomUUID } from 'node:crypto';
+import type { CreatedReadKey } from '@catch/domain/api/exports';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
 import type { BatchReply } from '@catch/domain/api/sync';
 import type { FormConfig } from '@catch/domain/forms/form';
-import { DAY_MS, formatInstant } from '@catch/domain/time';
-import { generateSecret, hashSecret } from '@catch/server/auth/secrets';
+import { DAY_MS } from '@catch/domain/time';
 import { runAggregation } from '@catch/server/summary/aggregation';
 import { generateLanding } from '../demo/generate-landing';
 import { createRandom } from '../random';
@@ -26,7 +25,7 @@ export async function populateOrganisation(server: TestServer, name: string) {
     'GET',
     `/members/${monitor.member.id}/sessions`,
   );
-  const readKey = await createReadKey(server, admin.organisation.id, name);
+  const readKey = await admin.fetchBody<CreatedReadKey>('POST', '/read-keys', { name });
   const record = await uploadLanding(monitor, site, server.clock.now() - 2 * DAY_MS);
   await runAggregation(server.services);
 
@@ -45,14 +44,4 @@ export async function uploadLanding(author: MemberSession, site: LandingSite, oc
   if (results[0]?.status !== 'sent')
     throw new Error(`The upload failed: ${JSON.stringify(results)}`);
   return record;
-}
-
-async function createReadKey({ database, clock }: TestServer, orgId: string, name: string) {
-  const id = randomUUID();
-  const key = generateSecret();
-  await database.queries
-    .insertInto('readKeys')
-    .values({ orgId, id, name, keyHash: hashSecret(key), createdAt: formatInstant(clock.now()) })
-    .execute();
-  return { id, key };
 }

@@ -1,45 +1,29 @@
-import type { ListedRecord, RecordPage } from '@catch/domain/api/records';
+import type { ListedRecord } from '@catch/domain/api/records';
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';
-import { useClient } from '../../state/app-context';
-import { buildPath } from '../../state/server-data';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
-import { ErrorState, LoadingState } from '../../ui/QueryState';
+import { QueryState } from '../../ui/QueryState';
 import { Tag } from '../../ui/Tag';
 import { Heading } from '../../ui/Text';
+import { MoreRecordsButton } from '../review/MoreRecordsButton';
+import { useRecordList } from '../review/record-queries';
+import { RecordTags } from '../review/RecordTags';
 
 /** The member's records with their upload times, newest first. `header` scrolls with them. */
 export function MemberActivity({ memberId, header }: { memberId: string; header?: ReactNode }) {
   const { t } = useTranslation();
-  const { api } = useClient();
-  const query = useInfiniteQuery({
-    queryKey: ['memberActivity', memberId],
-    queryFn: ({ pageParam: cursor }) =>
-      api.sendRequest<RecordPage>('GET', buildPath('/records', { memberId, cursor })),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-  });
-  const records = query.data?.pages.flatMap((page) => page.records) ?? [];
+  const query = useRecordList({ memberId });
 
-  function renderFooter() {
-    if (query.isPending || query.isFetchingNextPage) return <LoadingState />;
-    if (query.error)
-      return (
-        <ErrorState
-          error={query.error}
-          onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
-        />
-      );
-    if (records.length > 0) return undefined;
+  function renderFooter(records: ListedRecord[]) {
+    if (records.length > 0) return <MoreRecordsButton query={query} />;
     return (
       <EmptyState
         icon={ClipboardList}
@@ -51,7 +35,7 @@ export function MemberActivity({ memberId, header }: { memberId: string; header?
 
   return (
     <List
-      items={records}
+      items={query.data ?? []}
       getKey={({ id }) => id}
       renderItem={(record) => <ActivityRow record={record} />}
       header={
@@ -60,12 +44,7 @@ export function MemberActivity({ memberId, header }: { memberId: string; header?
           <Heading>{t('members.activity.title')}</Heading>
         </Column>
       }
-      footer={renderFooter()}
-      onEndReached={
-        query.hasNextPage && !query.isFetching && !query.error
-          ? () => query.fetchNextPage()
-          : undefined
-      }
+      footer={<QueryState query={query}>{renderFooter}</QueryState>}
     />
   );
 }
@@ -89,6 +68,7 @@ function ActivityRow({ record }: { record: ListedRecord }) {
         icon={CloudUpload}
         tone="info"
       />
+      <RecordTags record={record} />
     </ListRow>
   );
 }
