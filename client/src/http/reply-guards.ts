@@ -113,5 +113,5 @@ export const isRecordCheckReply = createGuard<RecordCheckReply>(
 );
 
 export const isHeldRecordsReply = createGuard<HeldRecordsReply>(
-  object({ held: array(text).required() }),
+  object({ held: array(text).required(), isAuthorKnown: boolean().required() }),
 );

@@ -32,8 +32,8 @@ export async function holdRecordsOfUnknownAuthor(context: SyncContext): Promise<
   const { store, transport, profileId } = context;
   const sendRequest = transport.createSender(getProfile(store, profileId).serverUrl);
   const anonymousContext = { ...context, sendRequest };
-  const reply = await postHeldRecords(anonymousContext, []);
-  if (!('isAuthorKnown' in reply) || reply.isAuthorKnown) return;
+  const { isAuthorKnown } = await postHeldRecords(anonymousContext, []);
+  if (isAuthorKnown) return;
   await store.visitRecords(profileId, (records) => {
     const standing = records.filter(
       (record) => ['pending', 'sent'].includes(record.state) || lacksServerReference(record),
