@@ -1,13 +1,12 @@
 /** After the server is restored from a backup, queues again whatever it no longer has. */
 import type { RecordCheckRequest } from '@catch/domain/api/sync';
 import { isRecordCheckReply } from '../http/reply-guards';
-import type { Transaction } from '../store/open-store';
 import { getSyncState, updateSyncState } from '../store/profiles';
 import type { StoredRecord } from '../store/stored-record';
 import { lacksServerReference } from './held-records';
 import type { SyncContext } from './sync-context';
 
-/** Forgets every revision. The full pull that follows also finds the reports that were lost. */
+/** Forgets every revision, so that a full pull follows the reconciliation. */
 export function startReconciliation({ store, profileId }: SyncContext): Promise<void> {
   return store.commit((transaction) =>
     updateSyncState(store, transaction, profileId, {
@@ -43,25 +42,27 @@ async function reconcilePage(context: SyncContext, records: StoredRecord[]): Pro
   });
   const ids = records.map((record) => record.upload.id);
   await store.commit(async (transaction) => {
-    await requeueRecords(transaction, profileId, ids, new Set(missing));
+    for (const [id, record] of await transaction.findRecords(profileId, ids)) {
+      const requeued = requeueRecord(record, missing.includes(id));
+      if (requeued) transaction.putRecord(profileId, requeued);
+    }
     updateSyncState(store, transaction, profileId, { knownRevision: revision });
   });
 }
 
-async function requeueRecords(
-  transaction: Transaction,
-  profileId: string,
-  ids: string[],
-  missingIds: Set<string>,
-): Promise<void> {
-  for (const [id, record] of await transaction.findRecords(profileId, ids)) {
-    if (record.state === 'withdrawn') {
-      transaction.putRecord(profileId, { ...record, state: 'withdrawing' });
-    } else if ((record.state === 'sent' && missingIds.has(id)) || lacksServerReference(record)) {
-      transaction.putRecord(profileId, { ...record, state: 'pending', refusal: undefined });
-    } else if (record.refusal?.earlierVersionStands) {
-      const refusal = { ...record.refusal, earlierVersionStands: false };
-      transaction.putRecord(profileId, { ...record, refusal });
-    }
+/** Withdrawals and reports are all sent again, since the server ignores those that it has. */
+function requeueRecord(record: StoredRecord, isMissing: boolean): StoredRecord | undefined {
+  const { state, refusal, reports } = record;
+  if (state === 'withdrawn') return { ...record, state: 'withdrawing' };
+  const unsentReports = reports?.map((report) => ({ ...report, isSent: false }));
+  if ((state === 'sent' && isMissing) || lacksServerReference(record)) {
+    return { ...record, state: 'pending', refusal: undefined, reports: unsentReports };
   }
+  if (!refusal && !reports) return undefined;
+  // The pull that follows shows whether an earlier version still stands.
+  return {
+    ...record,
+    refusal: refusal && { ...refusal, earlierVersionStands: false },
+    reports: unsentReports,
+  };
 }

@@ -135,8 +135,10 @@ async function fetchManifest(context: SyncContext): Promise<SyncManifest> {
 }
 
 async function pullChangedRecords(context: SyncContext): Promise<void> {
-  const { pulledRevision, knownRevision } = getSyncState(context.store, context.profileId);
-  if (pulledRevision !== knownRevision) await pullRecords(context);
+  const syncState = getSyncState(context.store, context.profileId);
+  // A restored server's older copies must not replace records that have yet to be sent again.
+  if (syncState.isReconciling) return;
+  if (syncState.pulledRevision !== syncState.knownRevision) await pullRecords(context);
 }
 
 async function uploadLanguage({ store, profileId, sendRequest }: SyncContext): Promise<void> {

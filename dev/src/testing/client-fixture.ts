@@ -1,16 +1,34 @@
-/** Vitest set-up for the client's tests: one server a file, and an organisation a test. */
-import type { RecordInput } from '@catch/client/model';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { issueCard, registerOrganisation, type ApiSession } from './api-session';
+/** Vitest set-up for the client's tests: one server and organisation a file, reset for each test. */
+import type { Profile, RecordInput } from '@catch/client/model';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import {
+  issueCard,
+  registerOrganisation,
+  type ApiSession,
+  type MemberSession,
+} from './api-session';
+import { takeDatabaseSnapshot, type DatabaseSnapshot } from './database-snapshot';
 import { openTestClient, type TestClient, type TestClientOptions } from './test-client';
 import { startTestServer, type TestServer } from './test-server';
 import { buildLanding, publishWeightForm } from './weight-form';
 
+const START_TIME = '2027-03-10T08:00:00Z';
+
 export function useClientFixture() {
   let server: TestServer;
+  let admin: MemberSession;
+  let initialState: DatabaseSnapshot;
+
   beforeAll(async () => {
     server = await startTestServer();
-    server.clock.setTime('2027-03-10T08:00:00Z');
+    server.clock.setTime(START_TIME);
+    admin = await registerOrganisation(server.url);
+    await publishWeightForm(admin);
+    initialState = await takeDatabaseSnapshot(server.database.pool);
+  });
+  beforeEach(async () => {
+    server.clock.setTime(START_TIME);
+    await initialState.restore();
   });
   afterAll(() => server.stop());
 
@@ -20,26 +38,25 @@ export function useClientFixture() {
     return phone;
   }
 
-  async function createOrganisation() {
-    const admin = await registerOrganisation(server.url);
-    await publishWeightForm(admin);
-    return admin;
-  }
-
-  /** Returns a new organisation's admin, and a synced phone on which a monitor is signed in. */
-  async function setUpMonitor(options?: TestClientOptions) {
-    const admin = await createOrganisation();
-    const phone = await openPhone(options);
+  /** Returns a synced phone on which a new monitor is signed in. */
+  async function setUpMonitor() {
+    const phone = await openPhone();
     return { admin, phone, profile: await enrolOnPhone(admin, phone) };
   }
 
-  return { getServer: () => server, openPhone, createOrganisation, setUpMonitor };
+  return { getServer: () => server, getAdmin: () => admin, openPhone, setUpMonitor };
 }
 
 export async function enrolOnPhone(admin: ApiSession, phone: TestClient, displayName = 'Amina') {
   await phone.client.accounts.redeemCode({ code: await issueCard(admin, displayName) });
   await phone.client.sync.syncNow();
   return getProfile(phone);
+}
+
+export async function redeemNewCard(admin: ApiSession, phone: TestClient, { member }: Profile) {
+  const { code } = await admin.fetchBody<{ code: string }>('POST', `/members/${member.id}/card`);
+  await phone.client.accounts.redeemCode({ code });
+  await phone.client.sync.syncNow();
 }
 
 export function getProfile(phone: TestClient) {
@@ -83,4 +100,15 @@ export async function saveManyOffline(phone: TestClient, recordCount: number) {
 export function reconnect(phone: TestClient): Promise<void> {
   phone.link.setOnline(true);
   return phone.client.sync.syncNow();
+}
+
+/** Saves a landing, and then runs exactly one sync. */
+export async function sendLanding(
+  phone: TestClient,
+  weight: number,
+  overrides?: Partial<RecordInput>,
+): Promise<RecordInput> {
+  const input = await saveOffline(phone, weight, overrides);
+  await reconnect(phone);
+  return input;
 }
