@@ -17,6 +17,7 @@ export class NewRecordPage extends AppPage {
   readonly prompt = this.page.getByTestId('prompt');
   readonly numberInput = this.page.getByTestId('number-input');
   readonly gpsStatus = this.page.getByTestId('gps-status');
+  readonly parkedDrafts = this.page.getByTestId('parked-draft');
   readonly nextButton = this.getButton('Next');
 
   async openFromHome() {
@@ -35,9 +36,13 @@ export class NewRecordPage extends AppPage {
     await this.nextButton.click();
   }
 
+  getTile(name: string) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
   /** Answers consecutive single-choice questions. */
   async chooseTiles(...names: string[]) {
-    for (const name of names) await this.page.getByRole('radio', { name, exact: true }).click();
+    for (const name of names) await this.getTile(name).click();
   }
 
   async pressKeys(keys: string) {
@@ -92,6 +97,19 @@ export class NewRecordPage extends AppPage {
     await this.startRecord(landing.site);
     await this.answerTrip(landing);
     await this.answerCatch(landing);
+  }
+
+  /** Goes from any tab to the weight of one octopus, on the Kenya preset's form. */
+  async openWeightStep() {
+    await this.startRecord();
+    await this.answerTrip();
+    await this.pressButton('Octopus');
+    await this.typeNumbers(1);
+  }
+
+  /** Resumes the only parked record, or the one whose row on Home holds `text`. */
+  async resumeDraft(text = '') {
+    await this.parkedDrafts.filter({ hasText: text }).click();
   }
 
   async saveRecord() {

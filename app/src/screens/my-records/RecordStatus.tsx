@@ -31,6 +31,7 @@ export function RecordStatus({ record }: { record: LocalRecord }) {
       </Row>
       {status === 'rejected' && <RejectionNotice record={record} />}
       {record.earlierVersionStands && <Notice message={t('records.detail.earlierVersionStands')} />}
+      {record.isHeld && <Notice message={t('records.detail.held')} />}
       {excluded && <Notice icon={Ban} message={t('records.detail.excluded')} />}
       {corrected && !excluded && <Notice icon={Pencil} message={t('records.detail.corrected')} />}
     </Column>

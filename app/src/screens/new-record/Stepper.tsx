@@ -111,14 +111,14 @@ export function Stepper({ onChange, onSave, onExit, ...data }: StepperProps) {
     >
       <DoubleTapGuard pageKey={stepKey}>
         <CurrentStep key={stepKey} />
+        {confirmation && (
+          <UnusualValueDialog
+            findings={confirmation.findings}
+            onConfirm={() => confirmValues(confirmation)}
+            onChange={() => changeValue(confirmation)}
+          />
+        )}
       </DoubleTapGuard>
-      {confirmation && (
-        <UnusualValueDialog
-          findings={confirmation.findings}
-          onConfirm={() => confirmValues(confirmation)}
-          onChange={() => changeValue(confirmation)}
-        />
-      )}
     </StepperContext>
   );
 }

@@ -10,7 +10,7 @@ import { Picture } from '../../pictures/Picture';
 import { useRecordText } from '../../records/use-record-text';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { Card, Column, Row } from '../../ui/layout';
+import { Card, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useStepper } from './stepper-context';
@@ -48,20 +48,19 @@ function FindingCard({ finding: { kind, value, direction, step } }: { finding: F
     <Card>
       <Row>
         <Picture name={subject?.picture ?? 'fishers'} />
-        <Column fill gap="xs">
-          <Text variant="heading">
-            {t(`entry.unusual.kinds.${kind}`, {
-              value: question ? formatQuantity(question.field, value) : formatWeight(value, 2),
-              name: subject?.title ?? '',
-            })}
-          </Text>
-          <Tag
-            tone="warning"
-            icon={direction === 'high' ? ArrowUp : ArrowDown}
-            label={t(`entry.unusual.directions.${direction}`)}
-          />
-        </Column>
+
+        <Text variant="heading">
+          {t(`entry.unusual.kinds.${kind}`, {
+            value: question ? formatQuantity(question.field, value) : formatWeight(value, 2),
+            name: subject?.title ?? '',
+          })}
+        </Text>
       </Row>
+      <Tag
+        tone="warning"
+        icon={direction === 'high' ? ArrowUp : ArrowDown}
+        label={t(`entry.unusual.directions.${direction}`)}
+      />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { colours, OUTLINED_STYLE, sizes, spacing, tones, typography } from '../../../ui/theme';
+import { useIsCompact } from '../use-is-compact';
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -45,6 +46,7 @@ export function Keypad({
   onSubmit,
 }: KeypadProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   function enterText(nextText: string) {
@@ -108,7 +110,7 @@ export function Keypad({
               label={t('entry.number.decimalMark')}
               onPress={() => enterDecimalMark(decimalMark)}
             >
-              {decimalMark}
+              <Text variant={isCompact ? 'prompt' : 'number'}>{decimalMark}</Text>
             </Key>
           )}
         </Row>

@@ -102,7 +102,7 @@ function RangeMessage({ field, fault }: { field: FieldDef; fault: NumberFault | 
 }
 
 const styles = StyleSheet.create({
-  // Takes back half of the page's padding, so that a three-line prompt fits a screen 640 high.
-  page: { flexGrow: 1, marginVertical: -spacing.sm },
+  // Takes back half of the bottom padding, so that a three-line prompt fits a screen 640 high.
+  page: { flexGrow: 1, marginBottom: -spacing.sm },
   message: { minHeight: typography.caption.lineHeight },
 });

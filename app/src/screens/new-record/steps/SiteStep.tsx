@@ -32,7 +32,7 @@ export function SiteStep() {
         prompt={{ picture: 'site', text: t('entry.site.prompt') }}
         role="radio"
         items={activeSites}
-        describeItem={({ id, name }) => ({ value: id, label: name, picture: 'site' })}
+        describeItem={({ id, name }) => ({ value: id, label: name })}
         selectedValues={selectedId === undefined ? [] : [selectedId]}
         onSelect={selectSite}
       />

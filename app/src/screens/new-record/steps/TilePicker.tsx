@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Picture } from '../../../pictures/Picture';
 import { Button } from '../../../ui/Button';
 import { Grid } from '../../../ui/Grid';
+import { Option } from '../../../ui/Option';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
@@ -14,15 +15,17 @@ import { Prompt, type PromptContent } from './Prompt';
 const PAGE_SIZE = 12;
 /** Three columns fit a phone 320 wide. */
 export const MIN_TILE_WIDTH = 96;
+const MIN_OPTION_WIDTH = 148;
 /** Divides `PAGE_SIZE`, so that a page fills its rows. */
-export const MAX_TILE_COLUMNS = 4;
+const MAX_TILE_COLUMNS = 4;
 
 export interface TileContent {
   value: string;
   label: string;
   /** Shown in search results, and where several tiles share `label`. */
   qualifier?: string;
-  picture: string;
+  /** Without one, the item is drawn as a wider, lower option. */
+  picture?: string;
 }
 
 export interface PickerProps {
@@ -71,6 +74,25 @@ export function TilePicker<Item>({
     return isAmbiguous && qualifier !== label ? qualifier : undefined;
   }
 
+  function renderTile(tile: TileContent) {
+    const { value, label, picture } = tile;
+    const props = {
+      label,
+      selected: selectedValues.includes(value),
+      onPress: () => onSelect(value),
+    };
+    if (picture === undefined) return <Option key={value} {...props} role="radio" />;
+    return (
+      <Tile
+        key={value}
+        {...props}
+        role={role}
+        caption={getCaption(tile)}
+        picture={<Picture name={picture} />}
+      />
+    );
+  }
+
   function changeSearchText(text: string) {
     setSearchText(text);
     setVisibleCount(PAGE_SIZE);
@@ -99,18 +121,11 @@ export function TilePicker<Item>({
           onChangeText={changeSearchText}
         />
       )}
-      <Grid minColumnWidth={MIN_TILE_WIDTH} maxColumnCount={MAX_TILE_COLUMNS}>
-        {tiles.map((tile) => (
-          <Tile
-            key={tile.value}
-            role={role}
-            label={tile.label}
-            caption={getCaption(tile)}
-            picture={<Picture name={tile.picture} />}
-            selected={selectedValues.includes(tile.value)}
-            onPress={() => onSelect(tile.value)}
-          />
-        ))}
+      <Grid
+        minColumnWidth={tiles[0]?.picture === undefined ? MIN_OPTION_WIDTH : MIN_TILE_WIDTH}
+        maxColumnCount={MAX_TILE_COLUMNS}
+      >
+        {tiles.map(renderTile)}
       </Grid>
       {query !== '' && matches.length === 0 && <Text variant="strong">{t('entry.notInList')}</Text>}
       {matches.length > visibleCount && (
