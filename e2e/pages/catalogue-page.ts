@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { AppPage } from './app-page';
+import { HomePage } from './home-page';
+
+/** The Sites and Species screens. */
+export class CataloguePage extends AppPage {
+  async openList(name: 'Sites' | 'Species') {
+    await new HomePage(this.page).openAdminScreen(name);
+  }
+
+  getRow(name: string) {
+    return this.getButton(new RegExp(`^${name}`)).first();
+  }
+
+  getPreviewCell(text: string) {
+    return this.page.getByRole('cell', { name: text, exact: true });
+  }
+
+  async openRow(name: string) {
+    await this.fillField('Search', name);
+    await this.getRow(name).click();
+  }
+
+  async submitDialog(buttonName: 'Save' | 'Retire' | 'Restore') {
+    await this.pressButton(buttonName);
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  async choosePicture(name: string) {
+    await this.pressButton(/^Picture/);
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async previewFile(text: string) {
+    await this.pressButton('Import');
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton('Choose a file');
+    await (
+      await fileChooser
+    ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  }
+
+  async storePreview() {
+    await this.pressButton(/^Import \d+ rows?$/);
+    await this.pressButton('Done');
+  }
+}
