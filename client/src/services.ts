@@ -52,7 +52,7 @@ export interface ClientServices {
   clock: DeviceClock;
   fetch: Fetch;
   /** Cryptographically secure, for record ids and PIN salts. */
-  getRandomBytes(byteCount: number): Uint8Array;
+  getRandomBytes: (byteCount: number) => Uint8Array;
   settings: {
     /** Empty if the build names no server. */
     defaultServerUrl: string;

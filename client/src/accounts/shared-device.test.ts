@@ -9,7 +9,7 @@ import {
   redeemNewCard,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { dropRequest, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { listServerRecords } from '@catch/dev/testing/weight-form';
@@ -17,7 +17,7 @@ import type { Membership } from '@catch/domain/api/members';
 import { DAY_MS, SECOND_MS } from '@catch/domain/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-const { setUpMonitor, getServer } = useClientFixture();
+const { setUpMonitor, getServer } = createClientFixture();
 
 const PIN = '1234';
 

@@ -8,7 +8,7 @@ import {
   saveManyOffline,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { ANY_ROUTE, dropReply, replyWithProblem, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
@@ -16,7 +16,7 @@ import { buildLanding } from '@catch/dev/testing/weight-form';
 import { DAY_MS } from '@catch/domain/time';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor, openPhone, getAdmin, getServer } = useClientFixture();
+const { setUpMonitor, openPhone, getAdmin, getServer } = createClientFixture();
 
 async function setUpAdminPhone() {
   const admin = getAdmin();

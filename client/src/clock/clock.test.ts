@@ -4,7 +4,7 @@ import {
   reconnect,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
@@ -13,7 +13,7 @@ import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '@catch/domain/time';
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor, openPhone, getServer } = useClientFixture();
+const { setUpMonitor, openPhone, getServer } = createClientFixture();
 
 const RESET_SHIFT_MS = -17 * 365 * DAY_MS;
 

@@ -4,7 +4,7 @@ import {
   listStatuses,
   reconnect,
   saveOffline,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { createField } from '@catch/dev/testing/entry-forms';
 import type { TestClient } from '@catch/dev/testing/test-client';
@@ -20,7 +20,7 @@ import {
 } from './open-entry';
 import { buildRecordInput } from './record-input';
 
-const { setUpMonitor } = useClientFixture();
+const { setUpMonitor } = createClientFixture();
 const FIX = { lat: -4, lon: 39, accuracyM: 5, timestampMs: 0 };
 
 const getCatalogue = ({ client }: TestClient) => client.views.catalogue.getSnapshot()!;

@@ -6,7 +6,7 @@ import {
   reconnect,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { buildLanding, buildLines, listServerRecords } from '@catch/dev/testing/weight-form';
@@ -14,7 +14,7 @@ import type { Taxon } from '@catch/domain/api/species';
 import { DAY_MS, formatInstant, HOUR_MS } from '@catch/domain/time';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor, getServer } = useClientFixture();
+const { setUpMonitor, getServer } = createClientFixture();
 
 /** No server knows it. */
 const INVENTED_TAXON: Taxon = {

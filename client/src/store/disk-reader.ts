@@ -54,11 +54,13 @@ export function createDiskReader(sql: SqlExecutor, memory: MemoryTables) {
 
   function loadRecordRow(row: DiskRow): void {
     const record = parseRecordRow(row);
-    if (record) memory.setRow('record', { ...row, category: getRecordCategory(record) }, row.body);
+    if (!record) return;
+    memory.setRow('record', { ...row, category: getRecordCategory(record) }, row.body, record);
   }
 
   function loadDocumentRow(kind: DocumentKind, row: DiskRow): void {
-    if (parseDocument(kind, row.body)) memory.setRow(kind, row, row.body);
+    const document = parseDocument(kind, row.body);
+    if (document) memory.setRow(kind, row, row.body, document);
     else reportUnreadable(kind, row);
   }
 

@@ -45,9 +45,9 @@ export function createMemoryTables() {
     return versions.get(table) ?? 0;
   }
 
-  function getParsedRows<Table extends TableName>(table: Table): Map<string, Rows[Table]> {
+  function getParsedRows<Table extends TableName>(table: Table) {
     if (!parsedTables.has(table)) parsedTables.set(table, new Map());
-    return parsedTables.get(table) as Map<string, Rows[Table]>;
+    return parsedTables.get(table) as Map<string, Rows[Table] | undefined>;
   }
 
   function readRow<Table extends TableName>(table: Table, rowId: string): Rows[Table] {
@@ -77,10 +77,16 @@ export function createMemoryTables() {
     countRows(table: TableName, key: ListKey): number {
       return listRowIds(table, key).length;
     },
-    setRow(table: TableName, key: RowKey & ListKey, body: string): void {
+    /** `parsedBody` saves parsing `body` again. */
+    setRow<Table extends TableName>(
+      table: Table,
+      key: RowKey & ListKey,
+      body: string,
+      parsedBody?: Rows[Table],
+    ): void {
       const rowId = formatRowId(key);
       if (store.getCell(table, rowId, 'body') === body) return;
-      getParsedRows(table).delete(rowId);
+      getParsedRows(table).set(rowId, parsedBody);
       store.setRow(table, rowId, { listId: formatListId(key), body });
     },
     deleteRow(table: TableName, key: RowKey): void {

@@ -6,7 +6,7 @@ import {
   saveManyOffline,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
@@ -16,7 +16,7 @@ import { describe, expect, test } from 'vitest';
 import { openClient } from '../open-client';
 import type { SqlValue } from '../services';
 
-const { setUpMonitor } = useClientFixture();
+const { setUpMonitor } = createClientFixture();
 
 function runSql(phone: TestClient, sql: string, ...params: SqlValue[]): Promise<void> {
   return phone.sql.runTransaction([{ sql, params }]);

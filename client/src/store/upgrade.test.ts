@@ -1,14 +1,14 @@
 /** Each release adds a dump of its store to fixtures/, which every later release must open whole. */
 import { readdirSync, readFileSync } from 'node:fs';
 import { enrolMonitor } from '@catch/dev/testing/api-session';
-import { listWeights, useClientFixture } from '@catch/dev/testing/client-fixture';
+import { listWeights, createClientFixture } from '@catch/dev/testing/client-fixture';
 import { createTestDevice } from '@catch/dev/testing/test-client';
 import { listServerRecords } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openClient } from '../open-client';
 
-const { getAdmin, getServer } = useClientFixture();
+const { getAdmin, getServer } = createClientFixture();
 
 const FIXTURE_DIRECTORY = new URL('fixtures/', import.meta.url);
 

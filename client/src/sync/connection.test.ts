@@ -4,7 +4,7 @@ import {
   listStatuses,
   reconnect,
   saveOffline,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import {
@@ -21,7 +21,7 @@ import { MINUTE_MS, SECOND_MS } from '@catch/domain/time';
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor } = useClientFixture();
+const { setUpMonitor } = createClientFixture();
 
 /** Waits for a sync that is already starting, without requesting one. */
 async function waitForSync(phone: TestClient): Promise<void> {

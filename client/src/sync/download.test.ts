@@ -11,7 +11,7 @@ import {
   saveManyOffline,
   saveOffline,
   sendLanding,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { takeDatabaseSnapshot } from '@catch/dev/testing/database-snapshot';
 import { dropReply, replyWithPage, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
@@ -25,7 +25,7 @@ import {
 import type { LandingSite } from '@catch/domain/api/sites';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor, openPhone, getAdmin, getServer } = useClientFixture();
+const { setUpMonitor, openPhone, getAdmin, getServer } = createClientFixture();
 
 const CREW_FIELD = {
   ...defineField({ key: 'crew', type: 'integer', level: 'trip' }),

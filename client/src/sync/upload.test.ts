@@ -6,7 +6,7 @@ import {
   reconnect,
   saveManyOffline,
   saveOffline,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import {
@@ -21,7 +21,7 @@ import { buildLines, listServerRecords } from '@catch/dev/testing/weight-form';
 import type { BatchReply, BatchRequest } from '@catch/domain/api/sync';
 import { describe, expect, test } from 'vitest';
 
-const { setUpMonitor } = useClientFixture();
+const { setUpMonitor } = createClientFixture();
 
 function listUploads(phone: TestClient): BatchRequest[] {
   const requests = phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE);

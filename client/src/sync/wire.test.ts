@@ -5,7 +5,7 @@ import {
   listStatuses,
   reconnect,
   saveOffline,
-  useClientFixture,
+  createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { defineField } from '@catch/dev/testing/weight-form';
@@ -13,7 +13,7 @@ import { MINUTE_MS } from '@catch/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 import type { Catalogue, RecordInput } from '../model';
 
-const { getAdmin, openPhone, getServer } = useClientFixture();
+const { getAdmin, openPhone, getServer } = createClientFixture();
 
 const CHOICES = {
   gear: ['handline', 'gillnet', 'basket_trap', 'speargun', 'ring_net', 'beach_seine'],

@@ -14,7 +14,7 @@ import { buildLanding, publishWeightForm } from './weight-form';
 
 const START_TIME = '2027-03-10T08:00:00Z';
 
-export function useClientFixture() {
+export function createClientFixture() {
   let server: TestServer;
   let admin: MemberSession;
   let initialState: DatabaseSnapshot;
