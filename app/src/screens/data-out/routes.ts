@@ -1,7 +1,12 @@
+import { lazy } from 'react';
 import type { RouteTable } from '../../navigation/route-definition';
 
 export type DataOutParams = {
   DataOut: undefined;
 };
 
-export const DATA_OUT_ROUTES: RouteTable<DataOutParams> = {};
+const DataOut = lazy(async () => ({ default: (await import('./DataOutScreen')).DataOutScreen }));
+
+export const DATA_OUT_ROUTES: RouteTable<DataOutParams> = {
+  DataOut: { path: 'data-out', access: 'admin', component: DataOut },
+};
