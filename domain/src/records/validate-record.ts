@@ -79,7 +79,7 @@ function compileField(field: FieldDef): CompiledField {
   };
 }
 
-function validateSize(lines: RecordAnswers['lines']): Rejection | undefined {
+export function validateSize(lines: { individuals?: unknown[] | null }[]): Rejection | undefined {
   if (lines.length > MAX_LINES) return { code: 'too_many_lines', params: { max: MAX_LINES } };
   const individualCount = lines.reduce((total, line) => total + (line.individuals?.length ?? 0), 0);
   if (individualCount > MAX_INDIVIDUALS) {

@@ -5,6 +5,7 @@ import { getFixStatus, validatePosition } from '@catch/domain/records/position';
 import type { RecordFlag, RecordVersion } from '@catch/domain/records/record';
 import type { Rejection } from '@catch/domain/records/rejection';
 import { isClockSuspect, validateRecordTime } from '@catch/domain/records/validate-time';
+import { assertAnswerSetCount } from './batch-limits';
 import type { CompiledForm } from './form-cache';
 import { getSubmittedId, parseUpload } from './parse-input';
 import { buildContentColumns, type Author, type ContentColumns } from './record-rows';
@@ -35,6 +36,7 @@ export async function checkUploads(
   if (inputs.length === 0) return [];
   const parsedUploads = inputs.map(parseUpload);
   const rawUploads = parsedUploads.flatMap(({ rawUpload }) => rawUpload ?? []);
+  assertAnswerSetCount(rawUploads);
   const references = await loadReferences(source, context.author.orgId, rawUploads);
   return parsedUploads.map(({ rawUpload, rejection }, index) => {
     const submittedId = getSubmittedId(inputs[index]);

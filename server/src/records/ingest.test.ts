@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_BATCH_SIZE } from '@catch/domain/api/sync';
+import { MAX_INDIVIDUALS } from '@catch/domain/records/validate-record';
 import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-session';
 import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { MAX_ANSWER_SETS } from './batch-limits';
 
 let server: TestServer;
 let fixture: RecordFixture;
@@ -94,6 +96,7 @@ describe('a bad record', () => {
     ['an unknown form', { configId: randomUUID() }, 'unknown_config'],
     ['an unknown site', { landingSiteId: randomUUID() }, 'unknown_site'],
     ['an id that is no UUID', { id: 'seven' }, 'malformed'],
+    ['too many lines', { lines: Array(MAX_ANSWER_SETS).fill({ values: {} }) }, 'too_many_lines'],
     ['a null line', { lines: [null] }, 'malformed'],
     ['31 February', { occurredAt: '2027-02-31T00:00:00Z' }, 'malformed'],
     ['a leap second', { updatedAt: '2016-12-31T23:59:60Z' }, 'malformed'],
@@ -161,6 +164,15 @@ describe('a batch', () => {
     const { results } = await fixture.sendBatch({ records });
     expect(results.map(({ status }) => status)).toEqual(['sent', 'sent', 'sent']);
     expect((await fixture.readRecord(upload.id)).lines).toEqual(fixture.buildLines(21));
+  });
+
+  it('with too many individuals in all is refused with 413', async () => {
+    const individuals = Array.from({ length: MAX_INDIVIDUALS }, () => ({}));
+    const records = Array.from({ length: MAX_ANSWER_SETS / MAX_INDIVIDUALS }, () =>
+      fixture.buildUpload({ lines: [{ values: { species: fixture.species.id }, individuals }] }),
+    );
+    const response = await fixture.monitor.sendRequest('POST', '/records:batch', { records });
+    expect(response.status).toBe(413);
   });
 
   it('past the size limit is refused with 413, so that the device halves it', async () => {

@@ -3,6 +3,7 @@ import { MistakeReportSchema, RawUpload } from '@catch/domain/api/catch-record';
 import { Uuid } from '@catch/domain/api/common';
 import type { MistakeReport } from '@catch/domain/records/record';
 import { createMalformedRejection, type Rejection } from '@catch/domain/records/rejection';
+import { validateSize } from '@catch/domain/records/validate-record';
 import { formatInstant } from '@catch/domain/time';
 import { createAjv } from '../http/validation';
 
@@ -25,6 +26,9 @@ export function parseUpload(input: unknown): ParsedUpload {
     const detail = ajv.errorsText(isRawUpload.errors?.slice(0, 1), { dataVar: 'record' });
     return { rejection: createMalformedRejection(detail) };
   }
+  const sizeRejection = validateSize(input.lines ?? []);
+  if (sizeRejection) return { rejection: sizeRejection };
+
   const rawUpload = {
     ...input,
     id: input.id.toLowerCase(),

@@ -3,10 +3,10 @@ import type { RecordChanges, RecordChangesQuery, RecordCheckRequest } from '@cat
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { parseCursor, splitPage } from './paging';
-import { hasReceivedVersion, toCatchRecord, type Author } from './record-rows';
+import { hasReceivedVersion, REPLY_COLUMNS, toCatchRecord, type Author } from './record-rows';
 import { formatRevision, parseSequence, readRevision } from './revision-log';
 
-/** About 15 kB gzipped, which 2G delivers well within the request timeout. */
+/** Small enough for 2G to deliver a page within the device's request timeout. */
 export const PULL_PAGE_SIZE = 100;
 
 /**
@@ -19,7 +19,7 @@ export async function pullChanges(
   { since, cursor, revision: claimedRevision }: RecordChangesQuery,
 ): Promise<RecordChanges> {
   const revision = await readRevision(queries, author, [since, claimedRevision]);
-  let query = selectAuthorRecords(queries, author).selectAll();
+  let query = selectAuthorRecords(queries, author).select([...REPLY_COLUMNS, 'revisionSequence']);
   if (since) query = query.where('revisionSequence', '>', parseSequence(since));
   if (cursor) {
     const { sortKey, id } = parseCursor(cursor);

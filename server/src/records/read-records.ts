@@ -12,7 +12,7 @@ import type { CallerMember } from '../auth/identify-caller';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
 import { parseCursor, splitPage } from './paging';
-import { toCatchRecord, type RecordRow } from './record-rows';
+import { REPLY_COLUMNS, toCatchRecord, type ReplyRow } from './record-rows';
 import { loadRows } from './record-store';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -22,7 +22,7 @@ export async function listRecords(
   caller: CallerMember,
   { limit = DEFAULT_PAGE_SIZE, cursor, ...filters }: RecordQuery,
 ): Promise<RecordPage> {
-  let query = selectFilteredRecords(queries, caller, filters).selectAll();
+  let query = selectFilteredRecords(queries, caller, filters).select(REPLY_COLUMNS);
   if (cursor) {
     const { sortKey, id } = parseCursor(cursor);
     query = query.where(sql<boolean>`(occurred_at, id) < (${formatInstant(sortKey)}, ${id})`);
@@ -43,7 +43,7 @@ export async function readRecordDetail(
   id: string,
 ): Promise<RecordDetail> {
   const row = await selectVisibleRecords(queries, caller)
-    .selectAll()
+    .select(REPLY_COLUMNS)
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw new ProblemError('not_found');
@@ -78,13 +78,13 @@ export function selectFilteredRecords(
   return query;
 }
 
-async function loadTwins(queries: Queries, orgId: string, rows: RecordRow[]) {
+async function loadTwins(queries: Queries, orgId: string, rows: ReplyRow[]) {
   const twinIds = rows.flatMap((row) => row.duplicateOf ?? []);
   const twins = twinIds.length > 0 ? await loadRows(queries, orgId, twinIds) : [];
   return new Map(twins.map((twin) => [twin.id, twin]));
 }
 
-function toListedRecord(row: RecordRow, twins: Map<string, RecordRow>): ListedRecord {
+function toListedRecord(row: ReplyRow, twins: Map<string, ReplyRow>): ListedRecord {
   const twin = row.duplicateOf === null ? undefined : twins.get(row.duplicateOf);
   return {
     needsReview: row.needsReview,
@@ -94,7 +94,7 @@ function toListedRecord(row: RecordRow, twins: Map<string, RecordRow>): ListedRe
   };
 }
 
-async function readHistory(queries: Queries, row: RecordRow): Promise<RecordDetail['history']> {
+async function readHistory(queries: Queries, row: ReplyRow): Promise<RecordDetail['history']> {
   const entries = await queries
     .selectFrom('recordHistory')
     .innerJoin('members', (join) =>

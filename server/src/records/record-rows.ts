@@ -19,6 +19,39 @@ export type RecordRow = Omit<Selectable<RecordTables['records']>, 'changeXid' | 
 
 export type ContentColumns = ReturnType<typeof buildContentColumns>;
 
+const VERSION_COLUMNS = [
+  'id',
+  'configId',
+  'configVersion',
+  'landingSiteId',
+  'occurredAt',
+  'capturedAt',
+  'updatedAt',
+  'gpsStatus',
+  'lat',
+  'lon',
+  'gpsAccuracyM',
+  'answers',
+  'lines',
+] as const;
+
+/** The columns that replies need. Parsing is most of the cost of a page of records. */
+export const REPLY_COLUMNS = [
+  ...VERSION_COLUMNS,
+  'orgId',
+  'memberId',
+  'serverReceivedAt',
+  'flags',
+  'excluded',
+  'corrected',
+  'reports',
+  'needsReview',
+  'changeCount',
+  'duplicateOf',
+] as const;
+
+export type ReplyRow = Pick<RecordRow, (typeof REPLY_COLUMNS)[number]>;
+
 export function buildContentColumns(version: RecordVersion, fields: FieldDef[], author: Author) {
   const speciesIds = version.lines.map((line) => line.values.species);
   return {
@@ -46,7 +79,9 @@ export function buildContentColumns(version: RecordVersion, fields: FieldDef[], 
   };
 }
 
-export function toRecordVersion(row: ContentColumns): RecordVersion {
+export function toRecordVersion(
+  row: Pick<RecordRow, (typeof VERSION_COLUMNS)[number]>,
+): RecordVersion {
   return {
     id: row.id,
     configId: row.configId,
@@ -64,18 +99,18 @@ export function toRecordVersion(row: ContentColumns): RecordVersion {
   };
 }
 
-export function toCatchRecord(row: RecordRow): CatchRecord {
-  return {
-    ...toRecordVersion(row),
+export function toCatchRecord(row: ReplyRow): CatchRecord {
+  // V8 is several times slower at adding properties after a spread.
+  return Object.assign(toRecordVersion(row), {
     orgId: row.orgId,
     memberId: row.memberId,
-    status: 'sent',
+    status: 'sent' as const,
     serverReceivedAt: row.serverReceivedAt,
     flags: row.flags,
     excluded: row.excluded,
     corrected: row.corrected,
     reports: row.reports ?? undefined,
-  };
+  });
 }
 
 /** Whether the version `updatedAt`, or a newer one, is in the row or its history. */

@@ -59,9 +59,9 @@ function findFormsAndSites(queries: Queries, orgId: string, records: ReferringRe
 }
 
 function listSpeciesIds(record: ReferringRecord, speciesKeys: string[]): string[] {
-  return listAnswerSets(record)
-    .flatMap((answers) => speciesKeys.map((key) => answers[key]))
-    .filter((answer) => typeof answer === 'string');
+  return listAnswerSets(record).flatMap((answers) =>
+    speciesKeys.map((key) => answers[key]).filter((answer) => typeof answer === 'string'),
+  );
 }
 
 export function listAnswerSets({ values, lines }: ReferringRecord): RawAnswers[] {

@@ -1,12 +1,12 @@
 /** An admin's list of held records, and their acceptance or dismissal, one author at a time. */
 import type { AcceptanceCounts, HeldGroup } from '@catch/domain/api/held-records';
-import { MAX_BATCH_SIZE } from '@catch/domain/api/sync';
 import type { RawUpload } from '@catch/domain/api/catch-record';
 import { formatInstant } from '@catch/domain/time';
 import { sql } from 'kysely';
 import type { CallerMember } from '../../auth/identify-caller';
 import type { Queries } from '../../database/connect';
 import { selectMembers, type MemberKey } from '../../members/member-queries';
+import { splitIntoBatches } from '../batch-limits';
 import { ingestBatch } from '../ingest';
 import { toStorableText } from '../parse-input';
 import type { RecordServices } from '../record-services';
@@ -74,8 +74,7 @@ export async function acceptHeldRecords(
 
   await recreateMissing(queries, { ...author, displayName }, formatInstant(clock.now()));
   let acceptedCount = 0;
-  for (let offset = 0; offset < rows.length; offset += MAX_BATCH_SIZE) {
-    const uploads = rows.slice(offset, offset + MAX_BATCH_SIZE).map((row) => row.upload);
+  for (const uploads of splitIntoBatches(rows.map((row) => row.upload))) {
     acceptedCount += await acceptBatch(services, admin, memberId, uploads);
   }
   return { acceptedCount, rejectedCount: rows.length - acceptedCount };
