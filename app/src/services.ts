@@ -1,16 +1,9 @@
 /** What an entry point hands to the app. */
 import type { ServerApi } from '@catch/client/client';
+import type { LocationFix } from '@catch/client/entry/gps';
 import type { ClientServices, Unsubscribe } from '@catch/client/services';
 import type { SpeciesLookup } from '@catch/client/species-lookup';
 import type { ComponentType, ReactElement } from 'react';
-
-export interface LocationFix {
-  lat: number;
-  lon: number;
-  accuracyM: number;
-  /** When the position was measured, in epoch milliseconds. Platforms may return a cached fix. */
-  timestampMs: number;
-}
 
 export interface LocationService {
   /** Asks for permission if needed, then reports fixes until unsubscribed. */

@@ -6,7 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
-import { describeRejection } from '../../records/describe-rejection';
+import { useRecordText } from '../../records/use-record-text';
 import { useCatalogue, useClient, useProfile, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/Icon';
@@ -109,8 +109,8 @@ function Fact({ label, value }: { label: string; value: string }) {
 }
 
 function RejectedRecords() {
-  const { t, i18n } = useTranslation();
-  const { catalogue } = useClient();
+  const { t } = useTranslation();
+  const { getRejectionReason } = useRecordText();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const rejectedRecords = useView('records').records.filter(
@@ -124,12 +124,7 @@ function RejectedRecords() {
         <ListRow
           key={record.id}
           title={formatDateTime(record.occurredAt)}
-          subtitle={describeRejection(record.rejection, {
-            t,
-            language: i18n.language,
-            fields: catalogue.getConfig(record.configId)?.fields ?? [],
-            fallback: record.rejectReason,
-          })}
+          subtitle={getRejectionReason(record)}
           leading={<IconDisc icon={CircleAlert} tone="danger" />}
           onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
         />
