@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
@@ -22,7 +22,7 @@ const DESTINATIONS = [
   { name: 'Sites', icon: MapPin },
   { name: 'SpeciesList', icon: Fish },
   { name: 'DataOut', icon: Download },
-] as const;
+] as const satisfies { name: keyof ReactNavigation.RootParamList; icon: unknown }[];
 
 export function ManageScreen() {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function ManageScreen() {
             label={t(`manage.titles.${name}`)}
             caption={t(`manage.captions.${name}`)}
             picture={<IconDisc icon={icon} />}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.dispatch(CommonActions.navigate(name))}
           />
         ))}
       </Grid>
