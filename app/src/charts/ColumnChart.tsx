@@ -16,7 +16,7 @@ const BAR_SHARE_OF_SLOT = 0.72;
 const CHARACTER_WIDTH = 8.5;
 
 export interface ChartColumn {
-  /** One or two words, each of which gets a line. Unique within the chart. */
+  /** Each word gets a line of its own. Unique within the chart. */
   label: string;
   /** Undefined where the value is unknown, which is not 0. */
   value: number | undefined;
@@ -63,7 +63,9 @@ function Plot({
   const valueTexts = columns.map(({ value }) =>
     value === undefined ? '' : formatNumber(value, decimalPlaces),
   );
-  const labelWidth = measureWidth(columns.flatMap(({ label }) => label.split(' ')));
+  const labelLines = columns.map(({ label }) => label.split(' '));
+  const labelLineCount = Math.max(...labelLines.map((lines) => lines.length));
+  const labelWidth = measureWidth(labelLines.flat());
   const axisWidth = Math.max(measureWidth(ticks.map((tick) => formatNumber(tick))), labelWidth / 2);
   const plotWidth = Math.max(width - axisWidth - labelWidth / 2, labelWidth);
   const slotWidth = plotWidth / columns.length;
@@ -72,7 +74,7 @@ function Plot({
   const getY = (value = 0) => lineHeight + plotHeight * (1 - value / topTick);
 
   return (
-    <View style={{ height: getY(0) + 2 * lineHeight + spacing.xs }}>
+    <View style={{ height: getY(0) + labelLineCount * lineHeight + spacing.xs }}>
       <View style={[styles.positioned, { left: axisWidth, top: lineHeight, width: plotWidth }]}>
         <Bars columns={columns} ticks={ticks} width={plotWidth} height={plotHeight} />
       </View>
@@ -89,7 +91,7 @@ function Plot({
       {positionLabels(columns.length, slotWidth, labelWidth).map(({ barIndex, left }) => (
         <Label
           key={barIndex}
-          text={columns[barIndex]!.label.replace(' ', '\n')}
+          text={columns[barIndex]!.label.replace(/ /g, '\n')}
           left={axisWidth + left}
           top={getY(0) + spacing.xs}
           width={labelWidth}
@@ -119,14 +121,16 @@ interface BarsProps {
 function Bars({ columns, ticks, width, height }: BarsProps) {
   const slotWidth = width / columns.length;
   const barWidth = Math.min(slotWidth * BAR_SHARE_OF_SLOT, MAX_BAR_WIDTH);
+  // Centres the bars in their slots. A browser would apply `initialSpacing` twice.
+  const spacer = { value: 0, barWidth: (slotWidth - barWidth) / 2, spacing: 0 };
   return (
     <BarChart
-      data={columns.map(({ value = 0 }) => ({ value }))}
+      data={[spacer, ...columns.map(({ value = 0 }) => ({ value }))]}
       width={width}
       height={height}
       barWidth={barWidth}
       spacing={slotWidth - barWidth}
-      initialSpacing={(slotWidth - barWidth) / 2}
+      initialSpacing={0}
       endSpacing={0}
       maxValue={ticks.at(-1)}
       noOfSections={ticks.length - 1}

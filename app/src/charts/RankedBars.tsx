@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { Picture } from '../pictures/Picture';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useTextScale } from '../ui/text-scale';
 import { colours, sizes, spacing } from '../ui/theme';
 
 /** More bars than this are better read from a table. */
 export const MAX_RANKED_COUNT = 10;
 
+/** With less room than this, a bar moves below its picture. */
+const MIN_BAR_WIDTH = 140;
+
 const APPEARANCES = {
-  normal: { pictureSize: sizes.picture, barHeight: spacing.md, variant: 'label' },
-  large: { pictureSize: 1.5 * sizes.picture, barHeight: spacing.xl, variant: 'heading' },
+  normal: { pictureSize: sizes.picture, barHeight: spacing.md, variant: 'label', gap: 'sm' },
+  large: { pictureSize: 1.5 * sizes.picture, barHeight: spacing.xl, variant: 'heading', gap: 'lg' },
 } as const;
 
 export interface RankedItem {
@@ -31,16 +35,17 @@ interface RankedBarsProps {
 
 /** A horizontal bar chart whose names wrap above their bars, where a chart's axis would cut them. */
 export function RankedBars({ label, items, size = 'normal' }: RankedBarsProps) {
-  const { pictureSize, barHeight, variant } = APPEARANCES[size];
+  const { pictureSize, barHeight, variant, gap } = APPEARANCES[size];
+  const flexBasis = MIN_BAR_WIDTH * useTextScale();
   const maxValue = Math.max(...items.map((item) => item.value));
   const getPercentage = (value: number) => (maxValue > 0 ? (100 * value) / maxValue : 0);
   return (
-    <Column role="list" aria-label={label} gap="sm">
+    <Column role="list" aria-label={label} gap={gap}>
       {items.map((item) => (
-        <Row key={item.key} role="listitem">
+        <Row key={item.key} role="listitem" wrap style={styles.wrapping}>
           {item.picture ? <Picture name={item.picture} size={pictureSize} /> : null}
-          <Column fill gap="xs">
-            <Row wrap justify="space-between" style={styles.caption}>
+          <Column gap="xs" style={[styles.figures, { flexBasis }]}>
+            <Row wrap justify="space-between" style={styles.wrapping}>
               <Text variant={variant}>{item.label}</Text>
               <Text variant={variant} colour={colours.inkMuted}>
                 {item.valueText}
@@ -60,7 +65,8 @@ export function RankedBars({ label, items, size = 'normal' }: RankedBarsProps) {
 }
 
 const styles = StyleSheet.create({
-  caption: { rowGap: 0 },
+  wrapping: { rowGap: 0 },
+  figures: { flexGrow: 1, flexShrink: 1 },
   track: { backgroundColor: colours.shallows },
   bar: { backgroundColor: colours.lagoon },
 });

@@ -98,7 +98,10 @@ export const ReportShare = Type.Object({
 });
 export type ReportShare = Static<typeof ReportShare>;
 
-export const ReportShareRequest = Type.Object({ name: Name, filters: ReportFilters });
+export const ReportShareRequest = Type.Object({
+  name: Name,
+  filters: Type.Object(ReportFilters.properties, { additionalProperties: false }),
+});
 export type ReportShareRequest = Static<typeof ReportShareRequest>;
 
 export const CreatedReportShare = Type.Object({

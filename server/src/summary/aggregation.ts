@@ -19,7 +19,7 @@ export async function runAggregation(
 ): Promise<void> {
   const organisations = await queries
     .selectFrom('organisations')
-    .select(['id as orgId', 'utcOffsetMinutes', 'sharesResults'])
+    .select(['id as orgId', 'utcOffsetMinutes'])
     .execute();
   const errors: unknown[] = [];
   for (const organisation of organisations) {
@@ -38,7 +38,7 @@ export async function runAggregation(
 
 async function aggregateOrganisation(
   transaction: Queries,
-  organisation: OrganisationScope & { sharesResults: boolean },
+  organisation: OrganisationScope,
   asOf: string,
 ): Promise<void> {
   const { orgId } = organisation;
@@ -56,7 +56,7 @@ async function aggregateOrganisation(
     await storeDayTotals(transaction, organisation, batch);
   }
   await updateBounds(transaction, orgId, asOf);
-  if (organisation.sharesResults) await renewRevision(transaction, orgId, 'resultsRevision');
+  await renewRevision(transaction, orgId, 'resultsRevision');
 }
 
 /** Markers go before the records are read, so an upload that commits later keeps its marker. */

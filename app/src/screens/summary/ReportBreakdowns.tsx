@@ -6,7 +6,6 @@ import { ChartTable } from '../../charts/ChartTable';
 import { ColumnChart } from '../../charts/ColumnChart';
 import { MAX_RANKED_COUNT, RankedBars } from '../../charts/RankedBars';
 import { useFormatters } from '../../i18n/formatters';
-import { PART_SEPARATOR } from '../../records/use-record-text';
 import { MEASURES, readMeasure, type Measure } from './report-measures';
 import type { ReportText } from './use-report-text';
 import type { ReactNode } from 'react';
@@ -55,12 +54,12 @@ export function ReportBreakdowns({ report, ...props }: MeasureProps & { report: 
         <Breakdown
           {...props}
           title={t('reports.bySiteAndMonth')}
-          rows={[...report.bySiteAndMonth].reverse()}
+          rows={[...report.bySiteAndMonth].sort((left, right) =>
+            right.month.localeCompare(left.month),
+          )}
           getKey={(row) => row.month + row.landingSiteId}
           heading={t('reports.columns.site')}
-          getName={(row) =>
-            getSiteName(row.landingSiteId) + PART_SEPARATOR + formatMonth(row.month)
-          }
+          getName={(row) => `${getSiteName(row.landingSiteId)}\n${formatMonth(row.month)}`}
           chart={null}
         />
       )}

@@ -1,4 +1,5 @@
 import type { CreatedReportShare, ReportFilters, ReportShare } from '@catch/domain/api/reports';
+import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useMutation } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
@@ -16,7 +17,6 @@ import { TextField } from '../../ui/TextField';
 import type { ReportText } from './use-report-text';
 
 const SHARES_PATH = '/report-shares';
-const MAX_NAME_LENGTH = 120;
 
 interface ShareDialogProps {
   filters: ReportFilters;

@@ -26,8 +26,11 @@ export function readMeasure(
 ): Reading | undefined {
   const figure = figures[measure];
   if (typeof figure !== 'number') return figure ?? undefined;
-  const pricedTripCount = measure === 'value' ? figures.pricePerKg?.tripCount : undefined;
-  return { value: figure, tripCount: pricedTripCount ?? figures.tripCount };
+  const tripCounts: Partial<Record<Measure, number | null>> = {
+    weightKg: figures.speciesTripCount,
+    value: figures.pricePerKg?.tripCount,
+  };
+  return { value: figure, tripCount: tripCounts[measure] ?? figures.tripCount };
 }
 
 export function listKnownMeasures(figures: ReportFigures): Measure[] {
