@@ -41,3 +41,8 @@ export function formatInstant(epochMs: number): string {
 export function getLocalTime(instant: string | number, utcOffsetMinutes: number): string {
   return dayjs.utc(instant).add(utcOffsetMinutes, 'minute').format('HH:mm');
 }
+
+/** The inverse of `getLocalDate` and `getLocalTime`. Returns epoch milliseconds. */
+export function parseLocalTime(date: string, time: string, utcOffsetMinutes: number): number {
+  return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
+}

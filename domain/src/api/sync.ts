@@ -152,5 +152,8 @@ export interface HeldRecordsRequest extends RawHeldRecords {
 export const HeldRecordsReply = Type.Object({
   held: Type.Array(Uuid),
   isAuthorKnown: Type.Boolean({ description: 'Whether the server has the member.' }),
+  revision: Type.Optional(
+    Type.String({ description: "Present if a known author's records were held." }),
+  ),
 });
 export type HeldRecordsReply = Static<typeof HeldRecordsReply>;

@@ -9,6 +9,7 @@ import type {
 
 /** Limits a mistake report, its answer, and an admin's reason for a change. */
 export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_REPORTS_PER_RECORD = 50;
 
 /** Limits the records that an admin keeps, excludes or restores in one request. */
 export const MAX_RECORDS_PER_DECISION = 250;

@@ -1,7 +1,7 @@
 /** What an author's upload, withdrawal or mistake report does to a record. */
 import type { Receipt } from '@catch/domain/api/sync';
 import { isWithinDuplicateWindow } from '@catch/domain/records/duplicate';
-import type { MistakeReport } from '@catch/domain/records/record';
+import { MAX_REPORTS_PER_RECORD, type MistakeReport } from '@catch/domain/records/record';
 import { describeRejection, type Rejection } from '@catch/domain/records/rejection';
 import type { ChangeSet } from './change-set';
 import type { CheckedUpload, WellFormedUpload } from './check-uploads';
@@ -13,8 +13,6 @@ import {
   type ContentColumns,
   type RecordRow,
 } from './record-rows';
-
-export const MAX_REPORTS_PER_RECORD = 50;
 
 export function applyUpload(changes: ChangeSet, upload: CheckedUpload): Receipt {
   const id = upload.submittedId;

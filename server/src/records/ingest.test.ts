@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Taxon } from '@catch/domain/api/species';
 import { MAX_BATCH_SIZE } from '@catch/domain/api/sync';
 import { MAX_INDIVIDUALS } from '@catch/domain/records/validate-record';
 import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-session';
@@ -74,6 +75,18 @@ describe('a valid upload', () => {
     });
     await fixture.admin.fetchBody('PATCH', `/sites/${fixture.site.id}`, { active: false });
     expect(await fixture.sendRecord(fixture.buildUpload())).toMatchObject({ status: 'sent' });
+  });
+
+  it("adds a species that only the taxonomy knows to the organisation's list", async () => {
+    const [snoek] = await fixture.monitor.fetchBody<Taxon[]>(
+      'GET',
+      '/species/search?name=Thyrsites atun',
+    );
+    const id = String(snoek?.valid_AphiaID);
+    const listSpecies = () => fixture.monitor.fetchBody('GET', '/species');
+    expect(await listSpecies()).not.toContainEqual(expect.objectContaining({ id }));
+    await fixture.storeRecord({ lines: [{ values: { species: id } }] });
+    expect(await listSpecies()).toContainEqual(expect.objectContaining({ id }));
   });
 
   it('is accepted unflagged 40 days after it was saved', async () => {

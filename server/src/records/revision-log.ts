@@ -7,7 +7,7 @@ import type { RecordsRevision } from '@catch/domain/api/sync';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
-import type { Author } from './record-rows';
+import type { MemberKey } from '../members/member-queries';
 
 export interface Revision {
   sequence: number;
@@ -32,7 +32,7 @@ export function createNextRevision({ sequence }: Revision): Revision {
 /** Returns the newest revision. Throws `revision_unknown` if the log lacks a claimed one. */
 export async function readRevision(
   queries: Queries,
-  { orgId, memberId }: Author,
+  { orgId, memberId }: MemberKey,
   claimedRevisions: (RecordsRevision | undefined)[] = [],
 ): Promise<Revision> {
   const claims = claimedRevisions.filter((claim): claim is string => Boolean(claim));
@@ -48,4 +48,19 @@ export async function readRevision(
     throw new ProblemError('revision_unknown');
   }
   return rows[0] ?? INITIAL_REVISION;
+}
+
+/** Appends a revision in which no record changes. Call under `lockAuthor`. */
+export async function appendRevision(
+  transaction: Queries,
+  { orgId, memberId }: MemberKey,
+  claimedRevision: RecordsRevision | undefined,
+): Promise<RecordsRevision> {
+  const previousRevision = await readRevision(transaction, { orgId, memberId }, [claimedRevision]);
+  const revision = createNextRevision(previousRevision);
+  await transaction
+    .insertInto('recordRevisions')
+    .values({ orgId, memberId, ...revision })
+    .execute();
+  return formatRevision(revision);
 }

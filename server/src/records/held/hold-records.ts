@@ -1,33 +1,45 @@
 import type { RawUpload } from '@catch/domain/api/catch-record';
-import type { RawHeldRecords } from '@catch/domain/api/sync';
+import type { HeldRecordsReply, RawHeldRecords, RecordsRevision } from '@catch/domain/api/sync';
 import { sql } from 'kysely';
 import type { Author } from '../../auth/author-proof';
 import type { Queries } from '../../database/connect';
 import { ProblemError } from '../../http/problems';
 import { getSubmittedId, parseUpload } from '../parse-input';
 import { lockAuthor } from '../record-store';
+import { appendRevision } from '../revision-log';
 import { saveDefinitions } from './definitions';
 
 /** About 25,000 ordinary records. It bounds what an author proof alone can store. */
 export const MAX_HELD_BYTES_PER_AUTHOR = 20 * 1024 * 1024;
 
-/** Returns the ids that are now held. A malformed record is left out. */
+interface HoldContext {
+  author: Author;
+  isAuthorKnown: boolean;
+  claimedRevision: RecordsRevision | undefined;
+}
+
+/** A malformed record is left out of the reply's `held`. */
 export async function holdRecords(
   queries: Queries,
-  author: Author,
   request: RawHeldRecords,
-): Promise<string[]> {
+  { author, isAuthorKnown, claimedRevision }: HoldContext,
+): Promise<HeldRecordsReply> {
   const parsedUploads = request.records.map((input) => parseUpload(input).rawUpload);
   const uploads = parsedUploads.filter((upload) => upload !== undefined);
-  if (uploads.length === 0) return [];
+  const held = request.records.filter((_input, index) => parsedUploads[index]).map(getSubmittedId);
+  if (held.length === 0) return { held, isAuthorKnown };
 
-  await queries.transaction().execute(async (transaction) => {
+  return queries.transaction().execute(async (transaction) => {
     await lockAuthor(transaction, author);
+    // The revision lets the device notice a further restore, which would lose the held copies.
+    const revision = isAuthorKnown
+      ? await appendRevision(transaction, author, claimedRevision)
+      : undefined;
     for (const upload of uploads) await saveNewestVersion(transaction, author, upload);
     await saveDefinitions(transaction, author, request, uploads);
     await assertWithinQuota(transaction, author);
+    return { held, isAuthorKnown, revision };
   });
-  return request.records.filter((_input, index) => parsedUploads[index]).map(getSubmittedId);
 }
 
 async function saveNewestVersion(transaction: Queries, author: Author, upload: RawUpload) {

@@ -85,6 +85,23 @@ describe('holding records', () => {
     expect((await holdRecords(request, fixture.monitor)).status).toBe(200);
   });
 
+  it("renews a known author's revision, so that a further restore is noticed", async () => {
+    const { monitor } = fixture;
+    const request = { ...(await buildOrphan()).request, authorProof: monitor.authorProof };
+    const before = await fixture.sendBatch({});
+    const { body } = await holdRecords(request, monitor);
+    const { revision } = await fixture.sendBatch({});
+    expect(revision).not.toBe(before.revision);
+    expect(body).toMatchObject({ revision });
+  });
+
+  it('refuses a lost revision, which a new one would otherwise hide', async () => {
+    const { monitor } = fixture;
+    const request = { ...(await buildOrphan()).request, authorProof: monitor.authorProof };
+    const response = await monitor.sendRequest('POST', '/held-records?revision=1.lost', request);
+    expect(response.body).toMatchObject({ code: 'revision_unknown' });
+  });
+
   it('refuses a deactivated author', async () => {
     const { monitor, admin } = fixture;
     const request = { ...(await buildOrphan()).request, authorProof: monitor.authorProof };

@@ -1,5 +1,5 @@
 import { AcceptanceCounts, HeldGroup, HeldGroupParams } from '@catch/domain/api/held-records';
-import { HeldRecordsReply, RawHeldRecords } from '@catch/domain/api/sync';
+import { HeldRecordsReply, RawHeldRecords, RevisionQuery } from '@catch/domain/api/sync';
 import type { FastifyRequest } from 'fastify';
 import { Type } from 'typebox';
 import { getCallerMember } from '../../auth/access';
@@ -30,18 +30,19 @@ export function registerHeldRoutes(api: Api, services: RecordServices): void {
         description:
           "If the server has the author, it also needs the author's own token. " +
           'With no records, the proof alone asks whether it has.',
+        querystring: RevisionQuery,
         body: RawHeldRecords,
         response: { 200: HeldRecordsReply },
       },
     },
     async (request) => {
-      const { body } = request;
+      const { body, query } = request;
       assertBatchSize({ records: body.records });
       const author = await identifyAuthor(services, body.authorProof);
       const isAuthorKnown = await isKnownMember(queries, author);
       // A proof never expires, so it must not outweigh a deactivation or a revoked device.
       if (isAuthorKnown && body.records.length > 0) await assertSignedIn(services, request, author);
-      return { held: await holdRecords(queries, author, body), isAuthorKnown };
+      return holdRecords(queries, body, { author, isAuthorKnown, claimedRevision: query.revision });
     },
   );
 

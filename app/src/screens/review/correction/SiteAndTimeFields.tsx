@@ -1,4 +1,4 @@
-import { formatInstant, getLocalDate, getLocalTime, MINUTE_MS } from '@catch/domain/time';
+import { formatInstant, getLocalDate, getLocalTime, parseLocalTime } from '@catch/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue, useProfile } from '../../../state/app-context';
@@ -27,7 +27,7 @@ export function SiteAndTimeFields({ correction }: { correction: CorrectionState 
   function changeTime({ date = local.date, time = local.time }: Partial<typeof local>) {
     setLocal({ date, time });
     const occurredAt = TIME_PATTERN.test(time)
-      ? formatInstant(Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS)
+      ? formatInstant(parseLocalTime(date, time, utcOffsetMinutes))
       : undefined;
     setDraft({ ...draft, occurredAt });
   }
