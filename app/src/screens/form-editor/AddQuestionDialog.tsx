@@ -1,4 +1,5 @@
 import type { FieldDef, FieldLevel, FieldType } from '@catch/domain/forms/form';
+import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../pictures/Picture';
@@ -11,7 +12,6 @@ import { TextField } from '../../ui/TextField';
 import { Tile } from '../../ui/Tile';
 import { addField, createNewField, listReadyMadeFields, restoreField } from './draft/edit-fields';
 import { useEditor } from './editor-context';
-import { MAX_TEXT_LENGTH } from './input-limits';
 import { LevelSelect, TypeSelect } from './question/meaning-selects';
 import { useEditorNavigation } from './use-editor-navigation';
 import { useFormText } from './use-form-text';
@@ -66,7 +66,7 @@ export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
         hint={t('editor.add.nameHint')}
         value={name}
         onChangeText={setName}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_LABEL_LENGTH}
       />
       <TypeSelect value={type} onChange={setType} />
       <LevelSelect value={level} onChange={setLevel} />

@@ -37,6 +37,7 @@ export function ItemRow({ item, caption, selected, onPress, children }: ItemRowP
   return (
     <Pressable
       role="button"
+      testID="form-item"
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, selected && styles.selected, pressed && PRESSED_STYLE]}
     >

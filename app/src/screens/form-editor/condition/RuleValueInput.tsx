@@ -1,5 +1,6 @@
 import { SITE_FIELD } from '@catch/domain/forms/condition';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
+import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../../state/app-context';
@@ -10,7 +11,6 @@ import { findField, isNumberType } from '../draft/edit-fields';
 import { hasValueList, type Rule, type RuleValue } from '../draft/rules';
 import { getItemName } from '../draft/translations';
 import { useEditor } from '../editor-context';
-import { MAX_TEXT_LENGTH } from '../input-limits';
 import { NumberField } from '../NumberField';
 import { PagedList } from '../PagedList';
 import { useFormText } from '../use-form-text';
@@ -57,7 +57,7 @@ export function RuleValueInput({ rule, onChange }: RuleValueInputProps) {
       label={label}
       value={String(value ?? '')}
       onChangeText={(text) => onChange(text === '' ? [] : [text])}
-      maxLength={MAX_TEXT_LENGTH}
+      maxLength={MAX_LABEL_LENGTH}
     />
   );
 }

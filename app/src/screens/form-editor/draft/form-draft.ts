@@ -43,8 +43,7 @@ export function rebaseDraft(
 ): FormDraft {
   const { base, fields, submittedFields, importNotes } = draft;
   const cleanDraft = createFormDraft(config, history);
-  if (isEqual(fields, base.fields) || isSameForm(fields, config.fields, currency))
-    return cleanDraft;
+  if (isSameForm(fields, config.fields, currency)) return cleanDraft;
 
   if (submittedFields && isSameForm(submittedFields, config.fields, currency)) {
     return {
@@ -52,6 +51,8 @@ export function rebaseDraft(
       fields: resolveCollisions(fields, cleanDraft.history, cleanDraft.history),
     };
   }
+
+  if (isEqual(fields, base.fields)) return cleanDraft;
 
   const localFields = resolveCollisions(fields, draft.history, cleanDraft.history);
   if (config.id === base.id) return { ...draft, history: cleanDraft.history, fields: localFields };

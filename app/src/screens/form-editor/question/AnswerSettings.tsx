@@ -1,5 +1,6 @@
 import { getFixedField, isFixedKey } from '@catch/domain/forms/fixed-fields';
 import type { FieldDef } from '@catch/domain/forms/form';
+import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { PART_SEPARATOR } from '../../../records/use-record-text';
@@ -10,7 +11,6 @@ import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { changeFieldLevel, changeFieldType, findField, isNumberType } from '../draft/edit-fields';
 import { useEditor } from '../editor-context';
-import { MAX_CODE_LENGTH } from '../input-limits';
 import { NumberField } from '../NumberField';
 import { LevelSelect, TypeSelect } from './meaning-selects';
 
@@ -81,7 +81,7 @@ function MeaningFields({ field }: { field: FieldDef }) {
             label={t('editor.question.unit')}
             value={field.unit ?? ''}
             onChangeText={(unit) => updateField(field.key, { unit: unit || undefined })}
-            maxLength={MAX_CODE_LENGTH}
+            maxLength={MAX_NAME_LENGTH}
             autoCapitalize="none"
             autoCorrect={false}
           />

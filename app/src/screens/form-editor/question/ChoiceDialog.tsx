@@ -1,5 +1,6 @@
 import { listPublishedChoices } from '@catch/domain/forms/field-history';
 import type { Choice, FieldDef } from '@catch/domain/forms/form';
+import { MAX_NAME_LENGTH, MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { useTranslation } from 'react-i18next';
 import { PicturePicker } from '../../../editing/PicturePicker';
 import { TranslationsEditor } from '../../../editing/TranslationsEditor';
@@ -12,7 +13,6 @@ import { findField } from '../draft/edit-fields';
 import { moveItem, removeItem, updateItem } from '../draft/items';
 import { getItemName } from '../draft/translations';
 import { useEditor } from '../editor-context';
-import { MAX_CODE_LENGTH, MAX_TEXT_LENGTH } from '../input-limits';
 import { PositionSelect } from './PositionSelect';
 import { RemoveButton } from './RemoveButton';
 
@@ -49,7 +49,7 @@ export function ChoiceDialog({ field, choice, onClose }: ChoiceDialogProps) {
         languages={languages}
         value={choice.labels}
         onChange={(labels) => updateChoice({ labels })}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_LABEL_LENGTH}
       />
       {key === 'gear' && (
         <TextField
@@ -57,7 +57,7 @@ export function ChoiceDialog({ field, choice, onClose }: ChoiceDialogProps) {
           hint={t('editor.choices.faoHint')}
           value={choice.faoCode ?? ''}
           onChangeText={(faoCode) => updateChoice({ faoCode: faoCode.trim() || undefined })}
-          maxLength={MAX_CODE_LENGTH}
+          maxLength={MAX_NAME_LENGTH}
           autoCorrect={false}
         />
       )}

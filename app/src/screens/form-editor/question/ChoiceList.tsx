@@ -1,5 +1,5 @@
 import type { Choice, FieldDef } from '@catch/domain/forms/form';
-import { normaliseText } from '@catch/domain/text';
+import { MAX_LABEL_LENGTH, normaliseText } from '@catch/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { TextField } from '../../../ui/TextField';
 import { addChoice, listRetiredChoices, restoreChoice } from '../draft/edit-fields';
 import { moveItem } from '../draft/items';
 import { useEditor } from '../editor-context';
-import { MAX_TEXT_LENGTH } from '../input-limits';
 import { ItemRow, OrderRow } from '../ItemRow';
 import { OrderToggle, RetiredItemsButton } from '../ListTools';
 import { PagedList } from '../PagedList';
@@ -93,7 +92,7 @@ function NewChoiceField({ field }: { field: FieldDef }) {
         onChangeText={setName}
         onSubmitEditing={submitName}
         submitBehavior="submit"
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_LABEL_LENGTH}
       />
       <Button icon={Plus} label={t('editor.choices.add')} disabled={!canAdd} onPress={submitName} />
     </Column>

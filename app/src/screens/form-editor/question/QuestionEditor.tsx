@@ -1,4 +1,5 @@
 import { hasChoices, type FieldDef } from '@catch/domain/forms/form';
+import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PicturePicker } from '../../../editing/PicturePicker';
@@ -12,7 +13,6 @@ import { findField } from '../draft/edit-fields';
 import { moveItem, removeItem } from '../draft/items';
 import { hasPrompts } from '../draft/translations';
 import { useEditor } from '../editor-context';
-import { MAX_TEXT_LENGTH } from '../input-limits';
 import { useFormText } from '../use-form-text';
 import { AnswerSettings } from './AnswerSettings';
 import { ChoiceList } from './ChoiceList';
@@ -92,7 +92,7 @@ function Wording({ field }: { field: FieldDef }) {
           languages={languages}
           value={field.labels}
           onChange={(labels) => updateField(field.key, { labels })}
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_LABEL_LENGTH}
         />
         <TranslationsEditor
           marksMissing={hasPrompts(field)}
@@ -100,7 +100,7 @@ function Wording({ field }: { field: FieldDef }) {
           languages={languages}
           value={field.prompts}
           onChange={(prompts) => updateField(field.key, { prompts })}
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_LABEL_LENGTH}
         />
       </Grid>
     </Column>
