@@ -29,7 +29,10 @@ export function putUnlockedProfile(
 
   const key = { profileId: profile.id };
   transaction.putDocument('profile', key, { ...profile, language, isLanguageUnsent });
+  // A link's server becomes the device's only if no other member's sign-in could then go there.
+  const isOnlyProfile = store.listRows('profile').every(({ id }) => id === profile.id);
   updateDeviceSettings(store, transaction, {
+    serverUrl: isOnlyProfile ? profile.serverUrl : device.serverUrl,
     language,
     appliesLanguageToNextProfile: undefined,
     unlockedProfileId: profile.id,

@@ -67,6 +67,7 @@ describe('several members', () => {
     onTestFinished(() => otherServer.stop());
     const code = await issueCard(admin, 'Baraka');
     await phone.client.accounts.redeemCode({ code, serverUrl: otherServer.url });
+    expect(phone.client.views.device.getSnapshot().serverUrl).toBe(getServer().url);
     await phone.client.device.setServerUrl(otherServer.url);
     await reconnect(phone);
     const uploads = phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE);

@@ -99,6 +99,13 @@ describe('getting in', () => {
     expect(client.views.results.getSnapshot()).toMatchObject({ sites: [] });
   });
 
+  test("the first member's link sets the server for later sign-ins", async () => {
+    const code = await issueCard(getAdmin(), 'Amina');
+    const { client } = await openPhone({ settings: { defaultServerUrl: '' } });
+    await client.accounts.redeemCode({ code, serverUrl: getServer().url });
+    expect(client.views.device.getSnapshot().serverUrl).toBe(getServer().url);
+  });
+
   test('a release build sends no credentials over plain HTTP', async () => {
     const { client, link } = await openPhone({ settings: { allowsPlainHttp: false } });
     await expect(client.accounts.redeemCode({ code: 'ABC' })).rejects.toMatchObject({

@@ -3,7 +3,7 @@ import type { Tokens } from '@catch/domain/api/auth';
 import type { Problem } from '@catch/domain/api/common';
 import type { Membership, Organisation } from '@catch/domain/api/members';
 import type { LandingSite } from '@catch/domain/api/sites';
-import type { Species } from '@catch/domain/api/species';
+import type { Species, Taxon } from '@catch/domain/api/species';
 import type { SiteResults } from '@catch/domain/api/summary';
 import type {
   BatchReply,
@@ -81,6 +81,10 @@ export const isSiteList = createGuard<LandingSite[]>(array(site));
 
 export const isSpeciesList = createGuard<Species[]>(
   array(object({ id: text, localNames: anyObject, active: boolean().required() })),
+);
+
+export const isTaxonList = createGuard<Taxon[]>(
+  array(object({ valid_AphiaID: numeric, valid_name: text, commonNames: anyObject })),
 );
 
 export const isBounds = createGuard<PlausibilityBounds>(
