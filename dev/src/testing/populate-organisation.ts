@@ -37,7 +37,7 @@ export async function populateOrganisation(server: TestServer, name: string) {
 export async function uploadLanding(author: MemberSession, site: LandingSite, occurredMs: number) {
   const config = await author.fetchBody<FormConfig>('GET', '/config');
   const species = await author.fetchBody<Species[]>('GET', '/species');
-  const record = generateLanding({ random: createRandom(1), config, site, species }, occurredMs);
+  const record = generateLanding({ random: createRandom(2), config, site, species }, occurredMs);
   const { results } = await author.fetchBody<BatchReply>('POST', '/records:batch', {
     records: [record],
   });

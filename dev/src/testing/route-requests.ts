@@ -76,7 +76,12 @@ export function createRequestArbitrary(
 function createBodyArbitrary({ method, schema }: Route, knownIds: string[]): fc.Arbitrary<unknown> {
   if (method === 'GET') return fc.constant(undefined);
   if (schema.body?.type === 'object') return createSchemaArbitrary(schema.body, knownIds);
-  return fc.oneof(fc.constant(undefined), fc.uint8Array(), fc.jsonValue({ maxDepth: 2 }));
+  // Files are rare, because each one starts a worker thread.
+  return fc.oneof(
+    { weight: 14, arbitrary: fc.constant(undefined) },
+    { weight: 5, arbitrary: fc.jsonValue({ maxDepth: 2 }) },
+    fc.uint8Array(),
+  );
 }
 
 function formatQuery(query: unknown): string {

@@ -6,20 +6,15 @@ import {
   parseNameList,
 } from '@catch/domain/accounts';
 import type { Member, MemberWithCard, NewMonitors } from '@catch/domain/api/members';
-import {
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../editing/DiscardGuard';
 import { useClient } from '../../state/app-context';
 import { useServerMutation, useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -65,15 +60,17 @@ export function AddMonitorsScreen() {
   return (
     <Screen
       title={t('members.add.title')}
-      banner={<ErrorNotice error={addition.error} />}
       footer={
-        <Button
-          label={t('members.add.submit')}
-          icon={QrCode}
-          variant="primary"
-          busy={addition.isPending}
-          onPress={submitNames}
-        />
+        <>
+          <ErrorNotice error={addition.error} />
+          <Button
+            label={t('members.add.submit')}
+            icon={QrCode}
+            variant="primary"
+            busy={addition.isPending}
+            onPress={submitNames}
+          />
+        </>
       }
     >
       <Text>{t('members.add.prompt')}</Text>
@@ -89,7 +86,13 @@ export function AddMonitorsScreen() {
         autoCorrect={false}
       />
       <MemberLanguageSelect value={language} onChange={setLanguage} />
-      <DiscardGuard isActive={names.length > 0 && (addition.isIdle || addition.isError)} />
+      {names.length > 0 && (addition.isIdle || addition.isError) && (
+        <DiscardGuard
+          title={t('members.add.discardTitle')}
+          message={t('members.add.discardMessage')}
+          confirmLabel={t('members.add.discard')}
+        />
+      )}
     </Screen>
   );
 }
@@ -106,22 +109,4 @@ function describeNamesError(names: string[], members: Member[], t: TFunction): s
     .map(({ displayName }) => displayName);
   const name = findRepeatedName(names, takenNames);
   return name && t('members.add.nameTaken', { name });
-}
-
-function DiscardGuard({ isActive }: { isActive: boolean }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-  if (!blockedAction) return null;
-  return (
-    <ConfirmDialog
-      title={t('members.add.discardTitle')}
-      message={t('members.add.discardMessage')}
-      confirmLabel={t('members.add.discard')}
-      destructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(undefined)}
-    />
-  );
 }

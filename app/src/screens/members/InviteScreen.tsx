@@ -52,24 +52,23 @@ export function InviteScreen() {
   return (
     <Screen
       title={t('members.invite.title')}
-      banner={
-        invitation.isSuccess ? (
-          <Notice
-            tone="success"
-            message={t('members.invite.sent', { email: invitation.data.email })}
-          />
-        ) : (
-          <ErrorNotice error={invitation.error} />
-        )
-      }
       footer={
-        <Button
-          label={t('members.invite.send')}
-          icon={Send}
-          variant="primary"
-          busy={invitation.isPending}
-          onPress={submitInvitation}
-        />
+        <>
+          {invitation.isSuccess && (
+            <Notice
+              tone="success"
+              message={t('members.invite.sent', { email: invitation.data.email })}
+            />
+          )}
+          <ErrorNotice error={invitation.error} />
+          <Button
+            label={t('members.invite.send')}
+            icon={Send}
+            variant="primary"
+            busy={invitation.isPending}
+            onPress={submitInvitation}
+          />
+        </>
       }
     >
       <Text>{t('members.invite.prompt')}</Text>
