@@ -7,7 +7,7 @@ const AXES = {
   lat: {
     limit: 90,
     positive: /^(N|NORTH|NORTE|NORD|KASKAZINI)$/,
-    negative: /^(S|SOUTH|SUL|SUD|KUSINI)$/,
+    negative: /^(S|SOUTH|SOUTHING|SUL|SUD|KUSINI)$/,
   },
   lon: {
     limit: 180,

@@ -4,8 +4,6 @@ import { FIELD_LEVELS, FIELD_TYPES } from '../forms/form';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from '../text';
 import { allowNull, Instant, TranslationsSchema, Uuid } from './common';
 
-export const MAX_FORM_BYTES = 4 * 1024 * 1024;
-
 const ShortText = Type.String({ maxLength: MAX_NAME_LENGTH });
 
 /** `validateForm` applies the real rules of keys and choice values, and names the field. */

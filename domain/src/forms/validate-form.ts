@@ -5,6 +5,7 @@ import { hasChoices, type FieldDef } from './form';
 import { createFormProblem, type FormProblem } from './form-problem';
 import { createConditionValidator } from './validate-condition';
 
+export const MAX_FORM_BYTES = 4 * 1024 * 1024;
 export const MAX_FIELDS = 1000;
 export const MAX_CHOICES = 20_000;
 export const MAX_KEY_LENGTH = 100;

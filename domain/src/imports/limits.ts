@@ -10,3 +10,6 @@ export const MAX_CELL_COUNT = 2_000_000;
 /** Rows that hold a value, in a list or in one sheet of an XLSForm. */
 export const MAX_ROW_COUNT = 20_000;
 export const MAX_COLUMN_COUNT = 1000;
+
+/** A list's headings are looked for in this many of its first rows. */
+export const MAX_HEADER_DEPTH = 30;

@@ -2,10 +2,10 @@ import { IdParams } from '@catch/domain/api/common';
 import {
   FormConfigQuery,
   FormConfigSchema,
-  MAX_FORM_BYTES,
   NewFormConfig,
   PublishedFieldSchema,
 } from '@catch/domain/api/forms';
+import { MAX_FORM_BYTES } from '@catch/domain/forms/validate-form';
 import { formatInstant } from '@catch/domain/time';
 import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';

@@ -38,7 +38,7 @@ export async function importForm(
 
   const { siteCandidates, speciesCandidates, notes, ...draft } = form;
   const sites = collectSites(siteCandidates, notes);
-  const species = matchSpecies(speciesCandidates, taxonomy);
+  const species = await matchSpecies(speciesCandidates, taxonomy);
   return { ...draft, sites, species: species.rows, notes: [...notes, ...species.notes] };
 }
 

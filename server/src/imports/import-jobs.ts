@@ -1,5 +1,6 @@
 /** The work that runs in a worker thread, and the messages that cross the boundary. */
 import type { FormImportQuery, ListImportQuery } from '@catch/domain/api/imports';
+import { MAX_ROW_COUNT } from '@catch/domain/imports/limits';
 import type { ImportNote } from '@catch/domain/imports/notes';
 import { readSiteList } from './lists/site-list';
 import { readSpeciesList } from './lists/species-list';
@@ -22,7 +23,7 @@ export interface ImportResults {
 export type WorkerReply<Result> = { result: Result } | { refusal: ImportNote };
 
 export async function executeJob(job: ImportJob): Promise<ImportResults[ImportJob['kind']]> {
-  const sheets = await readTable(job.bytes);
+  const sheets = await readTable(job.bytes, MAX_ROW_COUNT);
   switch (job.kind) {
     case 'sites':
       return readSiteList(sheets, job.query);

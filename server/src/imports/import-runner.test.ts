@@ -9,7 +9,7 @@ it('ends a job at its timeout', async () => {
 });
 
 it('ends a job that exceeds its heap', async () => {
-  const job = { ...JOB, bytes: Buffer.from('a\n'.repeat(500_000)) };
+  const job = { ...JOB, bytes: Buffer.from('\n'.repeat(1_500_000)) };
   await expect(createImportRunner({ heapMegabytes: 48 })(job)).rejects.toMatchObject(TOO_COMPLEX);
 });
 

@@ -1,4 +1,4 @@
-import { MAX_CELL_COUNT } from '@catch/domain/imports/limits';
+import { MAX_CELL_COUNT, MAX_HEADER_DEPTH } from '@catch/domain/imports/limits';
 import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -9,10 +9,11 @@ import { findMaximum, findMode } from './statistics';
 const UNICODE_ENCODINGS = new Set(['UTF-8', 'UTF-16LE', 'UTF-16BE']);
 /** On a tie the earlier wins: a comma may also be a decimal mark. */
 const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 100_000;
 const SAMPLE_ROW_COUNT = 200;
 const MIN_CONSISTENT_SHARE = 0.3;
 
-export function readCsv(bytes: Uint8Array): string[][] {
+export function readCsv(bytes: Uint8Array, maxRowCount: number): string[][] {
   const encoding = analyse(bytes).find(({ name }) => UNICODE_ENCODINGS.has(name))?.name;
   const text = iconv
     .decode(bytes, encoding ?? 'windows-1252')
@@ -22,14 +23,25 @@ export function readCsv(bytes: Uint8Array): string[][] {
     throw new ImportError('not_a_table');
   }
   assertCellCount(text);
+  return parseRows(text, maxRowCount);
+}
 
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: chooseDelimiter(text),
+function parseRows(text: string, maxRowCount: number): string[][] {
+  const rows: string[][] = [];
+  let filledRowCount = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: chooseDelimiter(text.slice(0, SAMPLE_LENGTH)),
     newline: '\n',
+    step({ data, errors }) {
+      rows.push(data);
+      if (errors.length > 0) throw new ImportError('quote_unclosed', {}, { row: rows.length });
+      if (data.some(Boolean)) filledRowCount += 1;
+      if (filledRowCount > maxRowCount + MAX_HEADER_DEPTH) {
+        throw new ImportError('too_many_rows', { max: maxRowCount });
+      }
+    },
   });
-  const [error] = errors;
-  if (error) throw new ImportError('quote_unclosed', {}, { row: (error.row ?? 0) + 1 });
-  return data;
+  return rows;
 }
 
 /** Counts every possible separator, which bounds the cells before any is allocated. */

@@ -34,6 +34,12 @@ describe('a CSV', () => {
     ]);
   });
 
+  it('is refused once it has more rows than the caller takes', async () => {
+    await expect(readTable(Buffer.from('Gazi\n'.repeat(100)), 10)).rejects.toMatchObject({
+      note: { code: 'too_many_rows', params: { max: 10 } },
+    });
+  });
+
   it('names the row of an unclosed quotation mark', async () => {
     await expect(readRows('name\nGazi\n"Waa\nVanga')).rejects.toMatchObject({
       note: { code: 'quote_unclosed', row: 3 },

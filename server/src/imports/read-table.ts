@@ -11,16 +11,21 @@ export interface Sheet {
   rows: string[][];
 }
 
+/** Excel's own limit. */
+const MAX_CELL_LENGTH = 32_767;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files and of encrypted .xlsx files. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
-/** Rejects with `ImportError`. It is CPU-bound: a request runs it through `createImportRunner`. */
-export async function readTable(bytes: Uint8Array): Promise<Sheet[]> {
+/**
+ * Rejects with `ImportError`. It is CPU-bound: a request runs it through `createImportRunner`.
+ * `maxCsvRowCount` stops the parsing of a CSV that the caller would refuse anyway.
+ */
+export async function readTable(bytes: Uint8Array, maxCsvRowCount = Infinity): Promise<Sheet[]> {
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) throw new ImportError('legacy_workbook');
   const rawSheets = hasSignature(bytes, ZIP_SIGNATURE)
     ? await readWorkbook(bytes)
-    : [{ name: '', rows: readCsv(bytes) }];
+    : [{ name: '', rows: readCsv(bytes, maxCsvRowCount) }];
   assertTextLength(rawSheets);
   const sheets = rawSheets.map(({ name, rows }) => ({
     name,
@@ -38,9 +43,13 @@ export function hasValues(cells: string[]): boolean {
 function assertTextLength(sheets: Sheet[]): void {
   let textLength = 0;
   for (const cells of sheets.flatMap(({ rows }) => rows)) {
-    for (const cell of cells) textLength += cell.length;
+    for (const cell of cells) {
+      textLength += cell.length;
+      if (cell.length > MAX_CELL_LENGTH || textLength > MAX_IMPORT_BYTES) {
+        throw new ImportError('file_too_complex');
+      }
+    }
   }
-  if (textLength > MAX_IMPORT_BYTES) throw new ImportError('file_too_complex');
 }
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
@@ -49,6 +58,7 @@ function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
 
 /** Removes control characters other than white space, unpaired surrogates and zero-width spaces. */
 function cleanCell(cell: string): string {
+  if (cell === '') return cell;
   return cell
     .replace(/(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu, '')
     .normalize('NFC')

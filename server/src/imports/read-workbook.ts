@@ -78,7 +78,9 @@ function removeEmptyCells(xml: string): string {
 function measureSheetArea(xml: string): number {
   let rowCount = 0;
   let columnCount = 1;
-  for (const [tag] of xml.matchAll(/<(?:[^\s<>:]+:)?(?:row|c)\s[^<]*/g)) {
+  let tagCount = 0;
+  for (const [tag] of xml.matchAll(/<(?:[^\s<>:]+:)?(?:row|c)[\s/>][^<]*/g)) {
+    if (++tagCount > MAX_CELL_COUNT) return tagCount;
     for (const [, reference = ''] of tag.matchAll(/\br\s*=\s*["']([^"']*)/g)) {
       const [, letters = '', digits] = /^([A-Z]{0,3})(\d+)$/.exec(reference) ?? [];
       if (!digits) throw new ImportError('workbook_damaged');

@@ -91,7 +91,7 @@ function registerFileRoutes(api: Api, { database: { queries } }: ServerServices)
         query: request.query,
         defaultLanguage: languages.find((language) => language !== 'en') ?? 'en',
       });
-      const matches = matchSpecies(candidates, await loadTaxonomy(queries));
+      const matches = await matchSpecies(candidates, await loadTaxonomy(queries));
       return { rows: matches.rows, notes: [...notes, ...matches.notes], layout };
     },
   );

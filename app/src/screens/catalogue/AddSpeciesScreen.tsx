@@ -1,5 +1,6 @@
 import type { Species, Taxon } from '@catch/domain/api/species';
 import { convertTaxonToSpecies, getSpeciesName } from '@catch/domain/taxonomy/species';
+import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -60,6 +61,7 @@ export function AddSpeciesScreen() {
         onChangeText={setText}
         onSubmitEditing={startSearch}
         returnKeyType="search"
+        maxLength={MAX_NAME_LENGTH}
         autoCorrect={false}
       />
       <Button variant="primary" icon={Search} label={t('common.search')} onPress={startSearch} />
@@ -101,12 +103,13 @@ function TaxonResults({
 
 function TaxonRow({ taxon, onSelect }: { taxon: Taxon; onSelect: (draft: SpeciesDraft) => void }) {
   const { t, i18n } = useTranslation();
-  const newSpecies = convertTaxonToSpecies(taxon, useProfile().organisation.id);
+  const { organisation } = useProfile();
+  const newSpecies = convertTaxonToSpecies(taxon, organisation.id);
   const listedSpecies = useCatalogue().species.find(({ id }) => id === newSpecies.id);
   const draft = listedSpecies ?? { ...newSpecies, id: undefined, active: undefined };
   return (
     <ListRow
-      {...describeSpecies(draft, i18n.language)}
+      {...describeSpecies(draft, i18n.language, organisation.languages)}
       leading={<Picture name={draft.icon} />}
       onPress={() => onSelect(draft)}
     >

@@ -1,5 +1,6 @@
 import type { LandingSite, SiteChanges } from '@catch/domain/api/sites';
 import { parseCoordinate } from '@catch/domain/coordinates';
+import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../state/app-context';
@@ -53,6 +54,7 @@ export function SiteDialog({ site, onClose }: { site?: LandingSite; onClose: () 
       <TextField
         label={t('catalogue.roles.name')}
         value={texts.name}
+        maxLength={MAX_NAME_LENGTH}
         onChangeText={(text) => setEdits({ ...edits, name: text })}
         onSubmitEditing={() => saveSite({})}
         error={showsErrors && !name ? t('catalogue.nameRequired') : undefined}

@@ -1,4 +1,5 @@
 import type { Species, SpeciesChanges } from '@catch/domain/api/species';
+import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PicturePicker } from '../../editing/PicturePicker';
@@ -61,6 +62,7 @@ export function SpeciesDialog({ species, onSaved, onClose }: SpeciesDialogProps)
       <TranslationsEditor
         label={t('catalogue.roles.name')}
         value={localNames}
+        maxLength={MAX_NAME_LENGTH}
         languages={languages}
         onChange={(names) => setDraft({ ...draft, localNames: names })}
       />
@@ -69,6 +71,7 @@ export function SpeciesDialog({ species, onSaved, onClose }: SpeciesDialogProps)
           label={t('catalogue.roles.scientificName')}
           hint={t('catalogue.species.scientificNameHint')}
           value={scientificName}
+          maxLength={MAX_NAME_LENGTH}
           onChangeText={(text) => setDraft({ ...draft, scientificName: text })}
           autoCorrect={false}
         />

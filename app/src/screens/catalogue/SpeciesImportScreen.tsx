@@ -14,15 +14,12 @@ export function SpeciesImportScreen() {
       previewColumns={[
         {
           heading: t('catalogue.roles.scientificName'),
-          getText: ({ scientificName = '' }) => scientificName,
+          getText: ({ scientificName = '', aphiaId }) =>
+            aphiaId ? scientificName : t('catalogue.species.ownEntry', { scientificName }).trim(),
         },
         {
           heading: t('catalogue.roles.localName'),
           getText: ({ localNames }) => Object.values(localNames).join(' · '),
-        },
-        {
-          heading: t('catalogue.roles.aphiaId'),
-          getText: ({ aphiaId }) => String(aphiaId ?? t('catalogue.species.ownEntry')),
         },
       ]}
     />

@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../pictures/Picture';
-import { useCatalogue } from '../../state/app-context';
+import { useCatalogue, useProfile } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -20,6 +20,7 @@ export function SpeciesListScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const catalogue = useCatalogue();
+  const { languages } = useProfile().organisation;
   const [draft, setDraft] = useState<SpeciesDraft>();
 
   return (
@@ -62,7 +63,7 @@ export function SpeciesListScreen() {
         }
         renderItem={(species) => (
           <ListRow
-            {...describeSpecies(species, i18n.language)}
+            {...describeSpecies(species, i18n.language, languages)}
             leading={<Picture name={species.icon} />}
             onPress={() => setDraft(species)}
           >

@@ -19,8 +19,15 @@ export function describeSite({ name, lat, lon }: ImportedSite, t: TFunction): It
   };
 }
 
-export function describeSpecies(species: ImportedSpecies, language: string): ItemText {
+export function describeSpecies(
+  species: ImportedSpecies,
+  language: string,
+  otherLanguages: string[],
+): ItemText {
   const title = getSpeciesName(species, language);
-  const names = new Set([species.scientificName, ...Object.values(species.localNames)]);
+  const names = new Set([
+    ...otherLanguages.map((tag) => species.localNames[tag]),
+    species.scientificName,
+  ]);
   return { title, subtitle: [...names].filter((name) => name && name !== title).join(' · ') };
 }

@@ -1,7 +1,8 @@
 /** Finds the row of headings among titles and data. */
+import { MAX_HEADER_DEPTH } from '@catch/domain/imports/limits';
 import { findMaximum, findMode, getShare } from '../statistics';
-import { createWordSet, splitWords } from '../words';
-import { OTHER_SUBJECT_WORDS, type ListKind } from './list-kind';
+import { createWordSet, hasAnyWord, splitWords } from '../words';
+import { NAME_WORDS, OTHER_SUBJECT_WORDS, type ListKind } from './list-kind';
 
 export interface NumberedRow {
   /** Counted from 1. */
@@ -9,7 +10,6 @@ export interface NumberedRow {
   cells: string[];
 }
 
-export const MAX_HEADER_DEPTH = 30;
 const CONNECTING_WORDS = createWordSet('of the de do da du des d la le ya cha wa kwa');
 
 /** Returns 0 for a table without headings. `rows` holds no empty row. */
@@ -20,15 +20,27 @@ export function findHeaderRow(rows: NumberedRow[], kind: ListKind): number {
   const firstDataIndex = wideRows.findIndex((row) => isDataRow(row, kind));
   const candidates = firstDataIndex === -1 ? wideRows : wideRows.slice(0, firstDataIndex);
 
-  const header = findMaximum(candidates, (candidate) => {
-    const score = scoreHeadings(candidate, kind);
-    // "Diani Beach" is half a heading. That is enough only at the top of several columns.
-    const isPlausible = score >= 1 || (score > 0 && minWidth > 1 && candidate === wideRows[0]);
-    // Of a title and a heading that score the same, the heading is the lower.
-    return isPlausible ? score + candidates.indexOf(candidate) / 1000 : 0;
-  });
+  // "Diani Beach" is half a heading. That is enough only at the top of several columns.
+  const isPlausible = (row: NumberedRow) =>
+    minWidth > 1 && row === wideRows[0]
+      ? scoreHeadings(row, kind) > 0
+      : scoreHeadings(row, kind) >= 1;
+  const headerRows =
+    firstDataIndex === -1 ? findFirstRun(candidates, isPlausible) : candidates.filter(isPlausible);
+  // Of a title and a heading that score the same, the heading is the lower.
+  const header = findMaximum(headerRows.toReversed(), (row) => scoreHeadings(row, kind));
   if (header) return header.row;
   return hasUnknownHeadings(wideRows, kind) ? (wideRows[0]?.row ?? 0) : 0;
+}
+
+/** Ends at the first gap, so that a site named "Port" further down is no candidate. */
+function findFirstRun(
+  rows: NumberedRow[],
+  isPlausible: (row: NumberedRow) => boolean,
+): NumberedRow[] {
+  const laterRows = rows.slice(Math.max(0, rows.findIndex(isPlausible)));
+  const endIndex = laterRows.findIndex((row) => !isPlausible(row));
+  return endIndex === -1 ? laterRows : laterRows.slice(0, endIndex);
 }
 
 /** A title fills fewer cells than the table below it. */
@@ -52,10 +64,18 @@ function hasUnknownHeadings([firstRow, ...otherRows]: NumberedRow[], kind: ListK
 }
 
 function scoreHeadings({ cells }: NumberedRow, kind: ListKind): number {
-  return cells.reduce((total, cell) => total + scoreHeading(cell, kind), 0);
+  const words = cells.flatMap(splitWords);
+  if (!words.some(kind.isHeadingWord)) return 0;
+  const nameBonus = hasAnyWord(words, NAME_WORDS) ? 0.25 : 0;
+  return cells.reduce((total, cell) => total + scoreHeading(cell, kind), nameBonus);
 }
 
+/** The share of words that headings use. A numbered cell, such as "Site 2", is at most half a heading. */
 function scoreHeading(cell: string, kind: ListKind): number {
   const words = splitWords(cell).filter((word) => !CONNECTING_WORDS.has(word));
-  return getShare(words, (word) => kind.isHeadingWord(word) || OTHER_SUBJECT_WORDS.has(word));
+  const share = getShare(
+    words,
+    (word) => kind.isHeadingWord(word) || OTHER_SUBJECT_WORDS.has(word),
+  );
+  return /\d/.test(cell) ? share / 2 : share;
 }

@@ -1,5 +1,6 @@
 /** Matches the species of a file to the taxonomy, and merges those that are the same. */
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { ImportedSpecies } from '@catch/domain/api/imports';
 import type { Species, Taxon } from '@catch/domain/api/species';
 import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
@@ -22,13 +23,16 @@ export interface SpeciesCandidate {
   localNames: Translations;
 }
 
+const ROWS_PER_TURN = 200;
 const NAME_SEPARATOR = ' / ';
 
-export function matchSpecies(candidates: SpeciesCandidate[], taxonomy: Taxonomy) {
+/** Runs on the main thread, which holds the taxonomy, so it yields to other requests. */
+export async function matchSpecies(candidates: SpeciesCandidate[], taxonomy: Taxonomy) {
   const notes: ImportNote[] = [];
   const index = createSpeciesIndex([]);
   const firstRowsById = new Map<string, { species: ImportedSpecies; row: number }>();
-  for (const candidate of candidates) {
+  for (const [candidateIndex, candidate] of candidates.entries()) {
+    if (candidateIndex % ROWS_PER_TURN === 0) await setImmediate();
     const { location } = candidate;
     const { species, notes: matchNotes } = matchCandidate(candidate, taxonomy);
     const entry = createIndexEntry(species);

@@ -1,5 +1,6 @@
 /** Reads a list's table as entries, and reports what of the file was not read. */
 import type { ListImportQuery, ListLayout } from '@catch/domain/api/imports';
+import { MAX_HEADER_DEPTH } from '@catch/domain/imports/limits';
 import {
   createNote,
   truncateText,
@@ -11,7 +12,6 @@ import { normaliseText } from '@catch/domain/text';
 import { getColumnLetters } from '../column-letters';
 import { hasValues, type Sheet } from '../read-table';
 import { findTable, hasSameHeading, isEmptyColumn, type Table } from './find-table';
-import { MAX_HEADER_DEPTH } from './header-row';
 import type { Assignment, Column, ListKind } from './list-kind';
 
 /** One row of one table. A sheet with tables side by side has several entries in a row. */

@@ -21,7 +21,9 @@ const PLACE_WORDS = createWordSet(`
   aldeia local localidade comunidade povoacao lieu localite ville fokontany
 `);
 const AXIS_WORDS = {
-  lat: createWordSet('lat latitude latitudo latitudi lattitude decimallatitude y northing'),
+  lat: createWordSet(
+    'lat latitude latitudo latitudi lattitude decimallatitude y northing southing',
+  ),
   lon: createWordSet('lon long lng longitude longitudo longitudi decimallongitude x easting'),
 };
 const POSITION_WORDS = createWordSet(`

@@ -76,6 +76,14 @@ it('keeps the first name of a bare list of names', async () => {
   ]);
 });
 
+it.each([[['Site 1', 'Site 2']], [['Port', 'Gazi']], [['Gazi', 'Landing Beach']]])(
+  'does not take one of the names %j for the heading',
+  async (names) => {
+    const { rows } = await readSites(['Name', ...names].join('\n'));
+    expect(rows.map(({ name }) => name)).toEqual(names);
+  },
+);
+
 it('finds the list behind a sheet of instructions', async () => {
   const file = createWorkbook({
     About: [['Fill in one row for each place']],

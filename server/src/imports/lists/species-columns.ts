@@ -161,8 +161,9 @@ function findHeadingLanguage(words: string[]): string | undefined {
 }
 
 function findNamedLanguage(words: string[]): string | undefined {
-  const outerWords = [words.at(-1) ?? '', words[0] ?? ''];
-  return words.map(findLanguageTag).find(Boolean) ?? outerWords.find(isLanguage);
+  const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
+  if (NAME_WORDS.has(words.at(-2) ?? '') && /^[a-z]{2}$/.test(lastWord)) return lastWord;
+  return words.map(findLanguageTag).find(Boolean) ?? [lastWord, firstWord].find(isLanguage);
 }
 
 /** False for a column that is only headed "Species", and may hold names in any language. */

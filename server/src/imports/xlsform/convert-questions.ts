@@ -51,15 +51,24 @@ export function convertQuestions(
 ): FieldDef[] {
   const allocateKey = createKeyAllocator(context.earlierFields);
   const conversion: Conversion = { ...context, plan, allocateKey, targets: new Map() };
-  const fields: FieldDef[] = [];
-  for (const question of questions) {
+  const results = questions.flatMap((question) => {
     const report = createReporter(question, notes);
     const field = convertQuestion(question, conversion, report);
-    if (!field) continue;
-    if (fields.some(({ level }) => isDeeper(level, field.level))) report('order_changed');
-    fields.push(field);
+    return field ? [{ field, report }] : [];
+  });
+  const fields = results.map(({ field }) => field);
+  for (const { field, report } of results) {
+    if (isAskedEarlier(field, fields)) report('order_changed');
   }
   return fields;
+}
+
+/** The stepper asks each level as a block. Only trip fields after the whole catch stay behind it. */
+function isAskedEarlier(field: FieldDef, fields: FieldDef[]): boolean {
+  const index = fields.indexOf(field);
+  const isDeeperField = ({ level }: FieldDef) => isDeeper(level, field.level);
+  const isClosing = field.level === 'trip' && !fields.slice(index).some(isDeeperField);
+  return !isClosing && fields.slice(0, index).some(isDeeperField);
 }
 
 function convertQuestion(

@@ -1,7 +1,6 @@
 /** Reads an XLSForm as the fields of a draft, with a note for everything that differs. */
-import { MAX_FORM_BYTES } from '@catch/domain/api/forms';
 import type { FormImportQuery } from '@catch/domain/api/imports';
-import { MAX_CHOICES, MAX_FIELDS } from '@catch/domain/forms/validate-form';
+import { MAX_CHOICES, MAX_FIELDS, MAX_FORM_BYTES } from '@catch/domain/forms/validate-form';
 import { createNote, type ImportNote } from '@catch/domain/imports/notes';
 import type { QuestionRole } from '@catch/domain/imports/roles';
 import { ImportError } from '../import-error';
