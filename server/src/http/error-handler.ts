@@ -11,6 +11,8 @@ export function handleError(
   const { problem } = classifyError(error, request);
   if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
   if (problem.retryAfterSeconds) void reply.header('retry-after', problem.retryAfterSeconds);
+  // Closing the connection mid-upload would show the sender a reset instead of this reply.
+  if (problem.status === 413) void reply.removeHeader('connection');
   void reply.status(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
