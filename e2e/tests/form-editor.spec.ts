@@ -219,6 +219,29 @@ test('editing one rule of a nested condition leaves the others as they are', asy
   expect((await fetchFields(admin)).at(-1)?.showWhen).toEqual(createCondition(5));
 });
 
+test('an admin orders the choices of a question', async ({ admin, openEditor }) => {
+  await publishFields(admin, [GEAR_FIELD]);
+  const editor = await openEditor();
+  await editor.openQuestion('Gear');
+  await editor.pressButton('Order');
+  await editor.pressButton('Move Handline down');
+  await editor.closeQuestion();
+  await editor.publishVersion(3);
+  expect(await fetchFields(admin)).toMatchObject([
+    { choices: [{ value: 'gillnet' }, { value: 'handline' }] },
+  ]);
+});
+
+test('discarding a draft returns to the published form', async ({ openEditor }) => {
+  const editor = await openEditor();
+  await editor.openQuestion('Boat');
+  await editor.retireItem();
+  await editor.pressButton('Discard draft');
+  await editor.dialog.getByRole('button', { name: 'Discard draft' }).click();
+  await expect(editor.getRow('Boat')).toBeVisible();
+  await expect(editor.getButton('Publish')).toBeDisabled();
+});
+
 test('an impossible range is named, and blocks publishing', async ({ admin, openEditor }) => {
   await publishFields(admin, SHORT_FIELDS);
   const editor = await openEditor();

@@ -30,8 +30,7 @@ export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
 
   function addNewQuestion() {
     const field = createNewField(draft, { name, language, type, level });
-    // Edits the rendered draft, so that a double tap adds one question.
-    editFields(() => addField(draft.fields, field));
+    editFields(({ fields }) => addField(fields, field));
     onClose();
     openQuestion(field.key);
   }

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   narrowButton: { flexGrow: 1 },
   wideButton: { minWidth: 200 },
   splitView: { flex: 1, flexDirection: 'row' },
-  listPane: { flex: 3 },
-  questionPane: { flex: 5, borderLeftWidth: 1, borderLeftColor: colours.dune },
+  listPane: { width: '40%' },
+  questionPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colours.dune },
   questionContent: { padding: spacing.lg, gap: spacing.lg },
 });

@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { getItemId, type FormItem } from './draft/items';
-import { PagedList } from './PagedList';
+import { SearchableList } from './PagedList';
 import { useFormText } from './use-form-text';
 
 export function ToolButton(props: ButtonProps) {
@@ -63,7 +63,7 @@ export function RetiredItemsButton<Item extends FormItem>({
       {isOpen && (
         <Dialog title={title} onClose={() => setIsOpen(false)}>
           <Text>{t('editor.list.restoreHint')}</Text>
-          <PagedList
+          <SearchableList
             items={items}
             getName={getName}
             renderItem={(item) => (

@@ -9,22 +9,19 @@ const PAGE_SIZE = 50;
 
 interface PagedListProps<Item> {
   items: Item[];
-  getName: (item: Item) => string;
   /** The element must have a key. */
   renderItem: (item: Item) => ReactElement;
 }
 
-/** A searchable list for use inside a scroll view, where a virtualised list cannot be. */
-export function PagedList<Item>({ items, getName, renderItem }: PagedListProps<Item>) {
+/** A long list inside a scroll view, where a virtualised list cannot be. */
+export function PagedList<Item>({ items, renderItem }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const { matches, searchField } = useNameSearch(items, getName);
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
-  const hiddenCount = matches.length - visibleCount;
+  const hiddenCount = items.length - visibleCount;
   if (items.length === 0) return null;
   return (
     <Column gap="sm">
-      {searchField}
-      {matches.slice(0, visibleCount).map(renderItem)}
+      {items.slice(0, visibleCount).map(renderItem)}
       {hiddenCount > 0 && (
         <Button
           variant="quiet"
@@ -33,5 +30,19 @@ export function PagedList<Item>({ items, getName, renderItem }: PagedListProps<I
         />
       )}
     </Column>
+  );
+}
+
+export function SearchableList<Item>({
+  items,
+  getName,
+  renderItem,
+}: PagedListProps<Item> & { getName: (item: Item) => string }) {
+  const { matches, searchField } = useNameSearch(items, getName);
+  return (
+    <>
+      {searchField}
+      <PagedList items={matches} renderItem={renderItem} />
+    </>
   );
 }

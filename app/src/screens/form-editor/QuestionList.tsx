@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
@@ -11,6 +11,7 @@ import { List } from '../../ui/List';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { AddQuestionDialog } from './AddQuestionDialog';
+import { DeferredEditor } from './DeferredEditor';
 import { listRetiredFields, restoreField } from './draft/edit-fields';
 import { getItemId, moveItem } from './draft/items';
 import { DraftStatus } from './DraftStatus';
@@ -21,7 +22,19 @@ import { useEditorNavigation } from './use-editor-navigation';
 import { useFormText } from './use-form-text';
 import { useNameSearch } from './use-name-search';
 
-export function QuestionList({ selectedKey }: { selectedKey?: string }) {
+interface QuestionListProps {
+  selectedKey?: string;
+}
+
+export function QuestionList(props: QuestionListProps) {
+  return (
+    <DeferredEditor>
+      <QuestionListContent {...props} />
+    </DeferredEditor>
+  );
+}
+
+const QuestionListContent = memo(function QuestionListContent({ selectedKey }: QuestionListProps) {
   const { t } = useTranslation();
   const { draft, editFields } = useEditor();
   const { getName } = useFormText();
@@ -76,7 +89,7 @@ export function QuestionList({ selectedKey }: { selectedKey?: string }) {
       {isAdding && <AddQuestionDialog onClose={() => setIsAdding(false)} />}
     </>
   );
-}
+});
 
 function QuestionRow({ field, selected }: { field: FieldDef; selected: boolean }) {
   const { t } = useTranslation();

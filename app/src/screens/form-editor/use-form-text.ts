@@ -89,6 +89,7 @@ export function useFormText() {
     getOperatorName,
     describeRule,
     describeCondition,
+    describeProblem,
     summariseCondition: (condition: Condition) =>
       t('editor.condition.summary', {
         condition: truncateText(describeCondition(condition), MAX_SUMMARY_LENGTH),

@@ -44,7 +44,12 @@ export function ConditionEditor({
   return (
     <>
       {condition ? (
-        <ConditionTree owner={owner} condition={condition} onChange={onChange} />
+        <Column gap="xs">
+          {'rule' in parseCondition(condition, fields) && (
+            <Text variant="label">{t('editor.condition.junction')}</Text>
+          )}
+          <ConditionTree owner={owner} condition={condition} onChange={onChange} />
+        </Column>
       ) : (
         <Text>{t('editor.condition.always')}</Text>
       )}

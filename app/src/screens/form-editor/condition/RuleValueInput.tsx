@@ -12,7 +12,7 @@ import { hasValueList, type Rule, type RuleValue } from '../draft/rules';
 import { getItemName } from '../draft/translations';
 import { useEditor } from '../editor-context';
 import { NumberField } from '../NumberField';
-import { PagedList } from '../PagedList';
+import { SearchableList } from '../PagedList';
 import { useFormText } from '../use-form-text';
 
 interface RuleValueInputProps {
@@ -78,7 +78,7 @@ function ValueChecklist({ rule: { field, values }, onChange }: RuleValueInputPro
   }
 
   return (
-    <PagedList
+    <SearchableList
       items={options}
       getName={(option) => option.label}
       renderItem={({ value, label }) => (

@@ -7,6 +7,7 @@ import type { FormDraft } from './form-draft';
 import { createChoiceValue, createFieldKey } from './identifiers';
 import {
   insertItem,
+  moveItem,
   omitUndefined,
   removeItem,
   restoreItem,
@@ -55,8 +56,9 @@ export function createNewField(
   };
 }
 
-/** Inserts `field` after the others of its level. */
+/** Inserts `field` after the others of its level. A repeated call adds nothing. */
 export function addField(fields: FieldDef[], field: FieldDef): FieldDef[] {
+  if (findField(fields, field.key)) return fields;
   return insertItem(fields, field, getInsertionIndex(fields, field));
 }
 
@@ -137,4 +139,15 @@ export function restoreChoice(
 ): Choice[] {
   const baseChoices = findField(base.fields, key)?.choices ?? [];
   return restoreItem(choices, choice, baseChoices, getChoiceInsertionIndex(choices));
+}
+
+export function moveChoice(
+  fields: FieldDef[],
+  key: string,
+  value: string,
+  index: number,
+): FieldDef[] {
+  return updateItem(fields, key, {
+    choices: moveItem(findField(fields, key)?.choices ?? [], value, index),
+  });
 }

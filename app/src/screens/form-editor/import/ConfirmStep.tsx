@@ -11,6 +11,7 @@ import { Option } from '../../../ui/Option';
 import { Screen } from '../../../ui/Screen';
 import { Heading, Text } from '../../../ui/Text';
 import { countChanges } from '../draft/diff';
+import { findField } from '../draft/edit-fields';
 import { useEditor } from '../editor-context';
 import { useEditorNavigation } from '../use-editor-navigation';
 import { applyImport, LIST_NAMES, type ImportPreview, type ListName } from './form-import';
@@ -59,6 +60,9 @@ export function ConfirmStep({ preview, onBack }: { preview: ImportPreview; onBac
       </Column>
       {countChanges(diff) > 0 && (
         <Notice tone="warning" message={t('editor.import.replacesDraft')} />
+      )}
+      {!findField(preview.form.fields, 'weight') && (
+        <Notice tone="warning" message={t('editor.import.noWeight')} />
       )}
       {LIST_NAMES.map((list) => (
         <ListConsent

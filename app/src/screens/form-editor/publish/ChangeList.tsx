@@ -29,7 +29,6 @@ interface Change {
 
 export function ChangeList({ title, diff }: { title: string; diff: ListDiff<FieldDef> }) {
   const { t } = useTranslation();
-  const { getName } = useFormText();
   const changes = [
     ...diff.retired.map((field): Change => ({ kind: 'retired', field })),
     ...diff.changed.map(({ before, after }): Change => ({ kind: 'changed', field: after, before })),
@@ -43,7 +42,6 @@ export function ChangeList({ title, diff }: { title: string; diff: ListDiff<Fiel
       )}
       <PagedList
         items={changes}
-        getName={({ field }) => getName(field)}
         renderItem={(change) => <ChangeCard key={change.field.key} {...change} />}
       />
     </Column>
@@ -76,7 +74,6 @@ function ChangeLines({ before, after }: { before: FieldDef; after: FieldDef }) {
   return (
     <PagedList
       items={lines}
-      getName={(line) => line}
       renderItem={(line) => (
         <Text key={line} variant="caption">
           {line}

@@ -125,7 +125,6 @@ function ProblemList() {
     <Notice tone="danger" message={t('editor.publish.blocked')}>
       <PagedList
         items={[...new Set(problems.map((problem) => problem.field))]}
-        getName={getTargetName}
         renderItem={(key) => (
           <ListRow
             key={key}

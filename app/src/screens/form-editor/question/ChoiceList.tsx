@@ -1,4 +1,4 @@
-import type { Choice, FieldDef } from '@catch/domain/forms/form';
+import type { FieldDef } from '@catch/domain/forms/form';
 import { MAX_LABEL_LENGTH, normaliseText } from '@catch/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -6,46 +6,27 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/TextField';
+import { DeferredEditor } from '../DeferredEditor';
 import { addChoice, listRetiredChoices, restoreChoice } from '../draft/edit-fields';
-import { moveItem } from '../draft/items';
 import { useEditor } from '../editor-context';
-import { ItemRow, OrderRow } from '../ItemRow';
 import { OrderToggle, RetiredItemsButton } from '../ListTools';
-import { PagedList } from '../PagedList';
 import { useFormText } from '../use-form-text';
 import { ChoiceDialog } from './ChoiceDialog';
+import { ChoiceRows } from './ChoiceRows';
 
 export function ChoiceList({ field }: { field: FieldDef }) {
   const { t } = useTranslation();
   const { draft, updateField } = useEditor();
-  const { getName } = useFormText();
   const [isOrdering, setIsOrdering] = useState(false);
   const [openValue, setOpenValue] = useState<string>();
   const { key, choices = [] } = field;
   const openChoice = choices.find((choice) => choice.value === openValue);
 
-  function renderChoice(choice: Choice) {
-    const { value, faoCode } = choice;
-    if (!isOrdering) {
-      const caption = faoCode && t('editor.choices.faoCaption', { faoCode });
-      return (
-        <ItemRow key={value} item={choice} caption={caption} onPress={() => setOpenValue(value)} />
-      );
-    }
-    return (
-      <OrderRow
-        key={value}
-        item={choice}
-        index={choices.indexOf(choice)}
-        itemCount={choices.length}
-        onMove={(index) => updateField(key, { choices: moveItem(choices, value, index) })}
-      />
-    );
-  }
-
   return (
     <>
-      <PagedList items={choices} getName={getName} renderItem={renderChoice} />
+      <DeferredEditor>
+        <ChoiceRows fieldKey={key} isOrdering={isOrdering} onOpen={setOpenValue} />
+      </DeferredEditor>
       <NewChoiceField field={field} />
       <Row gap="sm" wrap>
         {choices.length > 1 && <OrderToggle isOrdering={isOrdering} onChange={setIsOrdering} />}
