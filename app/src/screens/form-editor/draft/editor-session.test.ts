@@ -3,7 +3,7 @@ import {
   TEST_PASSWORD,
   type MemberSession,
 } from '@catch/dev/testing/api-session';
-import { getProfile, useClientFixture } from '@catch/dev/testing/client-fixture';
+import { getProfile, createClientFixture } from '@catch/dev/testing/client-fixture';
 import { createField } from '@catch/dev/testing/entry-forms';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply } from '@catch/dev/testing/test-link';
@@ -14,7 +14,7 @@ import { getItemId, removeItem } from './items';
 
 const PUBLISH_ROUTE = 'POST /config';
 
-const fixture = useClientFixture();
+const fixture = createClientFixture();
 let admin: MemberSession;
 let phone: TestClient;
 let session: EditorSession;
