@@ -68,6 +68,16 @@ describe('a withdrawal', () => {
     expect(await fixture.readRecord(upload.id)).toMatchObject({ ...upload, flags: ['withdrawn'] });
   });
 
+  it('holds when it is concurrent with its upload', async () => {
+    const uploads = Array.from({ length: 10 }, () => fixture.buildUpload());
+    const batches = uploads.flatMap((upload) => [
+      { records: [upload] },
+      { withdrawals: [upload.id] },
+    ]);
+    await Promise.all(batches.map((batch) => fixture.sendBatch(batch)));
+    expect(await fixture.listIds('flag=withdrawn')).toHaveLength(10);
+  });
+
   it('holds when an edit arrives later', async () => {
     const upload = await fixture.storeRecord();
     await fixture.sendBatch({ withdrawals: [upload.id] });

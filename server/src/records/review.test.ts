@@ -57,6 +57,14 @@ describe('a correction', () => {
     expect((await fixture.readRecord(upload.id)).lines).toEqual(fixture.buildLines(21));
   });
 
+  it('succeeds only once among concurrent ones of the same version', async () => {
+    const { id } = await fixture.storeRecord();
+    const responses = await Promise.all(
+      [3, 4, 5].map((fishers) => fixture.correctRecord(id, { values: { fishers }, basedOn: 0 })),
+    );
+    expect(responses.filter(({ status }) => status === 200)).toHaveLength(1);
+  });
+
   it('that is repeated enters the history once', async () => {
     const { id } = await fixture.storeRecord();
     const correction = { lines: fixture.buildLines(15), excluded: true };
