@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../../editing/DiscardGuard';
 import { useClient } from '../../../state/app-context';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/layout';
@@ -12,7 +13,6 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { MessageDialog } from '../MessageDialog';
 import { useChangeText } from '../use-change-text';
-import { DiscardGuard } from './DiscardGuard';
 import { LineEditor } from './LineEditor';
 import { QuestionGrid } from './QuestionGrid';
 import { SiteAndTimeFields } from './SiteAndTimeFields';
@@ -73,7 +73,13 @@ export function CorrectionForm({ record, fields, onRestart }: CorrectionFormProp
           onClose={() => setPhase('editing')}
         />
       )}
-      {isEdited && phase !== 'saved' && <DiscardGuard />}
+      {isEdited && phase !== 'saved' && (
+        <DiscardGuard
+          title={t('review.correction.discardTitle')}
+          message={t('review.correction.discardMessage')}
+          confirmLabel={t('review.correction.discard')}
+        />
+      )}
     </Screen>
   );
 }
