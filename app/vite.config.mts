@@ -7,7 +7,11 @@ import { SHARED_CONFIG } from './vite.shared.mts';
 const THEME_COLOUR = '#06424A';
 
 export default mergeConfig(SHARED_CONFIG, {
-  build: { chunkSizeWarningLimit: 1500, reportCompressedSize: false },
+  build: {
+    chunkSizeWarningLimit: 1500,
+    reportCompressedSize: false,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
   plugins: [
     // A new version waits until every tab of the old one has closed, so it never interrupts entry.
     VitePWA({

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { useTextScale } from './text-scale';
 import { colours, spacing } from './theme';
 
 const MIN_COLUMN_WIDTHS = { numeric: 84, text: 124 };
+const MAX_COLUMN_FRACTION = 0.62;
 
 export interface TableColumn<Item> {
   heading: string;
@@ -22,9 +23,11 @@ interface DataTableProps<Item> {
 /** A short read-only table. It scrolls sideways where its columns do not fit. */
 export function DataTable<Item>({ label, columns, items, getKey }: DataTableProps<Item>) {
   const textScale = useTextScale();
+  // Part of the next column stays in sight, to show that the table scrolls.
+  const maxWidth = useWindowDimensions().width * MAX_COLUMN_FRACTION;
 
   function getCellStyle({ numeric }: TableColumn<Item>) {
-    const width = MIN_COLUMN_WIDTHS[numeric ? 'numeric' : 'text'] * textScale;
+    const width = Math.min(maxWidth, MIN_COLUMN_WIDTHS[numeric ? 'numeric' : 'text'] * textScale);
     return [styles.cell, { width, flexGrow: width }, numeric && styles.numeric];
   }
 

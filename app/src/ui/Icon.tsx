@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { colours, sizes, tones, type Tone } from './theme';
 
@@ -9,13 +10,17 @@ interface IconProps {
 }
 
 /** Decorative: the text beside it carries the meaning. */
-export function Icon({ icon: Glyph, colour = colours.sea, size = sizes.icon }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  colour = colours.sea,
+  size = sizes.icon,
+}: IconProps) {
   return (
     <View aria-hidden>
       <Glyph color={colour} size={size} />
     </View>
   );
-}
+});
 
 export function IconDisc({
   icon,

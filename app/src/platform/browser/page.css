@@ -16,6 +16,10 @@ body {
   display: none;
 }
 
+@page {
+  margin: 15mm;
+}
+
 @media print {
   html,
   body {
@@ -30,7 +34,8 @@ body {
     display: block;
     print-color-adjust: exact;
   }
-  #print-copy > * > * {
+  #print-copy > * > *,
+  #print-copy [role='row'] {
     break-inside: avoid;
   }
 }
