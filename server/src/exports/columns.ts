@@ -30,6 +30,8 @@ export interface Column {
 export interface ExportTable {
   level: FieldLevel;
   columns: Column[];
+  /** Computed once for a catch line, as `line_species`: four columns read it. */
+  lineSpeciesSql: string;
 }
 
 /** A PostgreSQL query returns at most 1,664 columns. */
@@ -48,6 +50,7 @@ const COLUMN_TYPES: Record<FieldType, ColumnType> = {
 const STATUS_SQL = `CASE WHEN withdrawn THEN 'withdrawn' WHEN excluded THEN 'excluded' ELSE 'counted' END`;
 const WEIGHT_SQL = `CASE WHEN fully_weighed OR total_weight_kg > 0 OR lines = '[]'
   THEN trim_scale(total_weight_kg) END`;
+const LINE_ID_SQL = `record_id || '_' || line_number`;
 const FLAGS_SQL = `nullif(array_to_string(flags, '${LIST_SEPARATOR}'), '')`;
 
 export async function defineTable(
@@ -63,14 +66,17 @@ export async function defineTable(
     individual: defineIndividualColumns,
   }[level];
   const columns = [
-    ...defineLeadingColumns(text).map((column) => ({ ...column, isPerRecord: true })),
+    ...defineLeadingColumns(text).map(markPerRecord),
     ...fields.map((field) => defineAnswerColumn(field, text)),
     ...fields.flatMap((field) => defineCodeColumns(field, text)),
     ...defineLevelColumns(text),
-    defineColumn('record/status', 'text', STATUS_SQL, 'counted, withdrawn or excluded'),
+    markPerRecord(
+      defineColumn('record/status', 'text', STATUS_SQL, 'counted, withdrawn or excluded'),
+    ),
   ];
   assertColumnCount(level, columns.length);
-  return { level, columns };
+  const lineSpeciesSql = text.selectSpeciesDetails(`(line #>> '{values,species}')`);
+  return { level, columns, lineSpeciesSql };
 }
 
 function assertColumnCount(level: FieldLevel, columnCount: number): void {
@@ -85,6 +91,10 @@ function defineColumn(name: string, type: ColumnType, sql: string, description: 
   return { name, type, sql, description };
 }
 
+function markPerRecord(column: Column): Column {
+  return { ...column, isPerRecord: true };
+}
+
 /** JSON is the only output in which PostgreSQL writes RFC 3339. */
 function selectInstant(columnName: string): string {
   return `(to_jsonb(${columnName}) ->> 0)`;
@@ -95,7 +105,7 @@ function defineLeadingColumns(text: TextExpressions): Column[] {
     defineColumn('record_id', 'text', 'id', 'Id of the landing, the same in every table'),
     defineColumn('occurred_at', 'datetime', selectInstant('occurred_at'), 'Local time of landing'),
     defineColumn('date', 'date', 'local_date', 'Local date of landing'),
-    defineColumn('landing_site', 'text', text.selectSiteName('landing_site_id'), 'Site name'),
+    defineColumn('landing_site', 'text', text.siteNameSql, 'Site name'),
   ];
 }
 
@@ -106,23 +116,21 @@ function defineAnswerColumn(field: HistoricalField, text: TextExpressions): Colu
 }
 
 function defineCodeColumns(field: HistoricalField, text: TextExpressions): Column[] {
-  if (field.type === 'species') return defineSpeciesColumns(field.key, selectAnswer(field), text);
-  if (field.key !== 'gear') return [];
-  const sql = text.selectGearCode(`config_id || ${selectAnswer(field)}`);
-  return [defineColumn('gear/fao_code', 'text', sql, "ISSCFG code in the landing's form version")];
+  if (field.key === 'gear') {
+    const description = "FAO ISSCFG code, as in the landing's form version";
+    return [defineColumn('gear/fao_code', 'text', text.gearCodeSql, description)];
+  }
+  if (field.key === 'species') return defineSpeciesColumns(field.key, 'line_species');
+  if (field.type !== 'species') return [];
+  return defineSpeciesColumns(field.key, text.selectSpeciesDetails(selectAnswer(field)));
 }
 
-function defineSpeciesColumns(prefix: string, idSql: string, text: TextExpressions): Column[] {
+function defineSpeciesColumns(prefix: string, detailsSql: string): Column[] {
   return [
-    defineColumn(
-      `${prefix}/scientific_name`,
-      'text',
-      text.selectScientificName(idSql),
-      'Scientific name',
-    ),
-    defineColumn(`${prefix}/aphia_id`, 'integer', text.selectAphiaId(idSql), 'AphiaID in WoRMS'),
-    defineColumn(`${prefix}/fao_code`, 'text', text.selectSpeciesCode(idSql), 'FAO ASFIS code'),
-    defineColumn(`${prefix}/local_name`, 'text', text.selectLocalName(idSql), 'Local name'),
+    defineColumn(`${prefix}/scientific_name`, 'text', `${detailsSql} ->> 0`, 'Scientific name'),
+    defineColumn(`${prefix}/aphia_id`, 'integer', `${detailsSql} ->> 1`, 'AphiaID in WoRMS'),
+    defineColumn(`${prefix}/fao_code`, 'text', `${detailsSql} ->> 2`, 'FAO ASFIS code'),
+    defineColumn(`${prefix}/local_name`, 'text', `${detailsSql} ->> 3`, 'Local name'),
   ];
 }
 
@@ -152,7 +160,7 @@ function defineLandingColumns(text: TextExpressions): Column[] {
     ),
     defineColumn('record/landing_site_id', 'text', 'landing_site_id', 'Id of the site'),
     defineColumn('record/member_id', 'text', 'member_id', 'Id of the monitor'),
-    defineColumn('record/member_name', 'text', text.selectMemberName('member_id'), 'Monitor'),
+    defineColumn('record/member_name', 'text', text.memberNameSql, 'Monitor'),
     defineColumn('record/form_version', 'integer', 'config_version', 'Version of the form used'),
     defineColumn(
       'record/received_at',
@@ -165,17 +173,16 @@ function defineLandingColumns(text: TextExpressions): Column[] {
 }
 
 function defineLineColumns(): Column[] {
-  const sql = `id::text || '_' || line_number`;
-  return [defineColumn('line/id', 'text', sql, "record_id and the catch line's number")];
+  return [defineColumn('line/id', 'text', LINE_ID_SQL, "record_id and the catch line's number")];
 }
 
 function defineIndividualColumns(text: TextExpressions): Column[] {
-  const idSql = `id::text || '_' || line_number || '_' || individual_number`;
+  const idSql = `${LINE_ID_SQL} || '_' || individual_number`;
   const speciesField = { key: 'species', level: 'line', type: 'species' } as const;
   return [
     defineColumn('individual/id', 'text', idSql, "line/id and the individual's number"),
     ...defineLineColumns(),
     defineColumn('line/species', 'text', text.selectTextAnswer(speciesField), 'Id of the species'),
-    ...defineSpeciesColumns('line/species', selectAnswer(speciesField), text),
+    ...defineSpeciesColumns('line/species', 'line_species'),
   ];
 }

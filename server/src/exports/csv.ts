@@ -9,9 +9,11 @@ import { buildTableQuery } from './table-query';
 /** Without it, Excel reads UTF-8 in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** OWASP's list of the characters that can start a formula. */
-const FORMULA_PREFIXES = ['=', '+', '-', '@', '\t', '\r', '\n', '＝', '＋', '－', '＠'];
-const FORMULA_CODE_POINTS = FORMULA_PREFIXES.map((prefix) => prefix.codePointAt(0)).join();
+/** OWASP's list of the characters that can start a formula. The hyphen is first, for the pattern. */
+const FORMULA_PREFIXES = '-=+@\t\r\n－＝＋＠';
+/** Matches the start of a formula, but not of a negative number such as the choice code -99. */
+const FORMULA_PATTERN = `^(?!-[0-9]+(?:[.][0-9]+)?$)(?= *[${FORMULA_PREFIXES}])`;
+const SUSPECT_CODE_POINTS = Array.from(` ${FORMULA_PREFIXES}`, (prefix) => prefix.charCodeAt(0));
 
 export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   const { decimalComma } = source.options;
@@ -24,7 +26,7 @@ export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   });
   yield `${BYTE_ORDER_MARK}${header}\n`;
 
-  const query = buildTableQuery(source, { level, columns });
+  const query = buildTableQuery(source, { ...table, columns });
   const rows = source.connection.query(
     copyTo(`COPY (${query}) TO STDOUT (FORMAT csv, DELIMITER '${delimiter}')`),
   );
@@ -33,11 +35,10 @@ export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   yield* rows as AsyncIterable<Buffer>;
 }
 
-/** Prefixes an apostrophe, except to a negative number such as the choice code -99. */
+/** Prefixes an apostrophe. Testing the first character spares most text the slow pattern. */
 function escapeFormula(textSql: string): string {
-  return `CASE WHEN ascii(ltrim(${textSql})) IN (${FORMULA_CODE_POINTS})
-      AND ${textSql} !~ '^-[0-9]+([.][0-9]+)?$'
-    THEN '''' || ${textSql} ELSE ${textSql} END`;
+  return `CASE WHEN ascii(${textSql}) IN (${SUSPECT_CODE_POINTS.join()})
+    THEN regexp_replace(${textSql}, '${FORMULA_PATTERN}', '''') ELSE ${textSql} END`;
 }
 
 function applyDecimalComma(column: Column): Column {

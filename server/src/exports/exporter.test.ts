@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { get, type ClientRequest, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import { finished } from 'node:stream/promises';
 import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
@@ -96,6 +97,16 @@ test.each(NAMES_AND_ENCODINGS)(
     expect(await outcome).toBe('failed');
   },
 );
+
+test('a reader that disconnects with pipelined requests frees every connection', async () => {
+  const { host, hostname, port } = new URL(server.url);
+  const headers = `host: ${host}\r\nauthorization: Bearer ${fixture.admin.tokens.accessToken}`;
+  const socket = connect(Number(port), hostname);
+  socket.write(`GET /exports/landings.csv HTTP/1.1\r\n${headers}\r\n\r\n`.repeat(2));
+  await expect.poll(countExportConnections, POLL_OPTIONS).toBe(2);
+  socket.destroy();
+  await expect.poll(countExportConnections, POLL_OPTIONS).toBe(0);
+});
 
 test('more exports at once than the limit all complete', async () => {
   const tables = await Promise.all(

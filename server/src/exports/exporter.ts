@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { ExportName, ExportRequest } from '@catch/domain/api/exports';
 import type { FieldLevel } from '@catch/domain/forms/form';
 import { MINUTE_MS } from '@catch/domain/time';
@@ -55,8 +56,9 @@ export function createExporter(database: Database) {
     options: ExportRequest,
     read: (source: ExportSource, signal: AbortSignal) => Promise<void>,
   ): Promise<void> {
-    const controller = createDisconnectController(reply);
+    const controller = new AbortController();
     const { signal } = controller;
+    const stopListening = abortOnDisconnect(reply.request.socket, controller);
     const run = () =>
       withExportSource(database, organisation, { options, signal }, (source) =>
         read(source, signal),
@@ -66,6 +68,8 @@ export function createExporter(database: Database) {
     } catch (error) {
       // An abort closes the database connection, whose error would hide the cause.
       throw signal.aborted ? signal.reason : error;
+    } finally {
+      stopListening();
     }
   }
 
@@ -103,11 +107,11 @@ function assertValidDates({ from, to }: ExportRequest): void {
   }
 }
 
-function createDisconnectController({ raw: response }: FastifyReply): AbortController {
-  const controller = new AbortController();
+/** Listens on the socket, because a response queued behind a pipelined one never emits 'close'. */
+function abortOnDisconnect(socket: Socket, controller: AbortController): () => void {
   const abort = () =>
     controller.abort(new ProblemError('malformed_request', 'The client disconnected.'));
-  if (response.destroyed) abort();
-  else response.once('close', abort);
-  return controller;
+  if (socket.destroyed) abort();
+  socket.once('close', abort);
+  return () => socket.off('close', abort);
 }

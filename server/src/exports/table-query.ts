@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { ExportTable } from './columns';
 import type { ExportSource } from './export-source';
 
-const FETCH_ROW_COUNT = 500;
+const FETCH_ROW_COUNT = 100;
 
 /** A row's values as PostgreSQL writes them, in the order of its table's columns. */
 export type TextRow = (string | null)[];
@@ -21,29 +21,43 @@ export function buildRecordFilter({ orgId, options }: ExportSource): string {
 }
 
 /** Rows come oldest first, with each record's lines and individuals in the order of entry. */
-export function buildTableQuery(source: ExportSource, { level, columns }: ExportTable): string {
+export function buildTableQuery(source: ExportSource, table: ExportTable): string {
+  const { level, columns, lineSpeciesSql } = table;
+  if (level === 'trip')
+    return selectRecords(
+      source,
+      columns.map(({ sql }) => sql),
+    );
+
   const recordOutputs = columns.flatMap(({ sql, isPerRecord }, index) =>
     isPerRecord ? [`(${sql})::text AS column_${index}`] : [],
   );
   const outputs = columns.map(({ sql, isPerRecord }, index) =>
     isPerRecord ? `column_${index}` : sql,
   );
-  const recordsSql = `
-    SELECT *, ${recordOutputs.join(', ')} FROM records
-    WHERE ${buildRecordFilter(source)}
-    ORDER BY occurred_at, id`;
-  return `SELECT ${outputs.join(', ')} FROM (${expandRecords(recordsSql, level)}) AS expanded`;
+  const recordsSql = selectRecords(source, ['id::text AS record_id', 'lines', ...recordOutputs]);
+  const linesSql = expandLines(recordsSql, lineSpeciesSql);
+  const rowsSql = level === 'line' ? linesSql : expandIndividuals(linesSql);
+  return `SELECT ${outputs.join(', ')} FROM (${rowsSql}) AS expanded`;
 }
 
-/** OFFSET 0 stops the planner from inlining `line_answers` into every column that reads it. */
-function expandRecords(recordsSql: string, level: FieldLevel): string {
-  if (level === 'trip') return recordsSql;
-  const linesSql = `
-    SELECT *, line -> 'values' AS line_answers
+function selectRecords(source: ExportSource, outputs: string[]): string {
+  return `
+    SELECT ${outputs.join(', ')} FROM records
+    WHERE ${buildRecordFilter(source)}
+    ORDER BY records.occurred_at, records.id`;
+}
+
+/** OFFSET 0 stops the planner from inlining these outputs into every column that reads them. */
+function expandLines(recordsSql: string, lineSpeciesSql: string): string {
+  return `
+    SELECT *, line -> 'values' AS line_answers, ${lineSpeciesSql} AS line_species
     FROM (${recordsSql}) AS record,
       jsonb_array_elements(lines) WITH ORDINALITY AS elements (line, line_number)
     OFFSET 0`;
-  if (level === 'line') return linesSql;
+}
+
+function expandIndividuals(linesSql: string): string {
   return `
     SELECT * FROM (${linesSql}) AS catch_line,
       jsonb_array_elements(line -> 'individuals')

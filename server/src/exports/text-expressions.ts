@@ -33,33 +33,36 @@ export function createTextExpressions(orgId: string, escapeText: TextEscaper) {
   const orgLiteral = pg.escapeLiteral(orgId);
 
   /** PostgreSQL builds the map once. Unlike a join, it cannot change the rows' order or plan. */
-  function createLookup(tableSql: string, keySql: string, valueSql: string) {
-    const mapSql = `SELECT jsonb_object_agg(${keySql}, ${escapeText(valueSql)})
-      FROM ${tableSql} WHERE org_id = ${orgLiteral}`;
-    return (soughtKeySql: string) => `((${mapSql}) ->> (${soughtKeySql})::text)`;
-  }
+  const selectMap = (tableSql: string, keySql: string, valueSql: string) =>
+    `(SELECT jsonb_object_agg(${keySql}, ${valueSql}) FROM ${tableSql} WHERE org_id = ${orgLiteral})`;
 
-  const localNameSql = `(
+  const siteNames = selectMap('landing_sites', 'id', escapeText('name'));
+  const memberNames = selectMap('members', 'id', escapeText('display_name'));
+  const gearCodes = selectMap(
+    `form_configs, jsonb_path_query(fields, '$[*] ? (@.key == "gear").choices[*]') AS choice`,
+    `id || (choice ->> 'value')`,
+    escapeText(`(choice ->> 'faoCode')`),
+  );
+  const details = ['scientific_name', 'aphia_id::text', 'fao_code', selectLocalName(orgLiteral)];
+  const speciesDetails = selectMap('species', 'id', `ARRAY[${details.map(escapeText).join()}]`);
+
+  return {
+    siteNameSql: `(${siteNames} ->> landing_site_id::text)`,
+    memberNameSql: `(${memberNames} ->> member_id::text)`,
+    gearCodeSql: `(${gearCodes} ->> (config_id || (answers ->> 'gear')))`,
+    /** Gives a JSON array of the scientific name, AphiaID, FAO code and local name. */
+    selectSpeciesDetails: (idSql: string) => `(${speciesDetails} -> ${idSql})`,
+    selectTextAnswer: (field: Parameters<typeof selectAnswer>[0]) =>
+      escapeText(selectAnswer(field)),
+  };
+}
+
+/** Prefers the organisation's languages in their order, with English last. */
+function selectLocalName(orgLiteral: string): string {
+  return `(
     SELECT local_name FROM jsonb_each_text(local_names) AS names (language, local_name)
     WHERE local_name <> ''
     ORDER BY language = 'en',
       array_position((SELECT languages FROM organisations WHERE id = ${orgLiteral}), language)
     LIMIT 1)`;
-
-  return {
-    selectTextAnswer: (field: Parameters<typeof selectAnswer>[0]) =>
-      escapeText(selectAnswer(field)),
-    selectSiteName: createLookup('landing_sites', 'id', 'name'),
-    selectMemberName: createLookup('members', 'id', 'display_name'),
-    selectScientificName: createLookup('species', 'id', 'scientific_name'),
-    selectLocalName: createLookup('species', 'id', localNameSql),
-    selectAphiaId: createLookup('species', 'id', 'aphia_id::text'),
-    selectSpeciesCode: createLookup('species', 'id', 'fao_code'),
-    /** Takes the id of a form version followed by one of its gears. */
-    selectGearCode: createLookup(
-      `form_configs, jsonb_path_query(fields, '$[*] ? (@.key == "gear").choices[*]') AS choice`,
-      `id || (choice ->> 'value')`,
-      `(choice ->> 'faoCode')`,
-    ),
-  };
 }
