@@ -7,12 +7,13 @@ import { ProblemError } from '../http/problems';
 import type { ExportSource } from './export-source';
 import { getExportLabel, listHistoricalFields, type HistoricalField } from './form-history';
 import {
-  createTextExpressions,
+  createValueExpressions,
+  keepDecimalMark,
   LIST_SEPARATOR,
   selectAnswer,
   type TextEscaper,
-  type TextExpressions,
-} from './text-expressions';
+  type ValueExpressions,
+} from './value-expressions';
 
 export type ColumnType = 'text' | 'integer' | 'decimal' | 'boolean' | 'date' | 'datetime';
 
@@ -49,7 +50,7 @@ const COLUMN_TYPES: Record<FieldType, ColumnType> = {
 
 const STATUS_SQL = `CASE WHEN withdrawn THEN 'withdrawn' WHEN excluded THEN 'excluded' ELSE 'counted' END`;
 const WEIGHT_SQL = `CASE WHEN fully_weighed OR total_weight_kg > 0 OR lines = '[]'
-  THEN trim_scale(total_weight_kg) END`;
+  THEN ${keepDecimalMark('trim_scale(total_weight_kg)')} END`;
 const LINE_ID_SQL = `record_id || '_' || line_number`;
 const FLAGS_SQL = `nullif(array_to_string(flags, '${LIST_SEPARATOR}'), '')`;
 
@@ -58,7 +59,7 @@ export async function defineTable(
   level: FieldLevel,
   escapeText: TextEscaper = (textSql) => textSql,
 ): Promise<ExportTable> {
-  const text = createTextExpressions(source.orgId, escapeText);
+  const values = createValueExpressions(source.orgId, escapeText);
   const fields = (await listHistoricalFields(source)).filter((field) => field.level === level);
   const defineLevelColumns = {
     trip: defineLandingColumns,
@@ -66,16 +67,16 @@ export async function defineTable(
     individual: defineIndividualColumns,
   }[level];
   const columns = [
-    ...defineLeadingColumns(text).map(markPerRecord),
-    ...fields.map((field) => defineAnswerColumn(field, text)),
-    ...fields.flatMap((field) => defineCodeColumns(field, text)),
-    ...defineLevelColumns(text),
+    ...defineLeadingColumns(values).map(markPerRecord),
+    ...fields.map((field) => defineAnswerColumn(field, values)),
+    ...fields.flatMap((field) => defineCodeColumns(field, values)),
+    ...defineLevelColumns(values),
     markPerRecord(
       defineColumn('record/status', 'text', STATUS_SQL, 'counted, withdrawn or excluded'),
     ),
   ];
   assertColumnCount(level, columns.length);
-  const lineSpeciesSql = text.selectSpeciesDetails(`(line #>> '{values,species}')`);
+  const lineSpeciesSql = values.selectSpeciesDetails(`(line #>> '{values,species}')`);
   return { level, columns, lineSpeciesSql };
 }
 
@@ -100,29 +101,29 @@ function selectInstant(columnName: string): string {
   return `(to_jsonb(${columnName}) ->> 0)`;
 }
 
-function defineLeadingColumns(text: TextExpressions): Column[] {
+function defineLeadingColumns(values: ValueExpressions): Column[] {
   return [
     defineColumn('record_id', 'text', 'id', 'Id of the landing, the same in every table'),
     defineColumn('occurred_at', 'datetime', selectInstant('occurred_at'), 'Local time of landing'),
     defineColumn('date', 'date', 'local_date', 'Local date of landing'),
-    defineColumn('landing_site', 'text', text.siteNameSql, 'Site name'),
+    defineColumn('landing_site', 'text', values.siteNameSql, 'Site name'),
   ];
 }
 
-function defineAnswerColumn(field: HistoricalField, text: TextExpressions): Column {
+function defineAnswerColumn(field: HistoricalField, values: ValueExpressions): Column {
   const type = COLUMN_TYPES[field.type];
-  const sql = type === 'text' ? text.selectTextAnswer(field) : selectAnswer(field);
+  const sql = type === 'text' ? values.selectTextAnswer(field) : selectAnswer(field);
   return { ...defineColumn(field.key, type, sql, getExportLabel(field)), field };
 }
 
-function defineCodeColumns(field: HistoricalField, text: TextExpressions): Column[] {
+function defineCodeColumns(field: HistoricalField, values: ValueExpressions): Column[] {
   if (field.key === 'gear') {
     const description = "FAO ISSCFG code, as in the landing's form version";
-    return [defineColumn('gear/fao_code', 'text', text.gearCodeSql, description)];
+    return [defineColumn('gear/fao_code', 'text', values.gearCodeSql, description)];
   }
   if (field.key === 'species') return defineSpeciesColumns(field.key, 'line_species');
   if (field.type !== 'species') return [];
-  return defineSpeciesColumns(field.key, text.selectSpeciesDetails(selectAnswer(field)));
+  return defineSpeciesColumns(field.key, values.selectSpeciesDetails(selectAnswer(field)));
 }
 
 function defineSpeciesColumns(prefix: string, detailsSql: string): Column[] {
@@ -134,7 +135,7 @@ function defineSpeciesColumns(prefix: string, detailsSql: string): Column[] {
   ];
 }
 
-function defineLandingColumns(text: TextExpressions): Column[] {
+function defineLandingColumns(values: ValueExpressions): Column[] {
   return [
     defineColumn('lat', 'decimal', 'lat', 'Latitude (WGS 84), blank without a GPS fix'),
     defineColumn('lon', 'decimal', 'lon', 'Longitude (WGS 84), blank without a GPS fix'),
@@ -160,7 +161,7 @@ function defineLandingColumns(text: TextExpressions): Column[] {
     ),
     defineColumn('record/landing_site_id', 'text', 'landing_site_id', 'Id of the site'),
     defineColumn('record/member_id', 'text', 'member_id', 'Id of the monitor'),
-    defineColumn('record/member_name', 'text', text.memberNameSql, 'Monitor'),
+    defineColumn('record/member_name', 'text', values.memberNameSql, 'Monitor'),
     defineColumn('record/form_version', 'integer', 'config_version', 'Version of the form used'),
     defineColumn(
       'record/received_at',
@@ -176,13 +177,18 @@ function defineLineColumns(): Column[] {
   return [defineColumn('line/id', 'text', LINE_ID_SQL, "record_id and the catch line's number")];
 }
 
-function defineIndividualColumns(text: TextExpressions): Column[] {
+function defineIndividualColumns(values: ValueExpressions): Column[] {
   const idSql = `${LINE_ID_SQL} || '_' || individual_number`;
   const speciesField = { key: 'species', level: 'line', type: 'species' } as const;
   return [
     defineColumn('individual/id', 'text', idSql, "line/id and the individual's number"),
     ...defineLineColumns(),
-    defineColumn('line/species', 'text', text.selectTextAnswer(speciesField), 'Id of the species'),
+    defineColumn(
+      'line/species',
+      'text',
+      values.selectTextAnswer(speciesField),
+      'Id of the species',
+    ),
     ...defineSpeciesColumns('line/species', 'line_species'),
   ];
 }

@@ -42,11 +42,11 @@ describe('rows', () => {
     await fixture.storeRecord({ lines: [] });
     await fixture.storeRecord({ lines: [{ values: { species: fixture.species.id } }] });
     expect(await fixture.readCsv('landings.csv')).toMatchObject([
-      { 'record/weight_kg': '10', 'record/fully_weighed': 'true' },
-      { 'record/weight_kg': '0', 'record/fully_weighed': 'true' },
+      { 'record/weight_kg': '10.0', 'record/fully_weighed': 'true' },
+      { 'record/weight_kg': '0.0', 'record/fully_weighed': 'true' },
       { 'record/weight_kg': '', 'record/fully_weighed': 'false' },
     ]);
-    expect(await readColumn('catches.csv', 'weight')).toEqual(['10', '']);
+    expect(await readColumn('catches.csv', 'weight')).toEqual(['10.0', '']);
   });
 
   test('a catch carries its scientific name, AphiaID and FAO code', async () => {
@@ -60,6 +60,12 @@ describe('rows', () => {
     ]);
   });
 
+  test('any other species field carries its names too', async () => {
+    const form = await fixture.publishForm({ key: 'target', type: 'species' });
+    await fixture.storeRecord({ ...form, values: { target: fixture.species.id }, lines: [] });
+    expect(await readColumn('landings.csv', 'target/local_name')).toEqual(['Reef mix']);
+  });
+
   test('ids join individuals to their catch line', async () => {
     const values = { species: fixture.species.id };
     const { id } = await fixture.storeRecord({
@@ -68,7 +74,7 @@ describe('rows', () => {
     expect(await readColumn('catches.csv', 'line/id')).toEqual([`${id}_1`, `${id}_2`]);
     expect(await fixture.readCsv('individuals.csv')).toMatchObject([
       { record_id: id, 'line/id': `${id}_2`, 'individual/id': `${id}_2_1`, length: '21.5' },
-      { 'individual/id': `${id}_2_2`, 'line/species/local_name': 'Reef mix', length: '30' },
+      { 'individual/id': `${id}_2_2`, 'line/species/local_name': 'Reef mix', length: '30.0' },
     ]);
   });
 
@@ -179,6 +185,17 @@ describe('form versions', () => {
     }
     const problem: unknown = await (await fixture.fetchExport('landings.csv')).json();
     expect(problem).toMatchObject({ status: 422, detail: expect.stringContaining('/feed') });
+  });
+});
+
+describe('for a reader that infers the format from the first rows', () => {
+  test('the header shows the quote character', async () => {
+    expect(await (await fixture.fetchExport('catches.csv')).text()).toContain(',"record/status"\n');
+  });
+
+  test('a decimal field always has a decimal mark, and keeps every digit', async () => {
+    await fixture.storeRecord({ lines: fixture.buildLines(4, 0.0125) });
+    expect(await readColumn('catches.csv', 'weight')).toEqual(['4.0', '0.0125']);
   });
 });
 

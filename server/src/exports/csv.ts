@@ -1,6 +1,5 @@
 /** PostgreSQL's COPY writes the rows, and they pass through the server as bytes. */
 import type { FieldLevel } from '@catch/domain/forms/form';
-import Papa from 'papaparse';
 import { to as copyTo } from 'pg-copy-streams';
 import { defineTable, type Column } from './columns';
 import type { ExportSource } from './export-source';
@@ -20,11 +19,7 @@ export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   const delimiter = decimalComma ? ';' : ',';
   const table = await defineTable(source, level, escapeFormula);
   const columns = decimalComma ? table.columns.map(applyDecimalComma) : table.columns;
-  const header = Papa.unparse([columns.map(({ name }) => name)], {
-    delimiter,
-    escapeFormulae: true,
-  });
-  yield `${BYTE_ORDER_MARK}${header}\n`;
+  yield `${BYTE_ORDER_MARK}${columns.map(formatHeading).join(delimiter)}\n`;
 
   const query = buildTableQuery(source, { ...table, columns });
   const rows = source.connection.query(
@@ -33,6 +28,14 @@ export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   // An abandoned COPY emits 'error' when its connection closes, after iteration has ended.
   rows.on('error', () => {});
   yield* rows as AsyncIterable<Buffer>;
+}
+
+/**
+ * No name needs quotes. The added ones get them because a reader that infers the dialect from the
+ * first rows, as DuckDB does, fails at a later quote if it has seen none.
+ */
+function formatHeading({ name }: Column): string {
+  return name.includes('/') ? `"${name}"` : name;
 }
 
 /** Prefixes an apostrophe. Testing the first character spares most text the slow pattern. */

@@ -1,4 +1,3 @@
-import type { FieldLevel } from '@catch/domain/forms/form';
 import pg from 'pg';
 import type { ExportTable } from './columns';
 import type { ExportSource } from './export-source';

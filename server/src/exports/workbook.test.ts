@@ -47,6 +47,11 @@ test('text is kept as typed, and is never a formula', async () => {
   expect(await readSheet('Landings')).toMatchObject(notes.map((note) => ({ note })));
 });
 
+test('a character that XML forbids is replaced', async () => {
+  await fixture.storeRecord({ values: { fishers: 1, note: 'a\uFFFFb' } });
+  expect(await readSheet('Landings')).toMatchObject([{ note: 'a\uFFFDb' }]);
+});
+
 test('an unknown weight is an empty cell', async () => {
   await fixture.storeRecord({
     lines: [...fixture.buildLines(0), { values: { species: fixture.species.id } }],

@@ -25,6 +25,8 @@ const MIN_COLUMN_WIDTHS: Record<ColumnType, number> = {
   date: 12,
   datetime: 20,
 };
+/** XML forbids them and hucre writes them as they are, which makes the file unreadable. */
+const NONCHARACTER_PATTERN = /[\uFFFE\uFFFF]/g;
 const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
 
 export async function* generateWorkbook(source: ExportSource) {
@@ -74,9 +76,14 @@ function buildDataSheet(source: ExportSource, table: ExportTable): Sheet {
 
 /** Excel's dates have no time zone, so a cell holds the local wall-clock time. */
 function convertCell(text: string | null, type: ColumnType) {
-  const isDate = type === 'date' || type === 'datetime';
-  if (isDate && text !== null) return new Date(text.replace(UTC_OFFSET_PATTERN, 'Z'));
-  return parseCell(text, type);
+  if (text === null) return null;
+  if (type === 'date' || type === 'datetime')
+    return new Date(text.replace(UTC_OFFSET_PATTERN, 'Z'));
+  return type === 'text' ? replaceNoncharacters(text) : parseCell(text, type);
+}
+
+function replaceNoncharacters(text: string | null): string | null {
+  return text?.replace(NONCHARACTER_PATTERN, '\uFFFD') ?? null;
 }
 
 function buildDictionarySheet(tables: ExportTable[]): Sheet {
@@ -98,7 +105,10 @@ function buildDictionarySheet(tables: ExportTable[]): Sheet {
       { header: 'description', width: 80 },
     ],
     rows: tables.flatMap(({ level, columns }) =>
-      columns.map((column) => [SHEET_NAMES[level], ...describeColumn(column)]),
+      columns.map((column) => [
+        SHEET_NAMES[level],
+        ...describeColumn(column).map(replaceNoncharacters),
+      ]),
     ),
   };
 }
@@ -110,12 +120,14 @@ function buildChoicesSheet(choices: HistoricalChoice[]): Sheet {
       header,
       width: MIN_COLUMN_WIDTHS.text,
     })),
-    rows: choices.map((choice) => [
-      choice.key,
-      choice.value,
-      getExportLabel(choice),
-      choice.faoCode,
-      choice.versions.join(', '),
-    ]),
+    rows: choices.map((choice) =>
+      [
+        choice.key,
+        choice.value,
+        getExportLabel(choice),
+        choice.faoCode,
+        choice.versions.join(', '),
+      ].map(replaceNoncharacters),
+    ),
   };
 }

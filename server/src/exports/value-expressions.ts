@@ -1,11 +1,11 @@
-/** SQL for every value that holds users' text. COPY takes no parameters, hence the literals. */
+/** SQL for answers, and for the names and codes of ids. COPY takes no parameters. */
 import pg from 'pg';
 import type { HistoricalField } from './form-history';
 
 /** Wraps the SQL of users' text in whatever its format needs to keep it text. */
 export type TextEscaper = (textSql: string) => string;
 
-export type TextExpressions = ReturnType<typeof createTextExpressions>;
+export type ValueExpressions = ReturnType<typeof createValueExpressions>;
 
 export const LIST_SEPARATOR = '|';
 
@@ -16,7 +16,7 @@ const ANSWERS_BY_LEVEL = {
   individual: 'individual_answers',
 };
 
-/** Returns SQL for the answer as unescaped text, which is NULL where there is no answer. */
+/** Returns SQL for the answer unescaped, which is NULL where there is no answer. */
 export function selectAnswer({
   key,
   level,
@@ -24,12 +24,18 @@ export function selectAnswer({
 }: Pick<HistoricalField, 'key' | 'level' | 'type'>) {
   const answers = ANSWERS_BY_LEVEL[level];
   const keyLiteral = pg.escapeLiteral(key);
+  if (type === 'decimal') return keepDecimalMark(`(${answers} -> ${keyLiteral})::numeric`);
   if (type !== 'multiChoice') return `(${answers} ->> ${keyLiteral})`;
   return `(SELECT string_agg(value, '${LIST_SEPARATOR}')
     FROM jsonb_array_elements_text(${answers} -> ${keyLiteral}))`;
 }
 
-export function createTextExpressions(orgId: string, escapeText: TextEscaper) {
+/** Writes 4 as 4.0. A reader that infers integers from the first rows would round later ones. */
+export function keepDecimalMark(numericSql: string): string {
+  return `(${numericSql} + 0.0)`;
+}
+
+export function createValueExpressions(orgId: string, escapeText: TextEscaper) {
   const orgLiteral = pg.escapeLiteral(orgId);
 
   /** PostgreSQL builds the map once. Unlike a join, it cannot change the rows' order or plan. */
