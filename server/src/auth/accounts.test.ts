@@ -10,7 +10,7 @@ import {
 import { startTestServer } from '@catch/dev/testing/test-server';
 import type { Tokens } from '@catch/domain/api/auth';
 import { DAY_MS, HOUR_MS } from '@catch/domain/time';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { verifyAuthorProof } from './author-proof';
 
 const NEW_PASSWORD = 'a different password';
@@ -155,6 +155,21 @@ describe('a password reset', () => {
     const code = await requestResetCode(email);
     server.clock.advanceTime(2 * HOUR_MS);
     expect((await redeemCode(code)).body).toMatchObject({ code: 'code_invalid' });
+  });
+
+  test('is answered before its mail is accepted, so its timing reveals no account', async () => {
+    let acceptMail = () => {};
+    const acceptance = new Promise<void>((resolve) => (acceptMail = resolve));
+    const slowServer = await startTestServer({ mailer: { sendMail: () => acceptance } });
+    onTestFinished(() => {
+      acceptMail();
+      return slowServer.stop();
+    });
+    const admin = await registerOrganisation(slowServer.url);
+    const { status } = await admin.sendRequest('POST', '/auth/password-reset', {
+      email: admin.member.email,
+    });
+    expect(status).toBe(202);
   });
 
   test('answers an unknown address like a known one', async () => {
