@@ -58,7 +58,7 @@ test('all seven field types are recorded, at three levels', async ({ admin, open
     .poll(() => listServerRecords(admin))
     .toMatchObject([
       {
-        values: { gear: 'gillnet', habitat: ['reef', 'lagoon'], tide: -0.5, note: 'Rough sea' },
+        values: { gear: 'gillnet', grounds: ['reef', 'lagoon'], tide: -0.5, note: 'Rough sea' },
         lines: [
           {
             values: { species: OCTOPUS_ID, count: 2, weight: 3.25 },

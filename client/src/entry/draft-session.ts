@@ -1,4 +1,5 @@
 /** Holds the draft that is on screen, and writes each change to the device's store. */
+import isEqual from 'fast-deep-equal';
 import type { Records, View } from '../client';
 import type { RecordInput } from '../model';
 import { hasAnswers, isEditDraft, type Draft } from './draft';
@@ -9,6 +10,8 @@ export interface DraftSessionState {
   draft: Draft;
   /** The draft has changed since it was created, or was resumed from the store. */
   isChanged: boolean;
+  /** Discarding the draft would lose something that the monitor entered. */
+  hasContent: boolean;
   /** `closing` and `closed` ignore changes, which would bring a saved draft back. */
   phase: 'open' | 'closing' | 'closed';
   /** The failure of the latest write. `draft` keeps every answer, so a retry loses nothing. */
@@ -25,6 +28,8 @@ export interface DraftSession extends View<DraftSessionState> {
   discardDraft: () => Promise<boolean>;
 }
 
+const EDITABLE_KEYS = ['landingSiteId', 'occurredAt', 'values', 'lines'] as const;
+
 type DraftStore = Pick<Records, 'saveDraft' | 'discardDraft' | 'saveRecord'>;
 
 export function createDraftSession(
@@ -35,6 +40,7 @@ export function createDraftSession(
   const { getSnapshot, setSnapshot, subscribe } = createObservable<DraftSessionState>({
     draft: initialDraft,
     isChanged: isResumed,
+    hasContent: hasContent(initialDraft),
     phase: 'open',
   });
 
@@ -46,9 +52,14 @@ export function createDraftSession(
     if (error !== getSnapshot().error) setState({ error });
   }
 
+  function hasContent(draft: Draft): boolean {
+    if (!isEditDraft(draft)) return hasAnswers(draft);
+    return isResumed || EDITABLE_KEYS.some((key) => !isEqual(draft[key], initialDraft[key]));
+  }
+
   function replaceDraft(draft: Draft, isChanged: boolean) {
     if (getSnapshot().phase !== 'open' || draft === getSnapshot().draft) return;
-    setState({ draft, isChanged });
+    setState({ draft, isChanged, hasContent: hasContent(draft) });
     if (isChanged) store.saveDraft(draft).then(() => setError(undefined), setError);
   }
 
@@ -83,9 +94,8 @@ export function createDraftSession(
     },
     saveRecord: (input) => closeSession(() => store.saveRecord(input)),
     parkDraft() {
-      const { draft, isChanged } = getSnapshot();
-      const hasContent = isEditDraft(draft) ? isChanged : hasAnswers(draft);
-      return hasContent ? closeSession(() => store.saveDraft(draft)) : discardDraft();
+      const { draft } = getSnapshot();
+      return hasContent(draft) ? closeSession(() => store.saveDraft(draft)) : discardDraft();
     },
     discardDraft,
   };

@@ -118,6 +118,15 @@ describe('Save', () => {
   });
 });
 
+it('parks no edit that changed nothing', async () => {
+  const { phone } = await setUpMonitor();
+  const { id } = await saveOffline(phone, 12);
+  const { session } = await startEditEntry(phone.client, id);
+  session.updateDraft((draft) => ({ ...draft, step: { kind: 'time' } }));
+  await session.parkDraft();
+  expect(listDrafts(phone)).toEqual([]);
+});
+
 it('refuses to edit a sent record', async () => {
   const { phone } = await setUpMonitor();
   const { id } = await saveOffline(phone, 12);

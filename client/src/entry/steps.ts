@@ -1,6 +1,5 @@
 /** The order of a draft's steps. */
-import isEqual from 'fast-deep-equal';
-import type { Draft, Step } from './draft';
+import type { Draft, FieldStep, Step } from './draft';
 import type { EntryForm } from './entry-form';
 import type { Question, ResolvedDraft } from './questions';
 
@@ -21,7 +20,7 @@ export function listSteps(form: EntryForm, resolved: ResolvedDraft): Step[] {
 }
 
 export function findStepIndex(steps: Step[], step: Step): number {
-  return steps.findIndex((candidate) => isEqual(candidate, step));
+  return steps.findIndex((candidate) => isSameStep(candidate, step));
 }
 
 /** A question is incomplete if its answer is invalid, or it was neither answered nor skipped. */
@@ -58,6 +57,17 @@ export function getProgress(form: EntryForm, { step }: Draft, resolved: Resolved
   const tripSteps = listSteps(form, { ...resolved, lines: [] });
   const tripStep: Step = 'lineId' in step ? { kind: 'catch' } : step;
   return (findStepIndex(tripSteps, tripStep) + 1) / tripSteps.length;
+}
+
+type StepAddress = Partial<Omit<FieldStep, 'kind'>> & Pick<Step, 'kind'>;
+
+function isSameStep(first: StepAddress, second: StepAddress): boolean {
+  return (
+    first.kind === second.kind &&
+    first.key === second.key &&
+    first.lineId === second.lineId &&
+    first.individualId === second.individualId
+  );
 }
 
 function splitTripQuestions({ closingFields }: EntryForm, { questions }: ResolvedDraft) {

@@ -29,7 +29,7 @@ export function RecordStatus({ record }: { record: LocalRecord }) {
           </Text>
         )}
       </Row>
-      {status === 'rejected' && <RejectionNotice record={record} />}
+      {status === 'rejected' && !record.isHeld && <RejectionNotice record={record} />}
       {record.earlierVersionStands && <Notice message={t('records.detail.earlierVersionStands')} />}
       {record.isHeld && <Notice message={t('records.detail.held')} />}
       {excluded && <Notice icon={Ban} message={t('records.detail.excluded')} />}

@@ -1,4 +1,4 @@
-import { hasAnswers, isEditDraft } from '@catch/client/entry/draft';
+import { isEditDraft } from '@catch/client/entry/draft';
 import type { Entry } from '@catch/client/entry/open-entry';
 import type { RecordInput } from '@catch/client/model';
 import { StackActions, useNavigation, type NavigationProp } from '@react-navigation/native';
@@ -23,7 +23,7 @@ export function EntryStepper({ entry, onNextBoat }: EntryStepperProps) {
   const { catalogue } = useClient();
   const isAdmin = useProfile().member.role === 'admin';
   const { origin, form, session } = entry;
-  const { draft, isChanged, phase, error } = useSyncExternalStore(
+  const { draft, isChanged, hasContent, phase, error } = useSyncExternalStore(
     session.subscribe,
     session.getSnapshot,
   );
@@ -65,7 +65,7 @@ export function EntryStepper({ entry, onNextBoat }: EntryStepperProps) {
       headerAccessory={
         <ExitActions
           isEdit={isEdit}
-          hasContent={isEdit ? isChanged : hasAnswers(draft)}
+          hasContent={hasContent}
           onPark={parkDraft}
           onDiscard={() => exitAfter(session.discardDraft)}
         />

@@ -14,6 +14,7 @@ import { Card, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useStepper } from './stepper-context';
+import { useIsCompact } from './use-is-compact';
 
 interface UnusualValueDialogProps {
   findings: Finding[];
@@ -39,6 +40,7 @@ function FindingCard({ finding: { kind, value, direction, step } }: { finding: F
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
   const { describeLine, formatQuantity } = useRecordText();
+  const isCompact = useIsCompact();
   const { form, resolved } = useStepper();
   const question = step.kind === 'field' ? findQuestion(resolved, step) : undefined;
   const line = findLine(resolved, question?.step.lineId);
@@ -46,7 +48,7 @@ function FindingCard({ finding: { kind, value, direction, step } }: { finding: F
 
   return (
     <Card>
-      <Row>
+      <Row wrap={isCompact}>
         <Picture name={subject?.picture ?? 'fishers'} />
 
         <Text variant="heading">

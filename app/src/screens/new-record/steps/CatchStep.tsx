@@ -21,16 +21,20 @@ import { AnswerPicker } from './AnswerPicker';
 import { PictureButton } from './PictureButton';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
-import { useDeferredRows } from './use-deferred-rows';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+/** The review lists them all. */
+const MAX_LISTED_LINES = 8;
 
 /** Starts each line of the catch, and returns after it. */
 export function CatchStep() {
   const { t } = useTranslation();
   const { draft, resolved, goNext } = useStepper();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasLines = resolved.lines.length > 0;
   return (
     <StepFrame
-      footer={hasLines && <EnteredLines />}
+      footer={hasLines && !isKeyboardVisible && <EnteredLines />}
       action={
         hasLines ? (
           <NextButton kind="done" />
@@ -95,7 +99,7 @@ function EnteredLines() {
   const { formatWeight } = useFormatters();
   const { describeLine } = useRecordText();
   const { form, draft, resolved, changeDraft, openStep } = useStepper();
-  const lines = useDeferredRows([...resolved.lines.entries()].reverse());
+  const lines = [...resolved.lines.entries()].slice(-MAX_LISTED_LINES).reverse();
   const lastLine = resolved.lines.at(-1);
 
   return (

@@ -1,22 +1,12 @@
-import Delete from 'lucide-react-native/icons/delete';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, TextInput } from 'react-native';
+import { applyKey, MAX_ENTRY_LENGTH } from '@catch/client/entry/keypad';
+import { useCallback, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
 import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
-import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { colours, OUTLINED_STYLE, sizes, spacing, tones, typography } from '../../../ui/theme';
-import { useIsCompact } from '../use-is-compact';
-
-const DIGIT_ROWS = [
-  ['1', '2', '3'],
-  ['4', '5', '6'],
-  ['7', '8', '9'],
-];
-const MINUS_SIGN = '−';
-const MAX_ENTRY_LENGTH = 20;
+import { colours, sizes, spacing, tones, typography } from '../../../ui/theme';
+import { Keys } from './Keys';
 
 interface KeypadProps {
   label: string;
@@ -45,24 +35,17 @@ export function Keypad({
   onChangeText,
   onSubmit,
 }: KeypadProps) {
-  const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const latestRef = useRef({ text, onChangeText });
 
-  function enterText(nextText: string) {
-    onChangeText(nextText.slice(0, MAX_ENTRY_LENGTH));
+  useLayoutEffect(() => {
+    latestRef.current = { text, onChangeText };
+  });
+  // Keeps its identity, so that a keystroke does not redraw the keys.
+  const pressKey = useCallback((key: string) => {
+    latestRef.current.onChangeText(applyKey(latestRef.current.text, key));
     inputRef.current?.focus();
-  }
-
-  function enterDecimalMark(mark: string) {
-    if (!text.includes(mark)) enterText(/\d/.test(text) ? text + mark : `${text}0${mark}`);
-  }
-
-  const renderDigit = (digit: string) => (
-    <Key key={digit} label={digit} onPress={() => enterText(text === '0' ? digit : text + digit)}>
-      {digit}
-    </Key>
-  );
+  }, []);
 
   return (
     <Column gap="xs">
@@ -90,61 +73,8 @@ export function Keypad({
           </Text>
         )}
       </Row>
-      {DIGIT_ROWS.map((digits) => (
-        <Row key={digits.join()} gap="xs" align="stretch">
-          {digits.map(renderDigit)}
-        </Row>
-      ))}
-      <Row gap="xs" align="stretch">
-        <Row fill gap="xs" align="stretch">
-          {allowsNegative && (
-            <Key
-              label={t('entry.number.minus')}
-              onPress={() => enterText(text.startsWith('-') ? text.slice(1) : `-${text}`)}
-            >
-              {MINUS_SIGN}
-            </Key>
-          )}
-          {decimalMark !== undefined && (
-            <Key
-              label={t('entry.number.decimalMark')}
-              onPress={() => enterDecimalMark(decimalMark)}
-            >
-              <Text variant={isCompact ? 'prompt' : 'number'}>{decimalMark}</Text>
-            </Key>
-          )}
-        </Row>
-        <Row fill align="stretch">
-          {renderDigit('0')}
-        </Row>
-        <Row fill align="stretch">
-          <Key label={t('entry.number.backspace')} onPress={() => enterText(text.slice(0, -1))}>
-            <Icon icon={Delete} size={spacing.xxl} />
-          </Key>
-        </Row>
-      </Row>
+      <Keys decimalMark={decimalMark} allowsNegative={allowsNegative} onPress={pressKey} />
     </Column>
-  );
-}
-
-function Key({
-  label,
-  onPress,
-  children,
-}: {
-  label: string;
-  onPress: () => void;
-  children: ReactNode;
-}) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
-    >
-      {typeof children === 'string' ? <Text variant="prompt">{children}</Text> : children}
-    </Pressable>
   );
 }
 
@@ -172,12 +102,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  key: {
-    ...OUTLINED_STYLE,
-    flex: 1,
-    minHeight: sizes.key,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pressedKey: { backgroundColor: colours.dune },
 });

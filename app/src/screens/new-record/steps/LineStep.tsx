@@ -14,14 +14,15 @@ import { PictureButton } from './PictureButton';
 import { Prompt } from './Prompt';
 import { IncompleteTag, QuestionRow } from './QuestionRow';
 import { NextButton, StepFrame } from './StepFrame';
-import { useDeferredRows } from './use-deferred-rows';
+import { usePagedItems } from './use-paged-items';
+
+const FIRST_RENDER_INDIVIDUAL_COUNT = 4;
 
 /** One line's answers and measured individuals, to change, add to or remove. */
 export function LineStep({ line }: { line: ResolvedLine }) {
   const { t } = useTranslation();
   const { describeLine } = useRecordText();
   const { form, draft, resolved, changeDraft } = useStepper();
-  const questions = useDeferredRows(line.questions);
   const { title, picture } = describeLine(
     form.lineFields,
     line.values,
@@ -53,7 +54,7 @@ export function LineStep({ line }: { line: ResolvedLine }) {
       </Prompt>
       <Individuals line={line} />
       <AnswerList>
-        {questions.map((question) => (
+        {line.questions.map((question) => (
           <QuestionRow key={question.field.key} question={question} />
         ))}
       </AnswerList>
@@ -66,9 +67,12 @@ function Individuals({ line }: { line: ResolvedLine }) {
   const { t } = useTranslation();
   const { summariseAnswers } = useRecordText();
   const { form, changeDraft, openStep } = useStepper();
-  const individuals = useDeferredRows([...line.individuals.entries()].reverse());
+  const { visibleItems, moreButton } = usePagedItems(
+    [...line.individuals.entries()].reverse(),
+    FIRST_RENDER_INDIVIDUAL_COUNT,
+  );
 
-  return individuals.map(([index, { id, values, questions }]) => {
+  const rows = visibleItems.map(([index, { id, values, questions }]) => {
     const label = t('records.answers.individual', { number: index + 1 });
     const firstStep = questions[0]?.step;
     return (
@@ -94,6 +98,12 @@ function Individuals({ line }: { line: ResolvedLine }) {
       </Row>
     );
   });
+  return (
+    <>
+      {rows}
+      {moreButton}
+    </>
+  );
 }
 
 function RemoveButton({ name, onRemove }: { name: string; onRemove: () => void }) {

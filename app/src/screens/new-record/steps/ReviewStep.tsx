@@ -15,14 +15,15 @@ import { GpsStatus } from './GpsStep';
 import { Prompt } from './Prompt';
 import { IncompleteTag, QuestionRow } from './QuestionRow';
 import { StepFrame } from './StepFrame';
-import { useDeferredRows } from './use-deferred-rows';
+import { usePagedItems } from './use-paged-items';
+
+const FIRST_RENDER_ROW_COUNT = 2;
 
 export function ReviewStep() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { getSiteName } = useRecordText();
   const { draft, resolved, isSaving, openStep, requestSave } = useStepper();
-  const questions = useDeferredRows(resolved.questions);
 
   return (
     <StepFrame
@@ -70,17 +71,25 @@ export function ReviewStep() {
         </AnswerRow>
       </AnswerList>
       {resolved.asksCatch && <CatchSection />}
-      {questions.length > 0 && (
-        <>
-          <Heading aria-level={2}>{t('entry.review.trip')}</Heading>
-          <AnswerList>
-            {questions.map((question) => (
-              <QuestionRow key={question.field.key} question={question} />
-            ))}
-          </AnswerList>
-        </>
-      )}
+      {resolved.questions.length > 0 && <TripSection />}
     </StepFrame>
+  );
+}
+
+function TripSection() {
+  const { t } = useTranslation();
+  const { questions } = useStepper().resolved;
+  const { visibleItems, moreButton } = usePagedItems(questions, FIRST_RENDER_ROW_COUNT);
+  return (
+    <>
+      <Heading aria-level={2}>{t('entry.review.trip')}</Heading>
+      <AnswerList>
+        {visibleItems.map((question) => (
+          <QuestionRow key={question.field.key} question={question} />
+        ))}
+      </AnswerList>
+      {moreButton}
+    </>
   );
 }
 
@@ -88,7 +97,7 @@ function CatchSection() {
   const { t } = useTranslation();
   const { formatTotalWeight } = useRecordText();
   const { resolved, openStep } = useStepper();
-  const lines = useDeferredRows(resolved.lines);
+  const { visibleItems: lines, moreButton } = usePagedItems(resolved.lines, FIRST_RENDER_ROW_COUNT);
   return (
     <>
       <Row wrap justify="space-between">
@@ -102,6 +111,7 @@ function CatchSection() {
           ))}
         </AnswerList>
       )}
+      {moreButton}
       <Button
         icon={Plus}
         label={t('entry.catch.add')}

@@ -1,21 +1,24 @@
 import { normaliseText } from '@catch/domain/text';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../../pictures/Picture';
 import { Button } from '../../../ui/Button';
 import { Grid } from '../../../ui/Grid';
+import { Column, Row } from '../../../ui/layout';
 import { Option } from '../../../ui/Option';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
 import { Prompt, type PromptContent } from './Prompt';
+import { PAGE_SIZE, usePagedItems } from './use-paged-items';
 
-const PAGE_SIZE = 12;
+const FIRST_RENDER_TILE_COUNT = 9;
 /** Three columns fit a phone 320 wide. */
 export const MIN_TILE_WIDTH = 96;
-const MIN_OPTION_WIDTH = 148;
+/** For site names, and the scientific names in search results. */
+const MIN_WIDE_TILE_WIDTH = 148;
 /** Divides `PAGE_SIZE`, so that a page fills its rows. */
 const MAX_TILE_COLUMNS = 4;
 
@@ -58,10 +61,14 @@ export function TilePicker<Item>({
 }: TilePickerProps<Item>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState<string>();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const query = searchText?.trim() ?? '';
   const matches = query ? (searchItems ?? searchLabels)(query) : items;
-  const tiles = matches.slice(0, visibleCount).map(describeItem);
+  const { visibleItems, moreButton, showFirstPage } = usePagedItems(
+    matches,
+    FIRST_RENDER_TILE_COUNT,
+  );
+  const tiles = visibleItems.map(describeItem);
+  const hasLongLabels = query !== '' || tiles[0]?.picture === undefined;
   const isSearchable = searchItems !== undefined || items.length > PAGE_SIZE;
 
   function searchLabels(text: string): Item[] {
@@ -93,49 +100,68 @@ export function TilePicker<Item>({
     );
   }
 
-  function changeSearchText(text: string) {
+  function changeSearchText(text: string | undefined) {
     setSearchText(text);
-    setVisibleCount(PAGE_SIZE);
+    showFirstPage();
   }
 
   return (
     <>
-      <Prompt {...prompt}>
-        {isSearchable && searchText === undefined && (
-          <Button
-            icon={Search}
-            iconPosition="only"
-            label={t('common.search')}
-            onPress={() => setSearchText('')}
-          />
-        )}
-      </Prompt>
-      {role === 'checkbox' && <Text variant="caption">{t('entry.chooseAll')}</Text>}
-      {searchText !== undefined && (
-        <TextField
-          autoFocus
-          autoCorrect={false}
-          autoCapitalize="none"
-          label={t('common.search')}
-          value={searchText}
-          onChangeText={changeSearchText}
-        />
+      {/* The search field replaces the prompt, which leaves room for results above the keyboard. */}
+      {searchText === undefined ? (
+        <Prompt {...prompt}>
+          {isSearchable && (
+            <Button
+              icon={Search}
+              iconPosition="only"
+              label={t('common.search')}
+              onPress={() => setSearchText('')}
+            />
+          )}
+        </Prompt>
+      ) : (
+        <SearchField text={searchText} onChange={changeSearchText} />
       )}
+      {role === 'checkbox' && <Text variant="caption">{t('entry.chooseAll')}</Text>}
       <Grid
-        minColumnWidth={tiles[0]?.picture === undefined ? MIN_OPTION_WIDTH : MIN_TILE_WIDTH}
+        minColumnWidth={hasLongLabels ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH}
         maxColumnCount={MAX_TILE_COLUMNS}
       >
         {tiles.map(renderTile)}
       </Grid>
       {query !== '' && matches.length === 0 && <Text variant="strong">{t('entry.notInList')}</Text>}
-      {matches.length > visibleCount && (
-        <Button
-          icon={ChevronDown}
-          label={t('entry.more')}
-          onPress={() => setVisibleCount(visibleCount + 2 * PAGE_SIZE)}
-        />
-      )}
+      {moreButton}
       {query !== '' && renderSearchFooter?.(query)}
     </>
+  );
+}
+
+interface SearchFieldProps {
+  text: string;
+  /** `undefined` closes the search. */
+  onChange: (text: string | undefined) => void;
+}
+
+function SearchField({ text, onChange }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" align="flex-end">
+      <Column fill>
+        <TextField
+          autoFocus
+          autoCorrect={false}
+          autoCapitalize="none"
+          label={t('common.search')}
+          value={text}
+          onChangeText={onChange}
+        />
+      </Column>
+      <Button
+        icon={X}
+        iconPosition="only"
+        label={t('entry.closeSearch')}
+        onPress={() => onChange(undefined)}
+      />
+    </Row>
   );
 }
