@@ -1,8 +1,13 @@
-import { isEditableStatus, MAX_MESSAGE_LENGTH } from '@catch/domain/records/record';
+import {
+  isEditableStatus,
+  MAX_MESSAGE_LENGTH,
+  MAX_REPORTS_PER_RECORD,
+} from '@catch/domain/records/record';
 import type { Rejection } from '@catch/domain/records/rejection';
 import { formatInstant } from '@catch/domain/time';
 import type { CatalogueCommands, Records } from '../client';
 import type { ClientContext } from '../context';
+import { ClientError } from '../errors';
 import { createUuid } from '../identifiers';
 import { RECORD_PAGE_SIZE } from '../store/disk-reader';
 import { getActiveProfile } from '../store/profiles';
@@ -102,6 +107,9 @@ async function reportMistake(
     const { reports = [] } = record;
     const isRepeat = reports.some((report) => report.message === message && !report.answer);
     if (isRepeat) return;
+    if (reports.length >= MAX_REPORTS_PER_RECORD) {
+      throw new ClientError('record_locked', `Record ${recordId} has ${reports.length} reports.`);
+    }
     const report = { id: createUuid(services), recordId, message, reportedAt, isSent: false };
     transaction.putRecord(profileId, { ...record, reports: [...reports, report] });
   });

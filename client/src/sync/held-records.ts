@@ -4,7 +4,7 @@ import type { RecordUpload } from '@catch/domain/records/record';
 import type { RejectionCode } from '@catch/domain/records/rejection';
 import { listKnownSpecies } from '../catalogue/known-species';
 import { isHeldRecordsReply } from '../http/reply-guards';
-import { getProfile } from '../store/profiles';
+import { getProfile, getSyncState, updateSyncState } from '../store/profiles';
 import type { StoredRecord } from '../store/stored-record';
 import type { SyncContext } from './sync-context';
 
@@ -52,11 +52,12 @@ async function holdRecords(context: SyncContext, records: StoredRecord[]): Promi
 async function holdBatch(context: SyncContext, ids: string[]): Promise<void> {
   const { store, profileId } = context;
   const batch = await claimRecords(context, ids);
-  const { held } = await postHeldRecords(
+  const { held, revision } = await postHeldRecords(
     context,
     batch.map((record) => record.upload),
   );
   await store.commit(async (transaction) => {
+    if (revision) updateSyncState(store, transaction, profileId, { knownRevision: revision });
     const currentRecords = await transaction.findRecords(profileId, held);
     for (const { upload, state } of batch) {
       const current = currentRecords.get(upload.id);
@@ -91,7 +92,13 @@ function postHeldRecords(context: SyncContext, records: RecordUpload[]): Promise
     sites: (store.getRow('sites', { profileId })?.content ?? []).filter(isReferenced),
     species: listKnownSpecies(store, profile).filter(isReferenced),
   };
-  return sendRequest({ method: 'POST', path: '/held-records', body, isReply: isHeldRecordsReply });
+  return sendRequest({
+    method: 'POST',
+    path: '/held-records',
+    query: { revision: getSyncState(store, profileId).knownRevision },
+    body,
+    isReply: isHeldRecordsReply,
+  });
 }
 
 /** Any answer may be a species id, since a form can ask for a species at every level. */
