@@ -1,6 +1,5 @@
 import type { Species } from '@catch/domain/api/species';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
@@ -8,11 +7,11 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DiscardGuard } from '../../editing/DiscardGuard';
 import { Picture } from '../../pictures/Picture';
 import { useCatalogue, useClient } from '../../state/app-context';
 import { useServerMutation } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
 import { Card, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ErrorNotice, Notice } from '../../ui/Notice';
@@ -23,16 +22,13 @@ const MIN_NAME_WIDTH = 220;
 
 export function SpeciesOrderScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { api } = useClient();
   const storedOrder = useCatalogue().species.filter(({ active }) => active);
   const [editedOrder, setEditedOrder] = useState<Species[]>();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const order = editedOrder ?? storedOrder;
   const saving = useServerMutation(() =>
     api.sendRequest('PUT', '/species/order', { ids: order.map(({ id }) => id) }),
   );
-  usePreventRemove(editedOrder !== undefined, ({ data }) => setBlockedAction(data.action));
 
   function moveSpecies(species: Species, newIndex: number) {
     if (saving.isPending) return;
@@ -75,14 +71,11 @@ export function SpeciesOrderScreen() {
           />
         )}
       />
-      {blockedAction && (
-        <ConfirmDialog
-          destructive
+      {editedOrder && (
+        <DiscardGuard
           title={t('catalogue.discardTitle')}
           message={t('catalogue.discardMessage')}
           confirmLabel={t('catalogue.discard')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
         />
       )}
     </Screen>

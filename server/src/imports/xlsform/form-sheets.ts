@@ -153,6 +153,7 @@ function removeMarkup(text: string): string {
   return collapseSpaces(
     text
       .replace(/\$\{[^{}]*\}/g, '…')
+      .replace(/…([ #]{0,3}…)+/g, '…')
       .replace(/<\/?(br|p|li|div|h\d)\b[^<>]*>/gi, ' ')
       .replace(/<\/?(span|font|a|b|i|u|em|strong|ul|ol|center|su[bp])\b[^<>]*>/gi, '')
       .replace(/^#{1,6} /gm, '')

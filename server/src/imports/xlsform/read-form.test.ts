@@ -51,6 +51,15 @@ describe('questions', () => {
     expect(notes).toMatchObject([{ code: 'constraint_lost', row: 2 }]);
   });
 
+  it('lose markup and inserted answers from their labels, with a note', () => {
+    expect(
+      importRows('type | name | label \n text | tag | **Tag** of ${fish} #${number}'),
+    ).toMatchObject({
+      fields: [{ labels: { en: 'Tag of …' } }],
+      notes: [{ code: 'label_changed' }],
+    });
+  });
+
   it('report a default, which is never preselected', () => {
     const { notes } = importRows('type | name | default \n integer | crew | 2');
     expect(notes).toMatchObject([{ code: 'settings_ignored', params: { columns: 'default' } }]);
