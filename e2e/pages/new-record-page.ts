@@ -19,6 +19,8 @@ export class NewRecordPage extends AppPage {
   readonly gpsStatus = this.page.getByTestId('gps-status');
   readonly parkedDrafts = this.page.getByTestId('parked-draft');
   readonly nextButton = this.getButton('Next');
+  /** Found by position, so it works in any language. */
+  readonly backButton = this.page.getByRole('button').nth(-2);
 
   async openFromHome() {
     await new HomePage(this.page).openTile('New record');

@@ -7,6 +7,7 @@ import {
 } from '@catch/dev/testing/entry-forms';
 import { listServerRecords } from '@catch/dev/testing/weight-form';
 import { NewRecordPage } from '../pages/new-record-page';
+import { SettingsPage } from '../pages/settings-page';
 import { expect, test } from '../support/fixtures';
 import { countLandingTaps } from '../support/tap-count';
 
@@ -95,9 +96,7 @@ test('every key and Next fit a small screen without scrolling', async ({ openMon
   }
 });
 
-test('a typed "1 5" is an error, and "1,5" survives going on and back', async ({
-  openMonitorPhone,
-}) => {
+test('a typed "1 5" is an error, never 15', async ({ openMonitorPhone }) => {
   const { page } = await openMonitorPhone();
   const newRecord = new NewRecordPage(page);
   await newRecord.openWeightStep();
@@ -105,11 +104,22 @@ test('a typed "1 5" is an error, and "1,5" survives going on and back', async ({
   await page.keyboard.type('1 5\n');
   await expect(page.getByRole('alert')).toHaveText('This is not a number');
   await expect(newRecord.nextButton).toBeDisabled();
+});
 
-  await newRecord.numberInput.fill('1,5');
-  await newRecord.nextButton.click();
-  await newRecord.pressButton('Back');
-  await expect(newRecord.numberInput).toHaveValue('1.5');
+test('in Portuguese, 2,5 survives going on and back', async ({ openMonitorPhone }) => {
+  const { page } = await openMonitorPhone();
+  const newRecord = new NewRecordPage(page);
+  await newRecord.openWeightStep();
+  await newRecord.pressButton('Park');
+  await new SettingsPage(page).chooseLanguage('Português');
+  await newRecord.resumeDraft();
+
+  for (const key of '2,5') await newRecord.getText(key).click();
+  await newRecord.numberInput.press('Enter');
+  await newRecord.backButton.click();
+
+  await expect(newRecord.numberInput).toHaveValue('2,5');
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('an answer changed from the review asks what it reveals, then returns', async ({

@@ -11,14 +11,17 @@ import { TilePicker, type PickerProps } from './TilePicker';
 export function AnswerPicker({ question, ...props }: PickerProps & { question: Question }) {
   const { language } = useTranslation().i18n;
   if (question.field.type === 'species') return <SpeciesPicker {...props} />;
+  const choices = listOfferedChoices(question);
+  // An imported list has the default picture on every choice, which tells none apart.
+  const hasPictures = choices.some(({ icon }) => icon !== 'other');
   return (
     <TilePicker
       {...props}
-      items={listOfferedChoices(question)}
+      items={choices}
       describeItem={(choice) => ({
         value: choice.value,
         label: getChoiceLabel(choice, language),
-        picture: choice.icon,
+        picture: hasPictures ? choice.icon : undefined,
       })}
     />
   );

@@ -5,6 +5,9 @@ import { Column, Row } from '../../../ui/layout';
 import { Heading } from '../../../ui/Text';
 import { useIsCompact } from '../use-is-compact';
 
+/** About three lines on a phone. More would push the keypad's last row out of view. */
+const MAX_LARGE_PROMPT_LENGTH = 52;
+
 export interface PromptContent {
   picture: string;
   text: string;
@@ -15,7 +18,11 @@ export function Prompt({ picture, text, children }: PromptContent & { children?:
   const isCompact = useIsCompact();
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   const heading = (
-    <Heading variant="prompt" aria-level={2} testID="prompt">
+    <Heading
+      variant={text.length > MAX_LARGE_PROMPT_LENGTH ? 'strong' : 'prompt'}
+      aria-level={2}
+      testID="prompt"
+    >
       {text}
     </Heading>
   );

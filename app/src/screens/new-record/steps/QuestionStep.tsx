@@ -66,7 +66,8 @@ function TextAnswerInput({ question }: QuestionProps) {
       <TextField
         multiline
         autoFocus={question.field.required}
-        label={label}
+        label={label === prompt.text ? t('entry.answer') : label}
+        aria-label={label}
         value={String(question.answer ?? '')}
         maxLength={MAX_TEXT_LENGTH}
         error={rejection && t('rejections.codes.invalid_text', { field: label })}

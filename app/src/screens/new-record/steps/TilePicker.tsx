@@ -88,7 +88,13 @@ export function TilePicker<Item>({
       selected: selectedValues.includes(value),
       onPress: () => onSelect(value),
     };
-    if (picture === undefined) return <Option key={value} {...props} role="radio" />;
+    if (picture === undefined) {
+      return role === 'button' ? (
+        <Button key={value} {...props} />
+      ) : (
+        <Option key={value} {...props} role={role} />
+      );
+    }
     return (
       <Tile
         key={value}

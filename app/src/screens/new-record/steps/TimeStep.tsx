@@ -1,5 +1,5 @@
 import { validateDraftTime } from '@catch/client/entry/record-input';
-import { formatInstant, getLocalDate, getLocalTime, MINUTE_MS } from '@catch/domain/time';
+import { formatInstant, getLocalDate, getLocalTime, parseLocalTime } from '@catch/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -43,7 +43,7 @@ export function TimeStep() {
   );
 
   function changeValue({ date, time }: LocalDateTime) {
-    const epochMs = Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
+    const epochMs = parseLocalTime(date, time, utcOffsetMinutes);
     setEditedPart(undefined);
     changeDraft((current) => ({ ...current, occurredAt: formatInstant(epochMs) }));
   }
