@@ -1,0 +1,12 @@
+<!--
+  From Android 12, allowBackup="false" no longer stops a transfer to a new phone. A copy would give
+  two phones one outbox and device id, and secrets that only the old phone's keystore can decrypt.
+-->
+<data-extraction-rules>
+  <device-transfer>
+    <exclude domain="root" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="sharedpref" path="." />
+  </device-transfer>
+</data-extraction-rules>
