@@ -31,9 +31,9 @@ export async function readResults(queries: Queries, member: CallerMember): Promi
   if (!asOf) return { asOf, sites: [] };
 
   const siteIds = await readRecordingSiteIds(queries, member);
-  const totals = defineMonthlyTotals(orgId, siteIds, asOf);
-  const months = await readMonthlyRates(queries, totals);
-  const species = await readSpeciesWeights(queries, totals);
+  const trips = selectMonthlyTrips(orgId, siteIds, asOf);
+  const months = await readMonthlyRates(queries, trips);
+  const species = await readSpeciesWeights(queries, trips);
   const sites = siteIds.map((landingSiteId) => {
     const isAtSite = (row: ResultKey) => row.landingSiteId === landingSiteId;
     return { landingSiteId, groups: groupRows(months.filter(isAtSite), species.filter(isAtSite)) };
@@ -59,53 +59,55 @@ async function readRecordingSiteIds(queries: Queries, { orgId, memberId }: Calle
   return rows.map((row) => row.landingSiteId);
 }
 
-function defineMonthlyTotals(orgId: string, siteIds: string[], asOf: string) {
+function selectMonthlyTrips(orgId: string, siteIds: string[], asOf: string) {
   const monthStarts = Array.from(
     { length: MONTH_COUNT },
     (_, index) => `${addMonths(getMonth(asOf), -index)}-01`,
   );
-  const isIncluded = sql`totals.org_id = ${orgId} AND period = 'month'
-    AND period_start = ANY(${monthStarts}::date[])
-    AND scope = ${SCOPES.site} AND landing_site_id = ANY(${siteIds}::uuid[])`;
-  return sql`
-    WITH trips AS (SELECT * FROM trip_totals totals WHERE ${isIncluded}),
-    catches AS (
-      SELECT totals.*, coalesce(species.icon, 'fish') AS icon FROM species_totals totals
-      LEFT JOIN species ON species.org_id = totals.org_id AND species.id = species_id COLLATE "default"
-      WHERE ${isIncluded}
-    )`;
+  return sql`(
+    SELECT * FROM trip_totals
+    WHERE org_id = ${orgId} AND period = 'month' AND period_start = ANY(${monthStarts}::date[])
+      AND scope = ${SCOPES.site} AND landing_site_id = ANY(${siteIds}::uuid[])
+  ) trips`;
 }
+
+/** The species of one row of `trips`. OFFSET 0 keeps the plan at one index range for each. */
+const CATCHES = sql`(
+  SELECT species_id, coalesce(icon, 'fish') AS icon, trip_count, weight_kg, crewed_kg
+  FROM species_totals totals
+  LEFT JOIN species ON species.org_id = totals.org_id AND species.id = species_id COLLATE "default"
+  WHERE (totals.org_id, period, period_start, scope, landing_site_id)
+    = (trips.org_id, trips.period, trips.period_start, trips.scope, trips.landing_site_id)
+  OFFSET 0
+) catches`;
 
 /**
  * Species share landings, so a group is known to be in as many rated landings as its commonest
  * species has, less the month's unrated ones.
  */
-async function readMonthlyRates(queries: Queries, totals: RawBuilder<unknown>) {
+async function readMonthlyRates(queries: Queries, trips: RawBuilder<unknown>) {
   const { rows } = await sql<MonthRow>`
-    ${totals}
     SELECT landing_site_id, icon AS "group", to_char(period_start, 'YYYY-MM') AS month,
       round(grouped.crewed_kg / fisher_trips, 2) AS kg_per_fisher_trip,
       crewed_trip_count AS trip_count
-    FROM trips JOIN (
-      SELECT landing_site_id, period_start, NULL AS icon, crewed_kg, trip_count FROM trips
-      UNION ALL
-      SELECT landing_site_id, period_start, icon, sum(crewed_kg), max(trip_count) FROM catches
-      GROUP BY landing_site_id, period_start, icon
-    ) grouped USING (landing_site_id, period_start)
+    FROM ${trips}, LATERAL (
+      SELECT NULL AS icon, trips.crewed_kg, trips.trip_count
+      UNION ALL SELECT icon, sum(crewed_kg), max(trip_count) FROM ${CATCHES} GROUP BY icon
+    ) grouped
     WHERE grouped.trip_count - (trips.trip_count - crewed_trip_count) >= ${MIN_GROUP_SIZE}
     ORDER BY month`.execute(queries);
   return rows;
 }
 
-async function readSpeciesWeights(queries: Queries, totals: RawBuilder<unknown>) {
+async function readSpeciesWeights(queries: Queries, trips: RawBuilder<unknown>) {
   const { rows } = await sql<SpeciesRow>`
-    ${totals}
     SELECT landing_site_id, icon AS "group", species_id,
-      round(sum(weight_kg), 1) AS weight_kg, sum(trip_count) AS trip_count
-    FROM catches WHERE species_id <> ''
+      round(sum(catches.weight_kg), 1) AS weight_kg, sum(catches.trip_count) AS trip_count
+    FROM ${trips}, LATERAL ${CATCHES}
+    WHERE species_id <> ''
     GROUP BY landing_site_id, icon, species_id
-    HAVING sum(trip_count) >= ${MIN_GROUP_SIZE} AND sum(weight_kg) > 0
-    ORDER BY sum(weight_kg) DESC, species_id`.execute(queries);
+    HAVING sum(catches.trip_count) >= ${MIN_GROUP_SIZE} AND sum(catches.weight_kg) > 0
+    ORDER BY weight_kg DESC, species_id`.execute(queries);
   return rows;
 }
 
