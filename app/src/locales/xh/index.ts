@@ -1,1 +1,13 @@
+export { default as account } from './account.json';
+export { default as common } from './common.json';
+export { default as entry } from './entry.json';
+export { default as errors } from './errors.json';
 export { default as formats } from './formats.json';
+export { default as home } from './home.json';
+export { default as members } from './members.json';
+export { default as records } from './records.json';
+export { default as rejections } from './rejections.json';
+export { default as results } from './results.json';
+export { default as settings } from './settings.json';
+export { default as summary } from './summary.json';
+export { default as sync } from './sync.json';
