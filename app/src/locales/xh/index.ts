@@ -8,6 +8,7 @@ export { default as members } from './members.json';
 export { default as records } from './records.json';
 export { default as rejections } from './rejections.json';
 export { default as results } from './results.json';
+export { default as review } from './review.json';
 export { default as settings } from './settings.json';
 export { default as summary } from './summary.json';
 export { default as sync } from './sync.json';
