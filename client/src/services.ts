@@ -58,6 +58,11 @@ export interface ClientServices {
     defaultServerUrl: string;
     /** False in a phone's release build, which sends credentials only over HTTPS. */
     allowsPlainHttp: boolean;
+    /**
+     * True where `fetch` itself gzips a string body sent with `Content-Encoding: gzip`, as React
+     * Native's does. On Android it also removes that header from a body of bytes.
+     */
+    fetchCompressesBody?: boolean;
     /** Shown to admins in the list of a member's phones. */
     deviceName: string;
   };

@@ -29,7 +29,7 @@ interface RawReply {
   text: string;
 }
 
-export function createTransport({ fetch, clock }: ClientServices) {
+export function createTransport({ fetch, clock, settings }: ClientServices) {
   const activeControllers = new Set<AbortController>();
   let isClosed = false;
 
@@ -59,7 +59,7 @@ export function createTransport({ fetch, clock }: ClientServices) {
 
   function createSender(serverUrl: string, accessToken?: string): SendRequest {
     return async (request) => {
-      const { headers, body } = encodeBody(request.body);
+      const { headers, body } = encodeBody(request.body, settings.fetchCompressesBody);
       if (accessToken) headers.authorization = `Bearer ${accessToken}`;
       const url = serverUrl + request.path + formatQuery(request.query);
       const reply = await fetchWithTimeout(url, { method: request.method, headers, body });
@@ -88,7 +88,10 @@ function formatQuery(query: ApiRequest<unknown>['query'] = {}): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
-function encodeBody(body: unknown): Pick<HttpRequest, 'headers' | 'body'> {
+function encodeBody(
+  body: unknown,
+  fetchCompressesBody = false,
+): Pick<HttpRequest, 'headers' | 'body'> {
   if (body === undefined) return { headers: {} };
   if (body instanceof Uint8Array) {
     return { headers: { 'content-type': 'application/octet-stream' }, body: new Uint8Array(body) };
@@ -98,7 +101,9 @@ function encodeBody(body: unknown): Pick<HttpRequest, 'headers' | 'body'> {
   if (json.length < GZIP_THRESHOLD_LENGTH) return { headers, body: json };
   return {
     headers: { ...headers, 'content-encoding': 'gzip' },
-    body: new Uint8Array(gzipSync(strToU8(json), { level: 9, mtime: 0 })),
+    body: fetchCompressesBody
+      ? json
+      : new Uint8Array(gzipSync(strToU8(json), { level: 9, mtime: 0 })),
   };
 }
 

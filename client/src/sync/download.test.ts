@@ -182,6 +182,35 @@ describe('a server restored from a backup', () => {
     expect(listStatuses(phone)).toEqual(['sent']);
   });
 
+  test('gets the report on a held record in the first sync after its acceptance', async () => {
+    const { admin, phone, profile } = await setUpMonitor();
+    const backup = await takeBackup();
+    await publishWeightForm(admin);
+    await phone.client.sync.syncNow();
+    await phone.client.records.reportMistake((await sendLanding(phone, 12)).id, 'Wrong site');
+    await phone.client.sync.syncNow();
+    await backup.restore();
+    await phone.client.sync.syncNow();
+    await acceptHeldRecords(admin, profile.member.id);
+    await phone.client.sync.syncNow();
+    expect(await listServerRecords(admin)).toMatchObject([
+      { reports: [{ message: 'Wrong site' }] },
+    ]);
+  });
+
+  test('is handed a held record again after a second restore', async () => {
+    const { admin, phone } = await setUpMonitor();
+    const backup = await takeBackup();
+    await publishWeightForm(admin);
+    await phone.client.sync.syncNow();
+    await sendLanding(phone, 12);
+    for (let count = 0; count < 2; count += 1) {
+      await backup.restore();
+      await phone.client.sync.syncNow();
+    }
+    expect(await admin.fetchBody('GET', '/held-records')).toMatchObject([{ recordCount: 1 }]);
+  });
+
   test('holds the records of an author whom it lacks, until an admin accepts them', async () => {
     const admin = getAdmin();
     const backup = await takeBackup();

@@ -98,7 +98,7 @@ function affectsEveryRequest(error: unknown): boolean {
 async function sendOutbox(context: SyncContext, probeServer: () => Promise<unknown>) {
   const { store, profileId } = context;
   if (getSyncState(store, profileId).isReconciling) await reconcileRecords(context);
-  if (store.countRows('record', { profileId, category: 'outbox' }) === 0) return;
+  if (countOutbox(context) === 0) return;
   // A small request goes first where a batch would probably fail. That saves airtime, and leaves
   // the records unattempted, so that deleting one needs no withdrawal.
   if (!isServerLikelyToAccept(context)) await probeServer();
@@ -138,7 +138,15 @@ async function pullChangedRecords(context: SyncContext): Promise<void> {
   const syncState = getSyncState(context.store, context.profileId);
   // A restored server's older copies must not replace records that have yet to be sent again.
   if (syncState.isReconciling) return;
-  if (syncState.pulledRevision !== syncState.knownRevision) await pullRecords(context);
+  if (syncState.pulledRevision === syncState.knownRevision) return;
+  const initialOutboxCount = countOutbox(context);
+  await pullRecords(context);
+  // A report becomes sendable when the pull shows that its held record has been accepted.
+  if (countOutbox(context) > initialOutboxCount) await uploadOutbox(context);
+}
+
+function countOutbox({ store, profileId }: SyncContext): number {
+  return store.countRows('record', { profileId, category: 'outbox' });
 }
 
 async function uploadLanguage({ store, profileId, sendRequest }: SyncContext): Promise<void> {

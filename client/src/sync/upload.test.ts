@@ -1,4 +1,6 @@
+import { gzipSync } from 'node:zlib';
 import {
+  enrolOnPhone,
   getSyncStatus,
   listRecords,
   listStatuses,
@@ -20,8 +22,9 @@ import {
 import { buildLines, listServerRecords } from '@catch/dev/testing/weight-form';
 import type { BatchReply, BatchRequest } from '@catch/domain/api/sync';
 import { describe, expect, test } from 'vitest';
+import type { Fetch } from '../services';
 
-const { setUpMonitor } = createClientFixture();
+const { setUpMonitor, openPhone, getAdmin } = createClientFixture();
 
 function listUploads(phone: TestClient): BatchRequest[] {
   const requests = phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE);
@@ -51,6 +54,22 @@ describe('a working link', () => {
     expect(listUploads(phone).map(({ records }) => records.length)).toEqual([50, 50, 20]);
     expect(listWeights(await listServerRecords(admin))).toEqual(listWeights(inputs));
     expect(getSyncStatus(phone)).toMatchObject({ pendingCount: 0, failure: undefined });
+  });
+
+  test('a batch is compressed only once where fetch does it', async () => {
+    const compressingFetch: Fetch = (url, request) =>
+      request.headers['content-encoding'] === 'gzip'
+        ? fetch(url, { ...request, body: new Uint8Array(gzipSync(request.body!)) })
+        : fetch(url, request);
+    const phone = await openPhone({
+      fetch: compressingFetch,
+      settings: { fetchCompressesBody: true },
+    });
+    await enrolOnPhone(getAdmin(), phone);
+    await saveManyOffline(phone, 3);
+    await reconnect(phone);
+    expect(listStatuses(phone)).toEqual(['sent', 'sent', 'sent']);
+    expect(phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE)).toHaveLength(1);
   });
 
   test('a record deleted while an earlier batch is in flight never arrives', async () => {
