@@ -66,7 +66,7 @@ export function RankedBars({ label, items, size = 'normal' }: RankedBarsProps) {
 
 const styles = StyleSheet.create({
   wrapping: { rowGap: 0 },
-  figures: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexGrow: 1, maxWidth: '100%' },
   track: { backgroundColor: colours.shallows },
   bar: { backgroundColor: colours.lagoon },
 });

@@ -12,6 +12,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.sand } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On iOS each screen's view controller decides this, not the StatusBar component.
+  statusBarStyle: 'light',
+  // From iOS 26 a swipe anywhere goes back by default, which a wet screen can trigger.
+  fullScreenGestureEnabled: false,
+} as const;
 
 function canOpenRoute({ access }: RouteDefinition, profile: Profile | undefined): boolean {
   if (access === 'anyone') return true;
@@ -32,7 +39,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
       >
         {/* A new key closes every open screen, so none outlives the member who opened it. */}

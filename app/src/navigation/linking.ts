@@ -1,4 +1,5 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { STACK_ROUTES, type TabParams } from './routes';
 
 const LINK_SCHEME = 'ssfcatch://';
@@ -18,6 +19,8 @@ export function createLinking(
   const stackPaths = Object.entries(STACK_ROUTES).map(([name, { path }]) => [name, path]);
   return {
     prefixes: [LINK_SCHEME],
+    // The default gives up after 150 ms, and so drops the link of a cold start on a slow phone.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       path: basePath,
       initialRouteName: firstRouteName,

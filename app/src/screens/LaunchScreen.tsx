@@ -1,5 +1,5 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { Logo } from '../pictures/Logo';
 import { ErrorState } from '../ui/QueryState';
 import { colours, spacing } from '../ui/theme';
@@ -18,6 +18,7 @@ export function LaunchScreen() {
 export function FailureScreen({ error, resetErrorBoundary }: FallbackProps) {
   return (
     <ScrollView role="main" style={styles.failure} contentContainerStyle={styles.failureContent}>
+      <StatusBar barStyle="dark-content" />
       <ErrorState error={error} onRetry={resetErrorBoundary} />
     </ScrollView>
   );

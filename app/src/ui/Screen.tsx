@@ -50,7 +50,12 @@ export function Screen({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.screen}
+    >
       <View role="main" style={[styles.screen, safeArea]}>
         <View style={[styles.header, { paddingTop: insets.top }]}>
           <Row gap="none" style={[centred, styles.headerRow]}>

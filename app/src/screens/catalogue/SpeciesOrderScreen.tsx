@@ -127,5 +127,6 @@ function OrderRow({ species, index, lastIndex, onMove }: OrderRowProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH },
+  // Yoga ignores the basis of a row's only flexible child if it can also shrink, and never wraps.
+  name: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
 });
