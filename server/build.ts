@@ -15,6 +15,7 @@ await build({
   },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
+  sourcemap: true,
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@catch/')),
   platform: 'node',
   format: 'esm',
