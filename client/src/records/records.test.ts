@@ -127,9 +127,9 @@ describe('reading', () => {
   });
 
   test("tallies follow the organisation's local day and month", async () => {
+    const { phone } = await setUpMonitor();
     // 00:20 on 2 April in Kenya.
     getServer().clock.setTime('2027-04-01T21:20:00Z');
-    const { phone } = await setUpMonitor();
     const getTimeAgo = (ageMs: number) => ({
       occurredAt: formatInstant(phone.clock.now() - ageMs),
     });
