@@ -43,17 +43,18 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const centred = [styles.centred, { maxWidth: contentWidths[width] }];
+  const bottomInset = kind === 'tab' ? 0 : insets.bottom;
   const safeArea = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+    paddingBottom: footer ? 0 : bottomInset,
   };
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
-      keyboardVerticalOffset={-safeArea.paddingBottom}
+      keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
       <View role="main" style={[styles.screen, safeArea]}>
@@ -92,7 +93,7 @@ export function Screen({
           </Column>
         )}
         {footer ? (
-          <View style={styles.footer}>
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
             <Column gap="sm" style={[centred, styles.footerContent]}>
               {footer}
             </Column>

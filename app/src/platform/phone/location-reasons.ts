@@ -6,7 +6,7 @@ export const LOCATION_REASONS: Record<Language, string> = {
   sw: 'Mahali ulipo huhifadhiwa pamoja na kila rekodi ya samaki, ili kuonyesha iliporekodiwa.',
   mg: 'Tehirizina miaraka amin’ny firaketana vokatra tsirairay ny toerana misy anao, mba hampisehoana izay nandraketana azy.',
   pt: 'A sua localização é guardada com cada registo de captura, para mostrar onde foi feito.',
-  fr: 'Votre position est enregistrée avec chaque fiche de capture, pour indiquer où elle a été saisie.',
+  fr: 'Votre position est enregistrée avec chaque relevé de capture, pour indiquer où il a été fait.',
   af: 'Jou ligging word saam met elke vangsrekord gestoor, om te wys waar dit aangeteken is.',
   xh: 'Indawo okuyo igcinwa nerekhodi nganye yokubanjisiweyo, ukubonisa apho ibhalwe khona.',
   zu: 'Indawo okuyo igcinwa nerekhodi ngalinye lokubanjiwe, ukukhombisa lapho libhalwe khona.',

@@ -8,6 +8,8 @@ import { createPositionWatcher, type LocationAccess } from './position-watcher';
 
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
+/** Long enough for Core Location to report a stored denial. */
+const IOS_DENIAL_TIMEOUT_MS = 500;
 
 export function createPhoneLocation(getLanguage: () => string): LocationService {
   Geolocation.setRNConfiguration({
@@ -28,13 +30,13 @@ function createIosLocation(): LocationService {
   };
 }
 
-/** A watch reports a refusal only when it happens. A single request also reports an earlier one. */
+/** A watch reports a denial only when it happens. A single request also reports an earlier one. */
 function requestIosAccess(): Promise<LocationAccess> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
       () => resolve('granted'),
       (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
-      { timeout: 1 },
+      { timeout: IOS_DENIAL_TIMEOUT_MS },
     );
   });
 }
