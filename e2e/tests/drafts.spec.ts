@@ -80,6 +80,8 @@ test('a failed Save is shown, and a retry loses nothing', async ({ admin, openMo
 
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: serverUrl, quotaSize: 1 });
   await newRecord.pressButton('Save');
+  // An earlier draft write can raise the alert while Save is still queued.
+  await expect(newRecord.getButton('Save')).toBeEnabled();
   await expect(page.getByRole('alert')).toContainText('Not saved. The phone may be full.');
 
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: serverUrl });
