@@ -1,6 +1,7 @@
 /** The smallest useful form and its landings, for tests of the client. */
 import type { Client } from '@catch/client/client';
-import type { RecordInput } from '@catch/client/model';
+import type { RecordInput, Tally } from '@catch/client/model';
+import type { Aggregates } from '@catch/domain/api/summary';
 import type { FieldDef, FormConfig } from '@catch/domain/forms/form';
 import type { CatchRecord } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
@@ -54,4 +55,21 @@ export async function listServerRecords(session: ApiSession, flag?: string) {
     if (page.nextCursor === null) return records;
     query.set('cursor', page.nextCursor);
   }
+}
+
+/** Returns the totals of landings that weigh `weights` kilograms. */
+export function sumWeights(weights: number[]): Tally {
+  return sumTallies(weights.map((totalWeightKg) => ({ recordCount: 1, totalWeightKg })));
+}
+
+/** Returns the totals of all days, as the daily job last stored them. */
+export async function readTotals(admin: ApiSession): Promise<Tally> {
+  return sumTallies((await admin.fetchBody<Aggregates>('GET', '/aggregates')).days);
+}
+
+function sumTallies(tallies: Tally[]): Tally {
+  return {
+    recordCount: tallies.reduce((sum, tally) => sum + tally.recordCount, 0),
+    totalWeightKg: tallies.reduce((sum, tally) => sum + tally.totalWeightKg, 0),
+  };
 }

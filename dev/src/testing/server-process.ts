@@ -1,0 +1,52 @@
+/** The production entry point in a process of its own. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+import { TEST_SETTINGS } from './test-server';
+
+const SOURCE_ENTRY_PATH = fileURLToPath(new URL('../../../server/src/main.ts', import.meta.url));
+
+const DEFAULT_SETTINGS = {
+  AUTH_SECRET: TEST_SETTINGS.authSecret,
+  PUBLIC_URL: TEST_SETTINGS.publicUrl,
+  MAIL_FROM: 'catch@example.org',
+  HOST: '127.0.0.1',
+  PORT: '0',
+};
+
+export type ProcessSettings = { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>;
+export type ServerProcess = ReturnType<typeof spawnServer>;
+
+/** The caller must call `killProcess`. By default `nodeArguments` run the TypeScript source. */
+export function spawnServer(
+  settings: ProcessSettings,
+  nodeArguments = ['--import', 'tsx', SOURCE_ENTRY_PATH],
+) {
+  const child = spawn(process.execPath, nodeArguments, {
+    env: { ...process.env, ...DEFAULT_SETTINGS, ...settings },
+  });
+  const errorOutput = text(child.stderr);
+  const exitCode = once(child, 'close').then(([code]) => code as number | null);
+  let log = '';
+  child.stdout.on('data', (chunk) => (log += chunk));
+
+  /** Returns the first match of `pattern` in the log. Rejects if the process exits without one. */
+  async function waitForLog(pattern: RegExp): Promise<string> {
+    for (;;) {
+      const match = pattern.exec(log);
+      if (match) return match[0];
+      if (child.stdout.closed) throw new Error(`The server exited: ${await errorOutput}`);
+      await Promise.race([once(child.stdout, 'data'), exitCode]);
+    }
+  }
+
+  /** Sends `signal`, and returns the exit code once the process has ended. */
+  function killProcess(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
+    child.kill(signal);
+    return exitCode;
+  }
+
+  const waitForUrl = () => waitForLog(/http:\/\/127\.0\.0\.1:\d+(?=\D)/);
+  return { pid: child.pid, errorOutput, exitCode, waitForLog, waitForUrl, killProcess };
+}

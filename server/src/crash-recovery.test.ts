@@ -1,0 +1,146 @@
+/** Real server processes, killed and disconnected under load from real clients. */
+import {
+  createApiSession,
+  registerOrganisation,
+  type ApiSession,
+} from '@catch/dev/testing/api-session';
+import { listWeights } from '@catch/dev/testing/client-fixture';
+import { createDeployment, WAIT_OPTIONS } from '@catch/dev/testing/deployment';
+import { PHONE_COUNT, startUploadLoad } from '@catch/dev/testing/upload-load';
+import {
+  listServerRecords,
+  publishWeightForm,
+  readTotals,
+  sumWeights,
+} from '@catch/dev/testing/weight-form';
+import { describe, expect, test, vi } from 'vitest';
+
+// A test starts up to three processes, each of which compiles the server.
+vi.setConfig({ testTimeout: 180_000 });
+
+const BLOCK_UPLOADS_SQL = 'LOCK records IN SHARE MODE';
+/** The job first uses this table after it has claimed the changed days. */
+const BLOCK_JOB_SQL = 'LOCK length_totals IN SHARE MODE';
+/** A migration creates this table after others have run in the same transaction. */
+const BLOCK_MIGRATION_SQL = 'CREATE TABLE records ()';
+
+async function startLoadedServer() {
+  const deployment = await createDeployment();
+  const server = await deployment.startServer();
+  const admin = await registerOrganisation(server.url);
+  await publishWeightForm(admin);
+  const load = await startUploadLoad(deployment, admin);
+  await load.waitForAcknowledgements(20);
+
+  /** Returns the admin's session on the new server. */
+  async function addServer(): Promise<ApiSession> {
+    return createApiSession((await deployment.startServer()).url, admin.tokens.accessToken);
+  }
+  return { deployment, server, admin, load, addServer };
+}
+
+async function expectStoredOnce(admin: ApiSession, expectedWeights: number[]) {
+  const records = await listServerRecords(admin);
+  expect(listWeights(records)).toEqual(expectedWeights);
+  expect(records.flatMap(({ flags }) => flags)).toEqual([]);
+}
+
+describe('SIGKILL', () => {
+  test('under load loses no acknowledged record, and the rest arrive after a restart', async () => {
+    const { deployment, server, load, addServer } = await startLoadedServer();
+    await server.killProcess();
+    await load.stopSaving();
+    // Checked before the restart, after which phones would send a lost record again.
+    expect(await deployment.listStoredIds()).toEqual(
+      expect.arrayContaining(load.listAcknowledgedIds()),
+    );
+
+    const admin = await addServer();
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+  });
+
+  test('during a migration leaves a database that the next start migrates', async () => {
+    const deployment = await createDeployment();
+    const releaseLocks = await deployment.holdLocks(BLOCK_MIGRATION_SQL);
+    const killedServer = deployment.spawnProcess();
+    await deployment.waitForBlockedConnections(1);
+    await killedServer.killProcess();
+    await releaseLocks();
+
+    const { url } = await deployment.startServer();
+    expect((await registerOrganisation(url)).member.role).toBe('admin');
+  });
+
+  test('during the daily job leaves its days for the next start', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    await load.drainOutboxes();
+    const releaseLocks = await deployment.holdLocks(BLOCK_JOB_SQL);
+    const killedServer = await deployment.startServer();
+    await deployment.waitForBlockedConnections(1);
+    await killedServer.killProcess();
+    await releaseLocks();
+
+    await deployment.startServer();
+    await expect.poll(() => readTotals(admin), WAIT_OPTIONS).toEqual(sumWeights(load.savedWeights));
+  });
+});
+
+describe('terminated database connections', () => {
+  test('lose no record under load, and the same process recovers', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    for (let round = 0; round < 10; round += 1) {
+      await deployment.terminateConnections();
+      await load.waitForAcknowledgements(5);
+    }
+    const releaseLocks = await deployment.holdLocks(BLOCK_UPLOADS_SQL);
+    await deployment.waitForBlockedConnections(PHONE_COUNT);
+    await deployment.terminateConnections();
+    await releaseLocks();
+
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+    // A lost acknowledged record would show as 409, with which a phone learns of a rollback.
+    expect(deployment.proxy.statuses).toEqual(new Set([200, 503]));
+  });
+});
+
+describe('two servers at once', () => {
+  test('both start on an empty database', async () => {
+    const deployment = await createDeployment();
+    const releaseLocks = await deployment.holdLocks(BLOCK_MIGRATION_SQL);
+    const starts = Promise.all([deployment.startServer(), deployment.startServer()]);
+    await deployment.waitForBlockedConnections(2);
+    await releaseLocks();
+
+    const [first, second] = await starts;
+    const { tokens, member } = await registerOrganisation(first.url);
+    const secondSession = createApiSession(second.url, tokens.accessToken);
+    expect(await secondSession.fetchBody('GET', '/me')).toMatchObject({ member });
+  });
+
+  test('share the uploads, and one carries on when the other is killed', async () => {
+    const { deployment, server, load, addServer } = await startLoadedServer();
+    const admin = await addServer();
+    await load.waitForAcknowledgements(40);
+    await server.killProcess();
+    await load.waitForAcknowledgements(20);
+
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+    expect(deployment.proxy.statuses).toEqual(new Set([200]));
+  });
+
+  test('count each landing once when their daily jobs overlap', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    await load.drainOutboxes();
+    const releaseLocks = await deployment.holdLocks(BLOCK_JOB_SQL);
+    const servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
+    await deployment.waitForBlockedConnections(2);
+    await releaseLocks();
+    // SIGTERM waits for the job's transaction.
+    await Promise.all(servers.map((server) => server.killProcess('SIGTERM')));
+
+    expect(await readTotals(admin)).toEqual(sumWeights(load.savedWeights));
+  });
+});
