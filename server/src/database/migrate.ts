@@ -1,5 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
-import type { Database } from './connect';
+import type { Database, Queries } from './connect';
 import { ACCOUNTS_SQL } from './migrations/0001-accounts';
 import { CATALOGUE_SQL } from './migrations/0002-catalogue';
 import { RECORDS_SQL } from './migrations/0003-records';
@@ -25,7 +25,22 @@ export async function migrateDatabase({ queries }: Database): Promise<void> {
     provider: { getMigrations: async () => migrations },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  await assertNoNewerMigration(queries);
+  throw error;
+}
+
+/** Kysely refuses such a database too, but calls its migrations corrupted. */
+async function assertNoNewerMigration(queries: Queries): Promise<void> {
+  const { rows } = await sql<{ name: string }>`SELECT name FROM kysely_migration`
+    .execute(queries)
+    .catch(() => ({ rows: [] }));
+  const newerMigration = rows.find(({ name }) => !(name in MIGRATION_SQL));
+  if (!newerMigration) return;
+  throw new Error(
+    `A newer release has applied migration ${newerMigration.name}. ` +
+      'Run that release, or restore a backup from before the upgrade.',
+  );
 }
 
 function createMigration(statements: string): Migration {
