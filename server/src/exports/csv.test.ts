@@ -213,6 +213,12 @@ describe('in a spreadsheet', () => {
     expect(await readColumn('landings.csv', 'note')).toEqual(notes.map((note) => `'${note}`));
   });
 
+  test('an answer is never an error value', async () => {
+    for (const note of ['#N/A', '#DIV/0!', '#3 net'])
+      await fixture.storeRecord({ values: { fishers: 1, note } });
+    expect(await readColumn('landings.csv', 'note')).toEqual(["'#N/A", "'#DIV/0!", '#3 net']);
+  });
+
   test('a name is never a formula', async () => {
     const site = await fixture.addSite('=site');
     const species = await fixture.addSpecies('=species');

@@ -1,6 +1,7 @@
 /** PostgreSQL's COPY writes the rows, and they pass through the server as bytes. */
 import type { FieldLevel } from '@catch/domain/forms/form';
 import { to as copyTo } from 'pg-copy-streams';
+import { ERROR_VALUE_PATTERN } from './cell-values';
 import { defineTable, type Column } from './columns';
 import type { ExportSource } from './export-source';
 import { buildTableQuery } from './table-query';
@@ -10,9 +11,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 /** OWASP's list of the characters that can start a formula. The hyphen is first, for the pattern. */
 const FORMULA_PREFIXES = '-=+@\t\r\n－＝＋＠';
-/** Matches the start of a formula, but not of a negative number such as the choice code -99. */
-const FORMULA_PATTERN = `^(?!-[0-9]+(?:[.][0-9]+)?$)(?= *[${FORMULA_PREFIXES}])`;
-const SUSPECT_CODE_POINTS = Array.from(` ${FORMULA_PREFIXES}`, (prefix) => prefix.charCodeAt(0));
+/** Matches the start of a formula or an error value, but not of a number such as the code -99. */
+const FORMULA_PATTERN = `^(?!-[0-9]+(?:[.][0-9]+)?$)(?= *[${FORMULA_PREFIXES}]|${ERROR_VALUE_PATTERN})`;
+const SUSPECT_CODE_POINTS = Array.from(` #${FORMULA_PREFIXES}`, (prefix) => prefix.charCodeAt(0));
 
 export async function* generateCsv(source: ExportSource, level: FieldLevel) {
   const { decimalComma } = source.options;

@@ -1,5 +1,6 @@
 import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
+import { strFromU8, unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
@@ -20,6 +21,12 @@ async function readSheet(name: string) {
   const sheets = await readWorkbook(Buffer.from(await response.arrayBuffer()));
   const [header = [], ...rows] = sheets.find(({ sheet }) => sheet === name)!.data;
   return rows.map((row) => Object.fromEntries(header.map((key, index) => [key, row[index]])));
+}
+
+async function readLandingsXml() {
+  const response = await fixture.fetchExport('workbook.xlsx');
+  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  return strFromU8(files['xl/worksheets/sheet1.xml']!);
 }
 
 test('numbers, booleans and local dates have their own types', async () => {
@@ -45,6 +52,18 @@ test('text is kept as typed, and is never a formula', async () => {
   const notes = ['=1+1', 'two\nlines', 'Ilha de Moçambique', '<b>&amp;', '007'];
   for (const note of notes) await fixture.storeRecord({ values: { fishers: 1, note } });
   expect(await readSheet('Landings')).toMatchObject(notes.map((note) => ({ note })));
+});
+
+test('text is never an error cell', async () => {
+  const notes = ['#N/A', '#DIV/0!', '#NAME?', '#GETTING_DATA'];
+  for (const note of notes) await fixture.storeRecord({ values: { fishers: 1, note } });
+  expect(await readLandingsXml()).not.toContain('t="e"');
+  expect(await readSheet('Landings')).toMatchObject(notes.map((note) => ({ note })));
+});
+
+test("text in the form of Excel's character escape is itself escaped", async () => {
+  await fixture.storeRecord({ values: { fishers: 1, note: 'tag_x0041_' } });
+  expect(await readLandingsXml()).toContain('>tag_x005F_x0041_<');
 });
 
 test('a character that XML forbids is replaced', async () => {

@@ -1,7 +1,7 @@
 import { FIELD_LEVELS, type FieldLevel } from '@catch/domain/forms/form';
 import { writeXlsxStreamSheets, XLSX_MAX_ROWS_PER_SHEET } from 'hucre/xlsx';
 import { ProblemError } from '../http/problems';
-import { parseCell } from './cell-values';
+import { ERROR_VALUE_PATTERN, parseCell } from './cell-values';
 import { defineTable, type Column, type ColumnType, type ExportTable } from './columns';
 import type { ExportSource } from './export-source';
 import { getExportLabel, listHistoricalChoices, type HistoricalChoice } from './form-history';
@@ -27,6 +27,10 @@ const MIN_COLUMN_WIDTHS: Record<ColumnType, number> = {
 };
 /** XML forbids them and hucre writes them as they are, which makes the file unreadable. */
 const NONCHARACTER_PATTERN = /[\uFFFE\uFFFF]/g;
+/** Excel decodes _x0041_ as "A" unless its first underscore is itself encoded. */
+const ESCAPE_START_PATTERN = /_(?=x[0-9A-Fa-f]{4}_)/g;
+/** hucre writes such text as an error cell, and has no option against it. A trailing space prevents it. */
+const ERROR_TEXT_PATTERN = new RegExp(`^${ERROR_VALUE_PATTERN}`);
 const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
 
 export async function* generateWorkbook(source: ExportSource) {
@@ -79,11 +83,15 @@ function convertCell(text: string | null, type: ColumnType) {
   if (text === null) return null;
   if (type === 'date' || type === 'datetime')
     return new Date(text.replace(UTC_OFFSET_PATTERN, 'Z'));
-  return type === 'text' ? replaceNoncharacters(text) : parseCell(text, type);
+  return type === 'text' ? escapeCellText(text) : parseCell(text, type);
 }
 
-function replaceNoncharacters(text: string | null): string | null {
-  return text?.replace(NONCHARACTER_PATTERN, '\uFFFD') ?? null;
+function escapeCellText(text: string | null): string | null {
+  if (text === null) return null;
+  return text
+    .replace(NONCHARACTER_PATTERN, '\uFFFD')
+    .replace(ESCAPE_START_PATTERN, '_x005F_')
+    .replace(ERROR_TEXT_PATTERN, '$& ');
 }
 
 function buildDictionarySheet(tables: ExportTable[]): Sheet {
@@ -105,10 +113,7 @@ function buildDictionarySheet(tables: ExportTable[]): Sheet {
       { header: 'description', width: 80 },
     ],
     rows: tables.flatMap(({ level, columns }) =>
-      columns.map((column) => [
-        SHEET_NAMES[level],
-        ...describeColumn(column).map(replaceNoncharacters),
-      ]),
+      columns.map((column) => [SHEET_NAMES[level], ...describeColumn(column).map(escapeCellText)]),
     ),
   };
 }
@@ -127,7 +132,7 @@ function buildChoicesSheet(choices: HistoricalChoice[]): Sheet {
         getExportLabel(choice),
         choice.faoCode,
         choice.versions.join(', '),
-      ].map(replaceNoncharacters),
+      ].map(escapeCellText),
     ),
   };
 }
