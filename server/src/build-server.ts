@@ -12,7 +12,7 @@ import { LOG_SERIALIZERS } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { ProblemError } from './http/problems';
 import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/request-bodies';
-import { createValidatorCompiler } from './http/validation';
+import { createValidatorCompiler, ignoreEmptyQueryParameters } from './http/validation';
 import { registerPages } from './pages/routes';
 import { registerRoutes } from './routes';
 import type { ServerServices } from './services';
@@ -47,6 +47,7 @@ export async function buildServer(
     throw new ProblemError('not_found');
   });
   acceptJsonBodies(server);
+  ignoreEmptyQueryParameters(server);
   closeConnectionsWhenDrained(server);
 
   await server.register(cors, { delegator: getCorsOptions });

@@ -1,6 +1,6 @@
 import { Ajv, type Options } from 'ajv';
 import addFormats from 'ajv-formats';
-import type { FastifySchemaCompiler } from 'fastify';
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
 
 /** The built-in format also accepts a "urn:uuid:" prefix, which PostgreSQL does not. */
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
@@ -16,4 +16,12 @@ export function createValidatorCompiler(): FastifySchemaCompiler<object> {
   const bodyAjv = createAjv();
   const urlAjv = createAjv({ coerceTypes: 'array' });
   return ({ schema, httpPart }) => (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema);
+}
+
+/** Reads `?from=&to=` as no filter, which is how forms and URL templates send an unset one. */
+export function ignoreEmptyQueryParameters(server: FastifyInstance): void {
+  server.addHook<{ Querystring: Record<string, unknown> }>('preValidation', async (request) => {
+    const parameters = Object.entries(request.query).filter(([, value]) => value !== '');
+    request.query = Object.fromEntries(parameters);
+  });
 }
