@@ -1,4 +1,4 @@
-/** Real server processes, killed and disconnected under load from real clients. */
+/** Processes of the production build, killed and disconnected under load from real clients. */
 import {
   createApiSession,
   registerOrganisation,
@@ -6,6 +6,7 @@ import {
 } from '@catch/dev/testing/api-session';
 import { listWeights } from '@catch/dev/testing/client-fixture';
 import { createDeployment, WAIT_OPTIONS } from '@catch/dev/testing/deployment';
+import { buildServerBundle } from '@catch/dev/testing/server-process';
 import { PHONE_COUNT, startUploadLoad } from '@catch/dev/testing/upload-load';
 import {
   listServerRecords,
@@ -13,9 +14,9 @@ import {
   readTotals,
   sumWeights,
 } from '@catch/dev/testing/weight-form';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
-// A test starts up to three processes, each of which compiles the server.
+// A test starts up to three processes in turn.
 vi.setConfig({ testTimeout: 180_000 });
 
 const BLOCK_UPLOADS_SQL = 'LOCK records IN SHARE MODE';
@@ -23,6 +24,8 @@ const BLOCK_UPLOADS_SQL = 'LOCK records IN SHARE MODE';
 const BLOCK_JOB_SQL = 'LOCK length_totals IN SHARE MODE';
 /** A migration creates this table after others have run in the same transaction. */
 const BLOCK_MIGRATION_SQL = 'CREATE TABLE records ()';
+
+beforeAll(buildServerBundle);
 
 async function startLoadedServer() {
   const deployment = await createDeployment();

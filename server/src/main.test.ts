@@ -12,7 +12,7 @@ afterAll(inbox.stop);
 
 function startServer(settings = {}) {
   const server = spawnServer({ DATABASE_URL: database.url, SMTP_URL: inbox.smtpUrl, ...settings });
-  onTestFinished(async () => void (await server.killProcess()));
+  onTestFinished(() => server.killProcess());
   return server;
 }
 
@@ -23,7 +23,7 @@ test('a weak setting stops the server with one line that names it', async () => 
 });
 
 test('SIGTERM lets an open request finish, and then the server exits', async () => {
-  const { waitForUrl, waitForLog, killProcess } = startServer();
+  const { waitForUrl, waitForLog, killProcess, exitCode } = startServer();
   const serverUrl = await waitForUrl();
   const registration = request(`${serverUrl}/auth/register`, {
     method: 'POST',
@@ -32,7 +32,7 @@ test('SIGTERM lets an open request finish, and then the server exits', async () 
   registration.write('{"email":"amina@example.org",');
   await waitForLog(/auth\/register/);
 
-  const exitCode = killProcess('SIGTERM');
+  void killProcess('SIGTERM');
   await waitForLog(/Finishing open requests/);
   registration.end('"password":"correct horse battery"}');
 

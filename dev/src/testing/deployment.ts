@@ -4,7 +4,7 @@ import { connectDatabase } from '@catch/server/database/connect';
 import { onTestFinished, vi } from 'vitest';
 import { startMailInbox } from '../mail-inbox';
 import { createTemporaryDatabase } from '../postgres';
-import { spawnServer } from './server-process';
+import { BUNDLE_ARGUMENTS, spawnServer } from './server-process';
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
@@ -14,20 +14,22 @@ const APPLICATION_NAME = 'catch-server-under-test';
 const SERVER_CONNECTIONS_SQL = `pg_stat_activity
   WHERE datname = current_database() AND application_name = '${APPLICATION_NAME}'`;
 
+/** Call `buildServerBundle` first. */
 export async function createDeployment() {
   const database = await createTemporaryDatabase();
   onTestFinished(() => database.drop());
   const inbox = await startMailInbox();
   onTestFinished(inbox.stop);
   const proxy = createProxy();
+  const settings = {
+    DATABASE_URL: database.url,
+    SMTP_URL: inbox.smtpUrl,
+    PGAPPNAME: APPLICATION_NAME,
+  };
 
   function spawnProcess() {
-    const server = spawnServer({
-      DATABASE_URL: database.url,
-      SMTP_URL: inbox.smtpUrl,
-      PGAPPNAME: APPLICATION_NAME,
-    });
-    onTestFinished(async () => void (await server.killProcess()));
+    const server = spawnServer(settings, BUNDLE_ARGUMENTS);
+    onTestFinished(() => server.killProcess());
     return server;
   }
 

@@ -1,11 +1,14 @@
 /** The production entry point in a process of its own. */
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { TEST_SETTINGS } from './test-server';
 
-const SOURCE_ENTRY_PATH = fileURLToPath(new URL('../../../server/src/main.ts', import.meta.url));
+const SERVER_DIRECTORY = fileURLToPath(new URL('../../../server', import.meta.url));
+const SOURCE_ARGUMENTS = ['--import', 'tsx', join(SERVER_DIRECTORY, 'src/main.ts')];
+export const BUNDLE_ARGUMENTS = [join(SERVER_DIRECTORY, 'dist/main.js')];
 
 const DEFAULT_SETTINGS = {
   AUTH_SECRET: TEST_SETTINGS.authSecret,
@@ -18,11 +21,12 @@ const DEFAULT_SETTINGS = {
 export type ProcessSettings = { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>;
 export type ServerProcess = ReturnType<typeof spawnServer>;
 
+export function buildServerBundle(): void {
+  execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
+}
+
 /** The caller must call `killProcess`. By default `nodeArguments` run the TypeScript source. */
-export function spawnServer(
-  settings: ProcessSettings,
-  nodeArguments = ['--import', 'tsx', SOURCE_ENTRY_PATH],
-) {
+export function spawnServer(settings: ProcessSettings, nodeArguments = SOURCE_ARGUMENTS) {
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...DEFAULT_SETTINGS, ...settings },
   });
@@ -41,10 +45,10 @@ export function spawnServer(
     }
   }
 
-  /** Sends `signal`, and returns the exit code once the process has ended. */
-  function killProcess(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
+  /** Sends `signal`, and resolves once the process has ended. */
+  async function killProcess(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
     child.kill(signal);
-    return exitCode;
+    await exitCode;
   }
 
   const waitForUrl = () => waitForLog(/http:\/\/127\.0\.0\.1:\d+(?=\D)/);
