@@ -5,6 +5,10 @@ import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The operating system's default would notice a vanished database only after two hours. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
+/** PostgreSQL then frees the locks of a server that froze or lost power within a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export type Queries = Kysely<Tables>;
 
@@ -29,6 +33,8 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: '-c jit=off -c timezone=UTC',
     types: createTypeParsers(),
   });

@@ -20,7 +20,12 @@ export async function withExportSource(
   { options, signal }: { options: ExportOptions; signal: AbortSignal },
   read: (source: ExportSource) => Promise<void>,
 ): Promise<void> {
-  const connection = new pg.Client({ ...database.pool.options, application_name: 'catch-export' });
+  const connection = new pg.Client({
+    ...database.pool.options,
+    application_name: 'catch-export',
+    // The transaction idles while a slow reader catches up, and it locks no row.
+    idle_in_transaction_session_timeout: 0,
+  });
   // An unhandled 'error' would end the process. The running or next query rejects separately.
   connection.on('error', () => {});
   await connection.connect();

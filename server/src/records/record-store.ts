@@ -58,9 +58,11 @@ export class ConcurrentInsertError extends ProblemError {
 /** Serialises the writers of one author's records, so that revisions commit in sequence. */
 export async function lockAuthor(
   transaction: Queries,
-  { memberId }: Pick<Author, 'memberId'>,
+  { orgId, memberId }: Pick<Author, 'orgId' | 'memberId'>,
 ): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${memberId}, 0))`.execute(transaction);
+  // An admin can choose a member's id, so it is unique only within the organisation.
+  const lockName = orgId + memberId;
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
 }
 
 /** Returns the rows that have `ids`, and some that `contents` may duplicate. */
