@@ -16,10 +16,10 @@ afterAll(server.stop);
 const admin = await registerOrganisation(server.url);
 
 /** Sends the request as a local TLS proxy would forward it from `address`. */
-function postFrom(address: string, path: string, body: object): Promise<Response> {
+function postFrom(address: string, path: string, body: object, headers = {}): Promise<Response> {
   return fetch(server.url + path, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', 'x-forwarded-for': address },
+    headers: { 'content-type': 'application/json', 'x-forwarded-for': address, ...headers },
     body: JSON.stringify(body),
   });
 }
@@ -96,6 +96,17 @@ test('invitations to one member are limited', async () => {
   const counts = await countStatuses(maxCount + 1, () =>
     admin.sendRequest('POST', '/members', invitation),
   );
+  expect(counts).toEqual({ 201: maxCount, 429: 1 });
+});
+
+test('invitations from one address are limited across organisations', async () => {
+  const { maxCount } = RATE_LIMITS.invitationsByAddress;
+  const admins = await Promise.all([1, 2, 3].map(() => registerOrganisation(server.url)));
+  const counts = await countStatuses(maxCount + 1, (index) => {
+    const authorization = `Bearer ${admins[index % admins.length]!.tokens.accessToken}`;
+    const invitation = { email: createEmailAddress(), role: 'monitor' };
+    return postFrom('192.0.2.200', '/members', invitation, { authorization });
+  });
   expect(counts).toEqual({ 201: maxCount, 429: 1 });
 });
 

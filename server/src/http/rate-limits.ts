@@ -17,6 +17,8 @@ export const RATE_LIMITS = {
   resetsByEmail: { maxCount: 5, windowSeconds: 3600 },
   invitationsByMember: { maxCount: 10, windowSeconds: 3600 },
   invitationsByOrganisation: { maxCount: 200, windowSeconds: 3600 },
+  // Anyone can register organisations, each of which would have a limit of its own.
+  invitationsByAddress: { maxCount: 400, windowSeconds: 3600 },
 };
 
 export function createRateLimiter(

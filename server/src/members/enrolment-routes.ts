@@ -7,11 +7,12 @@ import {
   NewMonitors,
   type Member,
 } from '@catch/domain/api/members';
+import type { FastifyRequest } from 'fastify';
 import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
-import { createRateLimiter } from '../http/rate-limits';
+import { createRateLimiter, getAddressKey } from '../http/rate-limits';
 import type { ServerServices } from '../services';
 import { addMonitors, issueNewCard } from './cards';
 import { sendInvitation, upsertInvitedMember } from './invitations';
@@ -21,10 +22,12 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
   const { queries } = services.database;
   const organisationMails = createRateLimiter(services.settings, 'invitationsByOrganisation');
   const memberMails = createRateLimiter(services.settings, 'invitationsByMember');
+  const addressMails = createRateLimiter(services.settings, 'invitationsByAddress');
 
-  async function sendLimitedInvitation(member: Member): Promise<void> {
-    await memberMails.countAttempt(member.id);
+  async function sendLimitedInvitation(request: FastifyRequest, member: Member): Promise<void> {
+    await memberMails.countAttempt(member.orgId + member.id);
     await organisationMails.countAttempt(member.orgId);
+    await addressMails.countAttempt(getAddressKey(request));
     await sendInvitation(services, member);
   }
 
@@ -49,7 +52,7 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
           role,
           language,
         });
-        await sendLimitedInvitation(member);
+        await sendLimitedInvitation(request, member);
         return reply.status(201).send(member);
       }
       if (role === 'admin') throw new ProblemError('email_required');
@@ -113,7 +116,7 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
     async (request, reply) => {
       const { orgId } = getCallerMember(request);
       const member = await readMember(queries, { orgId, memberId: request.params.id });
-      await sendLimitedInvitation(member);
+      await sendLimitedInvitation(request, member);
       return reply.status(204).send(null);
     },
   );
