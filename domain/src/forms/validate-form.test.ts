@@ -48,6 +48,7 @@ describe('a field', () => {
     ['price in another currency', { key: 'price', type: 'decimal', unit: 'USD' }, 'fixed_unit'],
     ['a negative count', { ...COUNT, min: -1 }, 'fixed_min'],
     ['weight up to 6000', { key: 'weight', type: 'decimal', max: 6000 }, 'fixed_max'],
+    ['a price that overflows totals', { key: 'price', type: 'decimal', max: 1e308 }, 'fixed_max'],
     ['a length without a line', { key: 'length', type: 'decimal' }, 'no_line_field'],
   ])('is refused for %s', (_, field, code) => {
     expect(findProblems([field])).toMatchObject([{ field: field.key, code }]);

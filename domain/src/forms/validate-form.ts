@@ -1,5 +1,5 @@
 /** Decides whether a form can be published. The editor and the server both run this. */
-import { getNumberRange } from '../records/validate-answer';
+import { getNumberRange, MAX_NUMBER_MAGNITUDE } from '../records/validate-answer';
 import { getFixedField, type FixedField } from './fixed-fields';
 import { hasChoices, type FieldDef } from './form';
 import { createFormProblem, type FormProblem } from './form-problem';
@@ -102,7 +102,9 @@ function validateMeaning(
 
 function validateRange(field: FieldDef, fixedField: FixedField | undefined): FormProblem[] {
   if (field.type !== 'integer' && field.type !== 'decimal') return [];
-  const { min: fixedMin, max: fixedMax } = fixedField ?? {};
+  const fixedMin = fixedField?.min;
+  // Totals multiply and sum the fixed fields, and would overflow a double without a bound.
+  const fixedMax = fixedField && (fixedField.max ?? MAX_NUMBER_MAGNITUDE);
   const { min, max } = getNumberRange({
     ...field,
     min: field.min ?? fixedMin,
