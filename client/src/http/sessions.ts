@@ -52,21 +52,26 @@ export function createSessions(store: Store, secrets: SecretStore, transport: Tr
   }
 
   async function requireTokens(profileId: string): Promise<Tokens> {
-    const tokens = await readTokens(profileId);
-    if (tokens) return tokens;
+    return (await readTokens(profileId)) ?? expireSession(profileId);
+  }
+
+  async function expireSession(profileId: string): Promise<never> {
     await setSessionState(profileId, 'expired');
     throw new ClientError('session_expired', `Profile ${profileId} has no valid tokens.`);
   }
 
-  /** Replaces `staleTokens`, or deletes them if the server refuses their refresh token. */
+  /**
+   * Replaces `staleTokens`. If the server refuses them they are kept, because a server that
+   * started on an empty database accepts them again once its backup is restored.
+   */
   async function refreshTokens(profileId: string, staleTokens: Tokens): Promise<void> {
     const sendRequest = transport.createSender(getProfile(store, profileId).serverUrl);
     const freshTokens = await fetchFreshTokens(sendRequest, staleTokens);
     await enqueue(async () => {
       if (cachedTokens.get(profileId) !== staleTokens) return;
+      if (!freshTokens) return expireSession(profileId);
       // Refresh tokens do not rotate, so a failed write only costs a refresh at the next launch.
-      if (freshTokens) await writeTokens(profileId, freshTokens).catch(() => undefined);
-      else await deleteTokens(profileId);
+      await writeTokens(profileId, freshTokens).catch(() => undefined);
     });
   }
 
