@@ -5,6 +5,7 @@ import { getServerUrl } from '../device';
 import { normaliseServerUrl } from '../http/server-url';
 import { createSerialQueue } from '../serial-queue';
 import {
+  findActiveProfile,
   getActiveProfile,
   getProfile,
   updateDeviceSettings,
@@ -26,7 +27,10 @@ export function createAccountCommands(
   const enqueueSignIn = createSerialQueue();
   const enqueueUnlock = createSerialQueue();
 
-  function resolveServerUrl(serverUrl = getServerUrl(context)): string {
+  /** A member who signs in again must not send their password to another member's server. */
+  function resolveServerUrl(linkedServerUrl?: string): string {
+    const serverUrl =
+      linkedServerUrl ?? findActiveProfile(store)?.serverUrl ?? getServerUrl(context);
     return normaliseServerUrl(serverUrl, services.settings.allowsPlainHttp);
   }
 

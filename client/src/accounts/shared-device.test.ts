@@ -1,4 +1,4 @@
-import { issueCard } from '@catch/dev/testing/api-session';
+import { issueCard, registerOrganisation, TEST_PASSWORD } from '@catch/dev/testing/api-session';
 import { startByteCountingRelay } from '@catch/dev/testing/byte-counting-relay';
 import {
   enrolOnPhone,
@@ -13,11 +13,11 @@ import {
 } from '@catch/dev/testing/client-fixture';
 import { dropRequest, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { listServerRecords } from '@catch/dev/testing/weight-form';
-import type { Membership } from '@catch/domain/api/members';
+import type { Membership, MemberWithCard } from '@catch/domain/api/members';
 import { DAY_MS, SECOND_MS } from '@catch/domain/time';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-const { setUpMonitor, getServer } = createClientFixture();
+const { setUpMonitor, openPhone, getAdmin, getServer } = createClientFixture();
 
 const PIN = '1234';
 
@@ -74,6 +74,30 @@ describe('several members', () => {
     expect(new Set(uploads.map(({ url }) => new URL(url).origin))).toEqual(
       new Set([getServer().url]),
     );
+  });
+
+  test("another organisation's card with a member's id does not receive their records", async () => {
+    const { phone, profile } = await setUpMonitor();
+    await sendLanding(phone, 12);
+    const outsider = await registerOrganisation(getServer().url);
+    const [card] = await outsider.fetchBody<MemberWithCard[]>('POST', '/members:batch', {
+      monitors: [{ id: profile.member.id, displayName: 'Amina' }],
+    });
+    await phone.client.accounts.redeemCode({ code: card!.code });
+    await phone.client.sync.syncNow();
+    expect(await outsider.fetchBody('GET', '/held-records')).toEqual([]);
+    expect(listRecords(phone)).toEqual([]);
+  });
+
+  test("signing in again sends the password only to the member's own server", async () => {
+    const credentials = { email: getAdmin().member.email!, password: TEST_PASSWORD };
+    const { client, link } = await openPhone();
+    await client.accounts.signIn(credentials);
+    const otherServer = await startByteCountingRelay(getServer().url);
+    onTestFinished(() => otherServer.stop());
+    await client.device.setServerUrl(otherServer.url);
+    await client.accounts.signIn(credentials);
+    expect(link.requests.map(({ url }) => new URL(url).origin)).not.toContain(otherServer.url);
   });
 
   test('each keeps their language', async () => {

@@ -100,8 +100,8 @@ async function openProfile(context: ClientContext, serverUrl: string, tokens: To
     sendRequest({ method: 'GET', path: '/sync', isReply: isSyncManifest }),
   );
   const { member, organisation, authorProof } = await sendRequest(MEMBERSHIP_REQUEST);
-  // With the address in the id, another server cannot claim a profile by naming its member.
-  const profileId = deriveId(serverUrl, member.id);
+  // Neither another server nor another organisation can claim a profile by using its member's id.
+  const profileId = deriveId(serverUrl, organisation.id, member.id);
 
   const downloadContext = { store, profileId, sendRequest };
   await Promise.all([
