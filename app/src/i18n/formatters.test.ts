@@ -1,5 +1,5 @@
 import type { Language } from '@catch/domain/languages';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createI18n, loadLanguage } from './create-i18n';
 import { createFormatters } from './formatters';
 
@@ -64,6 +64,16 @@ describe('formatDate', () => {
     const { formatDate } = await loadFormatters(language);
     expect(formatDate('2026-08-05')).toBe(expected);
   });
+
+  it.each(['America/Bogota', 'Africa/Nairobi'])(
+    'keeps the date on a device in %s',
+    async (zone) => {
+      vi.stubEnv('TZ', zone);
+      onTestFinished(() => void vi.unstubAllEnvs());
+      const { formatDate } = await loadFormatters('en');
+      expect(formatDate('2026-03-10')).toBe('10 Mar 2026');
+    },
+  );
 
   it('does not apply the UTC offset to a calendar date', async () => {
     const { formatDate } = await loadFormatters('en', -600);

@@ -10,7 +10,7 @@ import { createField } from '@catch/dev/testing/entry-forms';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { publishWeightForm } from '@catch/dev/testing/weight-form';
 import { describe, expect, it } from 'vitest';
-import { addLine } from './answering';
+import { addLine, setAnswer } from './answering';
 import {
   resumeEntry,
   startEditEntry,
@@ -125,6 +125,26 @@ it('parks no edit that changed nothing', async () => {
   session.updateDraft((draft) => ({ ...draft, step: { kind: 'time' } }));
   await session.parkDraft();
   expect(listDrafts(phone)).toEqual([]);
+});
+
+it('edits a rejected record with its own form after two newer ones, and sends it', async () => {
+  const { admin, phone } = await setUpMonitor();
+  const { id } = await saveOffline(phone, 7);
+  const sql = `UPDATE records SET body = replace(body, '"weight":7', '"weight":-7')`;
+  await phone.sql.runTransaction([{ sql }]);
+  await phone.restartApp();
+  for (const key of ['skipper', 'buyer']) {
+    await publishWeightForm(admin, [createField(key, { icon: 'note', required: true })]);
+    await reconnect(phone);
+  }
+  expect(listStatuses(phone)).toEqual(['rejected']);
+
+  const entry = await startEditEntry(phone.client, id);
+  const step = { kind: 'field', key: 'weight', lineId: getDraft(entry).lines[0]!.id } as const;
+  entry.session.updateDraft((draft) => setAnswer(draft, step, 7));
+  await saveEntry(phone, entry);
+  await phone.client.sync.syncNow();
+  expect(listStatuses(phone)).toEqual(['sent']);
 });
 
 it('refuses to edit a sent record', async () => {

@@ -29,6 +29,13 @@ const INVENTED_TAXON: Taxon = {
 };
 
 describe('saving', () => {
+  test('a record of 00:20 local time, still yesterday in UTC, is accepted by both ends', async () => {
+    getServer().clock.setTime('2027-03-11T00:20:00+03:00');
+    const { phone } = await setUpMonitor();
+    await sendLanding(phone, 12);
+    expect(listStatuses(phone)).toEqual(['sent']);
+  });
+
   test('three Saves at once give one record', async () => {
     const { admin, phone } = await setUpMonitor();
     const input = buildLanding(phone.client, 12);

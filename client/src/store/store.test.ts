@@ -10,7 +10,7 @@ import {
 } from '@catch/dev/testing/client-fixture';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { buildLanding, listServerRecords } from '@catch/dev/testing/weight-form';
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { openClient } from '../open-client';
@@ -20,6 +20,25 @@ const { setUpMonitor } = createClientFixture();
 
 function runSql(phone: TestClient, sql: string, ...params: SqlValue[]): Promise<void> {
   return phone.sql.runTransaction([{ sql, params }]);
+}
+
+/** Copies the store's only record under the ids 2, 3, …, and restarts the app. */
+async function copyRecord(phone: TestClient, id: string, copyCount: number): Promise<void> {
+  await runSql(
+    phone,
+    `WITH RECURSIVE copies(number) AS (SELECT 2 UNION ALL SELECT number + 1 FROM copies LIMIT ?)
+     INSERT INTO records
+     SELECT profile_id, number, category, occurred_ms, tally_kg, replace(body, ?, number)
+     FROM records, copies`,
+    copyCount,
+    id,
+  );
+  await phone.restartApp();
+}
+
+async function countWrittenRows({ sql }: TestClient): Promise<number> {
+  const [row] = await sql.queryRows({ sql: 'SELECT total_changes() AS row_count' });
+  return Number(row?.row_count);
 }
 
 function readAllRows({ sql }: TestClient) {
@@ -73,21 +92,26 @@ describe('launching', () => {
   test('of 10,000 sent records one page is loaded, and the rest on demand', async () => {
     const { phone } = await setUpMonitor();
     const { id } = await sendLanding(phone, 1);
-    await runSql(
-      phone,
-      `WITH RECURSIVE copies(number) AS (SELECT 2 UNION ALL SELECT number + 1 FROM copies LIMIT 9999)
-       INSERT INTO records
-       SELECT profile_id, number, category, occurred_ms, tally_kg, replace(body, ?, number)
-       FROM records, copies`,
-      id,
-    );
-    await phone.restartApp();
+    await copyRecord(phone, id, 9999);
     expect(listRecords(phone)).toHaveLength(50);
     await phone.client.records.loadMoreRecords();
     expect(listRecords(phone)).toHaveLength(100);
     expect(await phone.client.records.findRecord('2')).toMatchObject({ status: 'sent' });
     expect((await phone.client.records.getTallies()).today.recordCount).toBe(10_000);
   });
+});
+
+test('a Save during a sync of 2,000 pending records writes one row', async () => {
+  const { phone } = await setUpMonitor();
+  await copyRecord(phone, (await saveOffline(phone, 1)).id, 1999);
+  const heldReply = phone.link.holdNextReply(UPLOAD_ROUTE);
+  phone.link.setOnline(true);
+  await heldReply;
+
+  const countBefore = await countWrittenRows(phone);
+  await phone.client.records.saveRecord(buildLanding(phone.client, 2));
+  expect(await countWrittenRows(phone)).toBe(countBefore + 1);
+  expect(getSyncStatus(phone)).toMatchObject({ isSyncing: true, pendingCount: 2001 });
 });
 
 describe('an unreadable row', () => {

@@ -6,6 +6,8 @@ import { createTestDevice } from '@catch/dev/testing/test-client';
 import { listServerRecords } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { resumeEntry } from '../entry/open-entry';
+import { buildRecordInput } from '../entry/record-input';
 import { openClient } from '../open-client';
 
 const { getAdmin, getServer } = createClientFixture();
@@ -53,6 +55,14 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('%s', (fileName) => {
     expect(listWeights(views.records.getSnapshot().records)).toEqual([1, 2, 3, 10]);
     expect(views.drafts.getSnapshot()).toHaveLength(1);
     expect(views.syncStatus.getSnapshot()).toMatchObject({ pendingCount: 3, unreadableCount: 0 });
+  });
+
+  test('resumes its draft, which can then be saved', async () => {
+    const { client } = await openDump(dump);
+    const { form, session } = resumeEntry(client, client.views.drafts.getSnapshot()[0]?.id)!;
+    const options = { clock: client.device.readClock(), isUnusual: false };
+    await client.records.saveRecord(buildRecordInput(form, session.getSnapshot().draft, options));
+    expect(client.views.syncStatus.getSnapshot().pendingCount).toBe(4);
   });
 
   test('uploads every record that the server lacks', async () => {

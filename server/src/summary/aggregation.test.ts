@@ -1,7 +1,7 @@
 import { registerOrganisation } from '@catch/dev/testing/api-session';
 import { buildLanding, createSurvey, runDailyJob, type Survey } from '@catch/dev/testing/survey';
 import { test } from '@catch/dev/testing/survey-test';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 const DATE = '2024-03-10';
 
@@ -72,6 +72,17 @@ describe('counting', () => {
       [DATE, 2, 6],
     ]);
   });
+
+  test.for(['America/Bogota', 'Africa/Nairobi'])(
+    'a total keeps its date on a server in %s',
+    async (zone, { server, survey, onTestFinished }) => {
+      vi.stubEnv('TZ', zone);
+      onTestFinished(() => void vi.unstubAllEnvs());
+      await survey.uploadLandings([buildLanding(DATE, 5)]);
+      await runDailyJob(server, DATE);
+      expect(await readDays(survey)).toEqual([[DATE, 1, 5]]);
+    },
+  );
 
   test('a possible duplicate counts', async ({ server, survey }) => {
     await survey.uploadLandings([buildLanding(DATE, 5), buildLanding(DATE, 5)]);
