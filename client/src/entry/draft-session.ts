@@ -12,8 +12,8 @@ export interface DraftSessionState {
   isChanged: boolean;
   /** Discarding the draft would lose something that the monitor entered. */
   hasContent: boolean;
-  /** `closing` and `closed` ignore changes, which would bring a saved draft back. */
-  phase: 'open' | 'closing' | 'closed';
+  /** Only `open` accepts changes, which would restore a saved draft. `parked` still accepts a fix. */
+  phase: 'open' | 'closing' | 'parked' | 'closed';
   /** The failure of the latest write. `draft` keeps every answer, so a retry loses nothing. */
   error?: unknown;
 }
@@ -58,17 +58,20 @@ export function createDraftSession(
   }
 
   function replaceDraft(draft: Draft, isChanged: boolean) {
-    if (getSnapshot().phase !== 'open' || draft === getSnapshot().draft) return;
+    if (draft === getSnapshot().draft) return;
     setState({ draft, isChanged, hasContent: hasContent(draft) });
     if (isChanged) store.saveDraft(draft).then(() => setError(undefined), setError);
   }
 
-  async function closeSession(write: () => Promise<void>): Promise<boolean> {
+  async function closeSession(
+    write: () => Promise<void>,
+    phase: 'parked' | 'closed' = 'closed',
+  ): Promise<boolean> {
     if (getSnapshot().phase !== 'open') return false;
     setState({ phase: 'closing' });
     try {
       await write();
-      setState({ phase: 'closed', error: undefined });
+      setState({ phase, error: undefined });
       return true;
     } catch (error) {
       setState({ phase: 'open', error });
@@ -86,16 +89,22 @@ export function createDraftSession(
   return {
     getSnapshot,
     subscribe,
-    updateDraft: (update) => replaceDraft(update(getSnapshot().draft), true),
+    updateDraft(update) {
+      const { draft, phase } = getSnapshot();
+      if (phase === 'open') replaceDraft(update(draft), true);
+    },
     acceptFix(fix) {
-      const { draft, isChanged } = getSnapshot();
+      const { draft, isChanged, phase } = getSnapshot();
+      if (phase !== 'open' && phase !== 'parked') return;
       const position = improvePosition(draft.position, fix);
       if (position !== draft.position) replaceDraft({ ...draft, position }, isChanged);
     },
     saveRecord: (input) => closeSession(() => store.saveRecord(input)),
     parkDraft() {
       const { draft } = getSnapshot();
-      return hasContent(draft) ? closeSession(() => store.saveDraft(draft)) : discardDraft();
+      return hasContent(draft)
+        ? closeSession(() => store.saveDraft(draft), 'parked')
+        : discardDraft();
     },
     discardDraft,
   };

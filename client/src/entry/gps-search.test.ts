@@ -1,6 +1,7 @@
 import { DRAFT_OPTIONS } from '@catch/dev/testing/draft-driver';
 import { DAY_MS, formatInstant, HOUR_MS, SECOND_MS } from '@catch/domain/time';
 import { describe, expect, it } from 'vitest';
+import type { StoredDraft } from '../model';
 import { createDraft } from './create-draft';
 import type { Draft } from './draft';
 import { createDraftSession } from './draft-session';
@@ -9,7 +10,6 @@ import { createGpsSearch, type GpsServices } from './gps-search';
 
 const START_MS = DRAFT_OPTIONS.clock.nowMs;
 const ignoreWrite = async () => {};
-const STORE = { saveDraft: ignoreWrite, discardDraft: ignoreWrite, saveRecord: ignoreWrite };
 
 function startSearch({
   draft = {},
@@ -18,9 +18,17 @@ function startSearch({
   let nowMs = START_MS;
   let timer: { dueMs: number; callback: () => void } | undefined;
   let listeners: Parameters<GpsServices['watchPosition']> | undefined;
-  const session = createDraftSession(STORE, { ...createDraft(DRAFT_OPTIONS), ...draft });
+  const storedDrafts = new Map<string, Draft>();
+  const store = {
+    saveDraft: async (stored: StoredDraft) => void storedDrafts.set(stored.id, stored as Draft),
+    discardDraft: ignoreWrite,
+    saveRecord: ignoreWrite,
+  };
+  const initialDraft = { ...createDraft(DRAFT_OPTIONS), values: { fishers: 2 }, ...draft };
+  const session = createDraftSession(store, initialDraft, true);
   const services: GpsServices = {
     readClock: () => ({ nowMs, deviceMs: nowMs + clockErrorMs, isSuspect: false }),
+    hasDraft: (draftId) => storedDrafts.has(draftId),
     startTimer(delayMs, callback) {
       timer = { dueMs: nowMs + delayMs, callback };
       return () => (timer = undefined);
@@ -31,9 +39,18 @@ function startSearch({
     },
   };
   const search = createGpsSearch(services, session);
-  search.startSearch();
+  const detachSearch = search.attachSearch();
+  const getStoredDraft = () => storedDrafts.get(initialDraft.id);
 
   return {
+    getStoredDraft,
+    discardDraft: session.discardDraft,
+    parkDraft: () => session.parkDraft().then(detachSearch),
+    resumeDraft() {
+      const resumedSession = createDraftSession(store, getStoredDraft()!, true);
+      createGpsSearch(services, resumedSession).attachSearch();
+    },
+    switchMember: () => storedDrafts.clear(),
     getState: search.getSnapshot,
     getPosition: () => session.getSnapshot().draft.position,
     isWatching: () => listeners !== undefined,
@@ -124,5 +141,53 @@ describe('GPS search', () => {
     const gps = startSearch({ draft: { position, capturedAt: formatInstant(START_MS) } });
     gps.sendFix({ accuracyM: 5 });
     expect(gps.getPosition()).toEqual(position);
+  });
+});
+
+it('stops watching when the draft is discarded', async () => {
+  const gps = startSearch();
+  await gps.discardDraft();
+  expect(gps.isWatching()).toBe(false);
+});
+
+describe('a draft that is parked before its fix', () => {
+  it('stores a fix that arrives before the timeout', async () => {
+    const gps = startSearch();
+    await gps.parkDraft();
+    gps.advanceTime(20 * SECOND_MS);
+    gps.sendFix({ lat: -4 });
+    expect(gps.getStoredDraft()?.position.lat).toBe(-4);
+  });
+
+  it('searches again when it is resumed soon', async () => {
+    const gps = startSearch();
+    await gps.parkDraft();
+    gps.advanceTime(90 * SECOND_MS);
+    gps.resumeDraft();
+    gps.sendFix({ lat: -4 });
+    expect(gps.getStoredDraft()?.position.lat).toBe(-4);
+  });
+
+  it('does not search when it is resumed an hour later', async () => {
+    const gps = startSearch();
+    await gps.parkDraft();
+    gps.advanceTime(HOUR_MS);
+    gps.resumeDraft();
+    expect(gps.isWatching()).toBe(false);
+  });
+
+  it('ends its first search when it is resumed', async () => {
+    const gps = startSearch();
+    await gps.parkDraft();
+    gps.resumeDraft();
+    expect(gps.getState().deadlineMs).toBeUndefined();
+  });
+
+  it('is not copied to the next member by a late fix', async () => {
+    const gps = startSearch();
+    await gps.parkDraft();
+    gps.switchMember();
+    gps.sendFix({});
+    expect(gps.getStoredDraft()).toBeUndefined();
   });
 });

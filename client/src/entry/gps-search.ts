@@ -19,7 +19,11 @@ export interface GpsSearchState {
 
 export interface GpsSearch extends View<GpsSearchState> {
   startSearch: () => void;
-  stopSearch: () => void;
+  /**
+   * Called when the draft appears on screen: searches if it still needs a fix. The result is called
+   * when the draft leaves the screen. The search of a parked draft then runs to its timeout.
+   */
+  attachSearch: () => Unsubscribe;
 }
 
 export interface GpsServices extends Pick<Device, 'readClock'>, Pick<DeviceClock, 'startTimer'> {
@@ -27,12 +31,19 @@ export interface GpsServices extends Pick<Device, 'readClock'>, Pick<DeviceClock
     onFix: (fix: LocationFix) => void,
     onFailure: (reason: 'denied' | 'unavailable') => void,
   ): Unsubscribe;
+  /** Whether the active member has the stored draft `draftId`. */
+  hasDraft(draftId: string): boolean;
 }
+
+/** Stops the running search of a draft id, so that a parked session never writes over a resumed one. */
+const stopCallbacks = new Map<string, () => void>();
 
 export function createGpsSearch(services: GpsServices, session: DraftSession): GpsSearch {
   const { setSnapshot, ...view } = createObservable<GpsSearchState>({});
   const cleanups: (() => void)[] = [];
   const getDraft = () => session.getSnapshot().draft;
+  const getPhase = () => session.getSnapshot().phase;
+  const draftId = getDraft().id;
 
   function stopSearch() {
     for (const cleanup of cleanups.splice(0)) cleanup();
@@ -43,6 +54,8 @@ export function createGpsSearch(services: GpsServices, session: DraftSession): G
     const clock = services.readClock();
     // Timers pause while the app is suspended, so a fix can arrive long after the timeout.
     if (!canCapturePosition(getDraft(), clock.nowMs)) return stopSearch();
+    // After a switch of member, the write would copy the draft to the other member.
+    if (getPhase() === 'parked' && !services.hasDraft(draftId)) return stopSearch();
     if (!isFreshFix(fix, clock)) return;
     session.acceptFix(fix);
     if ((getDraft().position.gpsAccuracyM ?? Infinity) <= TARGET_ACCURACY_M) stopSearch();
@@ -56,11 +69,25 @@ export function createGpsSearch(services: GpsServices, session: DraftSession): G
   function startSearch() {
     stopSearch();
     setSnapshot({ deadlineMs: services.readClock().nowMs + GPS_TIMEOUT_MS });
+    stopCallbacks.set(draftId, stopSearch);
     cleanups.push(
+      () => stopCallbacks.delete(draftId),
+      session.subscribe(() => {
+        if (getPhase() === 'closed') stopSearch();
+      }),
       services.startTimer(GPS_TIMEOUT_MS, stopSearch),
       services.watchPosition(handleFix, handleFailure),
     );
   }
 
-  return { ...view, startSearch, stopSearch };
+  function attachSearch(): Unsubscribe {
+    stopCallbacks.get(draftId)?.();
+    const needsFix = getDraft().position.gpsStatus !== 'ok';
+    if (needsFix && canCapturePosition(getDraft(), services.readClock().nowMs)) startSearch();
+    return () => {
+      if (getPhase() === 'open') stopSearch();
+    };
+  }
+
+  return { ...view, startSearch, attachSearch };
 }

@@ -15,7 +15,8 @@ import { createDraftSession, type DraftSession } from './draft-session';
 import { createEntryForm, type EntryForm } from './entry-form';
 
 export interface Entry {
-  origin: 'new' | 'nextBoat' | 'resumed' | 'edit';
+  /** Opened by "Save and next boat". */
+  isNextBoat?: boolean;
   form: EntryForm;
   session: DraftSession;
 }
@@ -25,13 +26,13 @@ export function startEntry(client: Client, catalogue: Catalogue): Entry {
   const latestSiteId = client.views.records.getSnapshot().records[0]?.landingSiteId;
   const draft = createDraft(createDraftOptions(client, catalogue, latestSiteId));
   const form = createEntryForm(catalogue.config.fields);
-  return { origin: 'new', form, session: createDraftSession(client.records, draft) };
+  return { form, session: createDraftSession(client.records, draft) };
 }
 
 export function startNextBoatEntry(client: Client, catalogue: Catalogue, siteId: string): Entry {
   const form = createEntryForm(catalogue.config.fields);
   const draft = createNextBoatDraft(form, createDraftOptions(client, catalogue, siteId));
-  return { origin: 'nextBoat', form, session: createDraftSession(client.records, draft) };
+  return { isNextBoat: true, form, session: createDraftSession(client.records, draft) };
 }
 
 /** Returns undefined if the active member has no draft `draftId`. */
@@ -40,7 +41,7 @@ export function resumeEntry(client: Client, draftId: string | undefined): Entry 
   const draft = drafts.find(({ id }) => id === draftId);
   if (!draft) return undefined;
   const form = createEntryForm(requireConfig(client, draft.configId).fields);
-  return { origin: 'resumed', form, session: createDraftSession(client.records, draft, true) };
+  return { form, session: createDraftSession(client.records, draft, true) };
 }
 
 export async function startEditEntry(client: Client, recordId: string): Promise<Entry> {
@@ -50,7 +51,7 @@ export async function startEditEntry(client: Client, recordId: string): Promise<
   }
   const form = createEntryForm(requireConfig(client, record.configId).fields);
   const draft = createEditDraft(form, record);
-  return { origin: 'edit', form, session: createDraftSession(client.records, draft) };
+  return { form, session: createDraftSession(client.records, draft) };
 }
 
 function createDraftOptions(

@@ -22,12 +22,12 @@ export function EntryStepper({ entry, onNextBoat }: EntryStepperProps) {
   const navigation = useNavigation<NavigationProp<NewRecordParams, 'NewRecord'>>();
   const { catalogue } = useClient();
   const isAdmin = useProfile().member.role === 'admin';
-  const { origin, form, session } = entry;
+  const { isNextBoat, form, session } = entry;
   const { draft, isChanged, hasContent, phase, error } = useSyncExternalStore(
     session.subscribe,
     session.getSnapshot,
   );
-  const gps = useGpsCapture(entry);
+  const gps = useGpsCapture(session);
   const isEdit = isEditDraft(draft);
 
   // With the draft's id in the address, a reloaded page resumes it.
@@ -61,7 +61,7 @@ export function EntryStepper({ entry, onNextBoat }: EntryStepperProps) {
       gps={gps}
       error={error}
       isSaving={phase !== 'open'}
-      successMessage={origin === 'nextBoat' && !isChanged ? t('entry.previousSaved') : undefined}
+      successMessage={isNextBoat && !isChanged ? t('entry.previousSaved') : undefined}
       headerAccessory={
         <ExitActions
           isEdit={isEdit}
