@@ -1,11 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Picture } from '../pictures/Picture';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { colours, PRESSED_STYLE, sizes, spacing } from '../ui/theme';
-import type { ReactNode } from 'react';
+import { useIsCompact } from './use-is-compact';
 
 export const SMALL_PICTURE_SIZE = 40;
 
@@ -20,9 +21,14 @@ interface AnswerRowProps {
 }
 
 export function AnswerRow({ picture, label, value, onPress, children }: AnswerRowProps) {
+  const isCompact = useIsCompact();
+  const editIcon = onPress && <Icon icon={Pencil} colour={colours.outline} />;
   const content = (
     <>
-      <Picture name={picture} size={SMALL_PICTURE_SIZE} />
+      <Column gap="xs" align="center">
+        <Picture name={picture} size={SMALL_PICTURE_SIZE} />
+        {isCompact && editIcon}
+      </Column>
       <Column fill gap="none">
         <Text variant="caption">{label}</Text>
         {value ? <Text variant="strong">{value}</Text> : null}
@@ -38,7 +44,7 @@ export function AnswerRow({ picture, label, value, onPress, children }: AnswerRo
       style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
     >
       {content}
-      <Icon icon={Pencil} colour={colours.outline} />
+      {!isCompact && editIcon}
     </Pressable>
   );
 }

@@ -22,10 +22,11 @@ export function RecordMap({ position }: { position: RecordPosition }) {
     return <Notice tone="warning" message={t('records.map.unavailable')} />;
   }
 
+  // With no-break spaces, a line can break only between the two angles.
   const formatAngle = (angle: number, hemisphere: 'north' | 'south' | 'east' | 'west') =>
     t(`records.map.${hemisphere}`, {
       degrees: formatNumber(Math.abs(angle), COORDINATE_DECIMAL_PLACES),
-    });
+    }).replace(/ /g, '\u00A0');
   const pinMap = <PinMap accuracyM={gpsAccuracyM} />;
 
   return (

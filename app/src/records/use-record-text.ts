@@ -1,3 +1,4 @@
+import { findSpeciesQualifier } from '@catch/client/entry/species-qualifier';
 import type { LocalRecord } from '@catch/client/model';
 import { getAnswer, isAnswered, type Answer, type Answers } from '@catch/domain/forms/answers';
 import { getChoiceLabel, getFieldLabel, hasChoices, type FieldDef } from '@catch/domain/forms/form';
@@ -10,6 +11,8 @@ import { useCatalogue, useClient, useProfile } from '../state/app-context';
 import { describeRejection } from './describe-rejection';
 
 export const PART_SEPARATOR = ' · ';
+/** Every choice of an imported list has it, so it distinguishes nothing. */
+export const DEFAULT_CHOICE_ICON = 'other';
 
 /** Turns a record's stored values into the words and pictures that the user sees. */
 export function useRecordText() {
@@ -17,7 +20,7 @@ export function useRecordText() {
   const { language } = i18n;
   const { formatNumber, formatWeight } = useFormatters();
   const { catalogue } = useClient();
-  const { sites } = useCatalogue();
+  const { sites, species: speciesList } = useCatalogue();
   const { currency } = useProfile().organisation;
 
   const getLabel = (field: FieldDef) => getFieldLabel(field, language);
@@ -33,17 +36,20 @@ export function useRecordText() {
     return unit ? t('records.answers.withUnit', { value, unit }) : value;
   }
 
+  function formatSpecies(speciesId: string): string {
+    const species = catalogue.getSpecies(speciesId);
+    if (!species) return t('records.answers.unknownSpecies', { id: speciesId });
+    const name = getSpeciesName(species, language);
+    const qualifier = findSpeciesQualifier(species, speciesList, language);
+    return qualifier ? `${name} (${qualifier})` : name;
+  }
+
   function formatAnswer(field: FieldDef, answer: Answer | undefined): string {
     if (!isAnswered(answer)) return t('records.answers.notAnswered');
     if (Array.isArray(answer)) return answer.map((value) => formatAnswer(field, value)).join(', ');
     if (typeof answer === 'boolean') return answer ? t('common.yes') : t('common.no');
     if (typeof answer === 'number') return formatQuantity(field, answer);
-    if (field.type === 'species') {
-      const species = catalogue.getSpecies(answer);
-      return species
-        ? getSpeciesName(species, language)
-        : t('records.answers.unknownSpecies', { id: answer });
-    }
+    if (field.type === 'species') return formatSpecies(answer);
     const choice = findChoice(field, answer);
     return choice ? getChoiceLabel(choice, language) : answer;
   }
@@ -52,7 +58,8 @@ export function useRecordText() {
     if (typeof answer !== 'string') return field.icon;
     const item =
       field.type === 'species' ? catalogue.getSpecies(answer) : findChoice(field, answer);
-    return item?.icon ?? field.icon;
+    const hasDefaultIcon = field.type !== 'species' && item?.icon === DEFAULT_CHOICE_ICON;
+    return !item || hasDefaultIcon ? field.icon : item.icon;
   }
 
   /** Joins the given answers of `fields`. A quantity with a unit needs no label. */

@@ -45,7 +45,7 @@ describe('step order', () => {
     const readProgress = () => getProgress(driver.form, driver.draft, driver.resolveDraft());
     const expectedProgress = readProgress();
     driver.addLine('tuna');
-    expect(readProgress()).toBe(expectedProgress);
+    expect(readProgress()).toEqual(expectedProgress);
   });
 });
 

@@ -52,11 +52,11 @@ export function findIncompleteStep(
   return findIncompleteQuestion(closingQuestions)?.step;
 }
 
-/** From 0 to 1. The whole catch counts as one step, so a new line never moves the bar back. */
-export function getProgress(form: EntryForm, { step }: Draft, resolved: ResolvedDraft): number {
+/** `stepNumber` starts at 1. The whole catch counts as one step, so a new line never lowers it. */
+export function getProgress(form: EntryForm, { step }: Draft, resolved: ResolvedDraft) {
   const tripSteps = listSteps(form, { ...resolved, lines: [] });
   const tripStep: Step = 'lineId' in step ? { kind: 'catch' } : step;
-  return (findStepIndex(tripSteps, tripStep) + 1) / tripSteps.length;
+  return { stepNumber: findStepIndex(tripSteps, tripStep) + 1, stepCount: tripSteps.length };
 }
 
 type StepAddress = Partial<Omit<FieldStep, 'kind'>> & Pick<Step, 'kind'>;

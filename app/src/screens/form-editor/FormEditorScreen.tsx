@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { Heading } from '../../ui/Text';
 import { useIsWideLayout } from '../../ui/text-scale';
 import { colours, spacing } from '../../ui/theme';
-import { useIsCompact } from '../new-record/use-is-compact';
+import { useIsCompact } from '../../records/use-is-compact';
 import { countChanges } from './draft/diff';
 import { findField } from './draft/edit-fields';
 import { getItemName } from './draft/translations';

@@ -11,7 +11,7 @@ import { Column, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from '../../ui/theme';
-import { useIsCompact } from '../new-record/use-is-compact';
+import { useIsCompact } from '../../records/use-is-compact';
 import type { FormItem } from './draft/items';
 import { getItemName, listMissingLanguages } from './draft/translations';
 import { useEditor } from './editor-context';

@@ -4,15 +4,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsCompact } from '../../records/use-is-compact';
 import { useClient } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
-import { Grid } from '../../ui/Grid';
+import { Column, Row } from '../../ui/layout';
 
 export function EditActions({ recordId }: { recordId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { records } = useClient();
+  const isCompact = useIsCompact();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     mutationFn: () => records.deleteRecord(recordId),
@@ -21,20 +23,23 @@ export function EditActions({ recordId }: { recordId: string }) {
 
   return (
     <>
-      <Grid minColumnWidth={120} maxColumnCount={2}>
+      <Row gap="sm" align="stretch">
         <Button
           variant="danger"
           icon={Trash}
+          iconPosition={isCompact ? 'only' : 'start'}
           label={t('common.delete')}
           onPress={() => setIsConfirming(true)}
         />
-        <Button
-          variant="primary"
-          icon={Pencil}
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('NewRecord', { recordId })}
-        />
-      </Grid>
+        <Column fill>
+          <Button
+            variant="primary"
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('NewRecord', { recordId })}
+          />
+        </Column>
+      </Row>
       {isConfirming && (
         <ConfirmDialog
           destructive

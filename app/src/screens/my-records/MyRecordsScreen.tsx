@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import type { LocalRecord } from '@catch/client/model';
+import { useIsCompact } from '../../records/use-is-compact';
 import { useClient, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,12 +22,14 @@ export function MyRecordsScreen() {
   const navigation = useNavigation();
   const client = useClient();
   const { records, hasMore } = useView('records');
+  const isCompact = useIsCompact();
   const nextPage = useMutation({ mutationFn: () => client.records.loadMoreRecords() });
   const newRecordButton = (
     <Button
       large
       variant="primary"
       icon={Plus}
+      iconPosition={isCompact && records.length > 0 ? 'only' : 'start'}
       label={t('records.newRecord')}
       onPress={() => navigation.navigate('NewRecord')}
     />

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { Picture } from '../../pictures/Picture';
 import { StatusTag } from '../../records/StatusTag';
+import { useIsCompact } from '../../records/use-is-compact';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';
 import { useClient } from '../../state/app-context';
 import { Row } from '../../ui/layout';
@@ -24,20 +25,21 @@ export function RecordRow({ record }: { record: LocalRecord }) {
   const siteName = getSiteName(record.landingSiteId);
   const [firstLine] = record.lines;
   const emptyPicture = asksCatch ? 'nothing-caught' : 'site';
+  const isCompact = useIsCompact();
+  const picture = (
+    <Picture name={firstLine ? describeLine(fields, firstLine.values, 0).picture : emptyPicture} />
+  );
 
   return (
     <ListRow
       testID="record-row"
-      leading={
-        <Picture
-          name={firstLine ? describeLine(fields, firstLine.values, 0).picture : emptyPicture}
-        />
-      }
+      leading={!isCompact && picture}
       title={asksCatch ? formatTotalWeight(record.lines) + PART_SEPARATOR + siteName : siteName}
       subtitle={formatDateTime(record.occurredAt)}
       onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
     >
       <Row wrap gap="xs">
+        {isCompact && picture}
         <StatusTag status={record.status} />
         {record.gpsStatus === 'unavailable' && (
           <Tag icon={TriangleAlert} label={t('records.map.unavailable')} />

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { StatusTag } from '../../records/StatusTag';
 import { useRecordText } from '../../records/use-record-text';
-import { useClient } from '../../state/app-context';
+import { useClient, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
@@ -18,6 +18,7 @@ export function RecordStatus({ record }: { record: LocalRecord }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { status, serverReceivedAt, corrected, excluded } = record;
+  const hasUnsavedEdit = useView('drafts').some(({ id }) => id === record.id);
   return (
     <Column>
       <Row wrap gap="sm">
@@ -29,6 +30,9 @@ export function RecordStatus({ record }: { record: LocalRecord }) {
           </Text>
         )}
       </Row>
+      {hasUnsavedEdit && (
+        <Notice tone="warning" icon={Pencil} message={t('entry.parked.editStatus')} />
+      )}
       {status === 'rejected' && !record.isHeld && <RejectionNotice record={record} />}
       {record.earlierVersionStands && <Notice message={t('records.detail.earlierVersionStands')} />}
       {record.isHeld && <Notice message={t('records.detail.held')} />}

@@ -1,11 +1,35 @@
-import { useLayoutEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 
-/** Android's double-tap timeout. */
-const GUARD_DURATION_MS = 300;
+/** Android's value. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 const GUARD_SIZE = 96;
-/** The tap that opened the first page was on another screen, so its position is unknown. */
+/** For a tap on another screen or in a dialog, whose position is unknown. */
 const WHOLE_PAGE: ViewStyle = { width: '100%', height: '100%' };
+
+const BlockPageContext = createContext(() => {});
+
+/**
+ * Returns `action` with a guard of the whole page, for a tap that puts other controls under the
+ * finger without a new `pageKey`, or that closes a dialog.
+ */
+export function useGuardedAction<Args extends unknown[]>(action: (...args: Args) => void) {
+  const blockPage = use(BlockPageContext);
+  return (...args: Args) => {
+    blockPage();
+    action(...args);
+  };
+}
 
 /**
  * When `pageKey` changes, briefly blocks the area around the last tap, so that the second tap of a
@@ -19,9 +43,18 @@ export function DoubleTapGuard({ pageKey, children }: { pageKey: string; childre
   useLayoutEffect(() => {
     setBlockedArea(tapAreaRef.current);
     tapAreaRef.current = undefined;
-    const timer = setTimeout(() => setBlockedArea(undefined), GUARD_DURATION_MS);
-    return () => clearTimeout(timer);
   }, [pageKey]);
+
+  useEffect(() => {
+    if (!blockedArea) return undefined;
+    const timer = setTimeout(() => setBlockedArea(undefined), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [blockedArea]);
+
+  const blockPage = useCallback(() => {
+    tapAreaRef.current = WHOLE_PAGE;
+    setBlockedArea(WHOLE_PAGE);
+  }, []);
 
   /** Returns false, which leaves the touch to the control beneath it. */
   function recordTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
@@ -37,7 +70,7 @@ export function DoubleTapGuard({ pageKey, children }: { pageKey: string; childre
 
   return (
     <View ref={containerRef} style={styles.container} onStartShouldSetResponderCapture={recordTap}>
-      {children}
+      <BlockPageContext value={blockPage}>{children}</BlockPageContext>
       {blockedArea && <View collapsable={false} style={[styles.guard, blockedArea]} />}
     </View>
   );

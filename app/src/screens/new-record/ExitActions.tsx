@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
 import { spacing } from '../../ui/theme';
-import { useIsCompact } from './use-is-compact';
+import { useGuardedAction } from './DoubleTapGuard';
+import { useIsCompact } from '../../records/use-is-compact';
 
 interface ExitActionsProps {
   isEdit: boolean;
@@ -20,6 +21,7 @@ export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActio
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const [isConfirming, setIsConfirming] = useState(false);
+  const cancelDiscard = useGuardedAction(() => setIsConfirming(false));
 
   function confirmDiscard() {
     setIsConfirming(false);
@@ -52,7 +54,7 @@ export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActio
           message={t('entry.discard.message')}
           confirmLabel={t('entry.discard.action')}
           onConfirm={confirmDiscard}
-          onClose={() => setIsConfirming(false)}
+          onClose={cancelDiscard}
         />
       )}
     </>
@@ -60,5 +62,11 @@ export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActio
 }
 
 const styles = StyleSheet.create({
-  parkButton: { paddingHorizontal: spacing.xs },
+  // Stacked, so that the title keeps one line and the page does not move when the button appears.
+  parkButton: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingVertical: 0,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -13,8 +13,9 @@ import { Dialog } from '../../ui/Dialog';
 import { Card, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { useGuardedAction } from './DoubleTapGuard';
 import { useStepper } from './stepper-context';
-import { useIsCompact } from './use-is-compact';
+import { useIsCompact } from '../../records/use-is-compact';
 
 interface UnusualValueDialogProps {
   findings: Finding[];
@@ -24,14 +25,16 @@ interface UnusualValueDialogProps {
 
 export function UnusualValueDialog({ findings, onConfirm, onChange }: UnusualValueDialogProps) {
   const { t } = useTranslation();
+  const confirmValue = useGuardedAction(onConfirm);
+  const changeValue = useGuardedAction(onChange);
   return (
-    <Dialog title={t('entry.unusual.title')} onClose={onChange}>
+    <Dialog title={t('entry.unusual.title')} onClose={changeValue}>
       {findings.map((finding) => (
         <FindingCard key={finding.id} finding={finding} />
       ))}
-      <Button large icon={Check} label={t('entry.unusual.confirm')} onPress={onConfirm} />
+      <Button large icon={Check} label={t('entry.unusual.confirm')} onPress={confirmValue} />
       {/* Last, and so nearest to Next, where a double tap must not confirm the value. */}
-      <Button large icon={Pencil} label={t('entry.unusual.change')} onPress={onChange} />
+      <Button large icon={Pencil} label={t('entry.unusual.change')} onPress={changeValue} />
     </Dialog>
   );
 }
@@ -48,21 +51,23 @@ function FindingCard({ finding: { kind, value, direction, step } }: { finding: F
 
   return (
     <Card>
-      <Row wrap={isCompact}>
+      <Row>
         <Picture name={subject?.picture ?? 'fishers'} />
-
-        <Text variant="heading">
+        <Text variant={isCompact ? 'label' : 'heading'}>
           {t(`entry.unusual.kinds.${kind}`, {
             value: question ? formatQuantity(question.field, value) : formatWeight(value, 2),
             name: subject?.title ?? '',
           })}
         </Text>
       </Row>
-      <Tag
-        tone="warning"
-        icon={direction === 'high' ? ArrowUp : ArrowDown}
-        label={t(`entry.unusual.directions.${direction}`)}
-      />
+      {/* In large text, the tag would push both answers out of view. */}
+      {!isCompact && (
+        <Tag
+          tone="warning"
+          icon={direction === 'high' ? ArrowUp : ArrowDown}
+          label={t(`entry.unusual.directions.${direction}`)}
+        />
+      )}
     </Card>
   );
 }

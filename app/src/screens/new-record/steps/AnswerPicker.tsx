@@ -1,7 +1,9 @@
 import { listOfferedChoices, type Question } from '@catch/client/entry/questions';
+import { findSpeciesQualifier } from '@catch/client/entry/species-qualifier';
 import { getChoiceLabel } from '@catch/domain/forms/form';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_CHOICE_ICON } from '../../../records/use-record-text';
 import { useCatalogue, useClient } from '../../../state/app-context';
 import { useStepper } from '../stepper-context';
 import { SpeciesLookUp } from './SpeciesLookUp';
@@ -12,8 +14,7 @@ export function AnswerPicker({ question, ...props }: PickerProps & { question: Q
   const { language } = useTranslation().i18n;
   if (question.field.type === 'species') return <SpeciesPicker {...props} />;
   const choices = listOfferedChoices(question);
-  // An imported list has the default picture on every choice, which tells none apart.
-  const hasPictures = choices.some(({ icon }) => icon !== 'other');
+  const hasPictures = choices.some(({ icon }) => icon !== DEFAULT_CHOICE_ICON);
   return (
     <TilePicker
       {...props}
@@ -31,16 +32,19 @@ function SpeciesPicker(props: PickerProps) {
   const { language } = useTranslation().i18n;
   const { catalogue } = useClient();
   const { onAddTaxon } = useStepper();
-  const activeSpecies = useCatalogue().species.filter(({ active }) => active);
+  const speciesList = useCatalogue().species;
+  const activeSpecies = speciesList.filter(({ active }) => active);
   return (
     <TilePicker
       {...props}
       items={activeSpecies}
       searchItems={(query) => catalogue.searchSpecies(query)}
-      describeItem={(species) => ({
+      describeItem={(species, isSearchResult) => ({
         value: species.id,
         label: getSpeciesName(species, language),
-        qualifier: species.scientificName,
+        caption:
+          (isSearchResult && species.scientificName) ||
+          findSpeciesQualifier(species, speciesList, language),
         picture: species.icon,
       })}
       renderSearchFooter={(query) =>

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Calendar } from '../../../ui/Calendar';
 import { Dialog } from '../../../ui/Dialog';
 import { Grid } from '../../../ui/Grid';
 import { Tile } from '../../../ui/Tile';
+import { DOUBLE_TAP_TIMEOUT_MS, useGuardedAction } from '../DoubleTapGuard';
 
 const listTwoDigitNumbers = (length: number, interval: number) =>
   Array.from({ length }, (_, index) => String(index * interval).padStart(2, '0'));
@@ -38,9 +40,17 @@ export function DateTimeDialog({
   const [part, setPart] = useState(firstPart);
   const [date, setDate] = useState(value?.date ?? initialDate);
   const [hour, setHour] = useState('');
+  // Follows `part` after a delay, so that a double tap on an hour does not also choose a minute.
+  const [enabledPart, setEnabledPart] = useState<DateTimePart>();
+  const submitValue = useGuardedAction(onChange);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledPart(part), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [part]);
 
   function selectDate(selectedDate: string) {
-    if (value) return onChange({ ...value, date: selectedDate });
+    if (value) return submitValue({ ...value, date: selectedDate });
     setDate(selectedDate);
     setPart('hour');
   }
@@ -65,10 +75,11 @@ export function DateTimeDialog({
       {part === 'minute' && (
         <Grid minColumnWidth={90} maxColumnCount={4}>
           {MINUTES.map((minute) => `${hour}:${minute}`).map((time) => (
-            <Tile key={time} label={time} onPress={() => onChange({ date, time })} />
+            <Tile key={time} label={time} onPress={() => submitValue({ date, time })} />
           ))}
         </Grid>
       )}
+      {enabledPart !== part && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Dialog>
   );
 }

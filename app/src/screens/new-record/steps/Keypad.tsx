@@ -68,7 +68,7 @@ export function Keypad({
           style={styles.input}
         />
         {unit !== undefined && (
-          <Text variant="prompt" colour={colours.inkMuted}>
+          <Text variant="heading" colour={colours.inkMuted}>
             {unit}
           </Text>
         )}
@@ -81,7 +81,6 @@ export function Keypad({
 const styles = StyleSheet.create({
   display: {
     minHeight: sizes.target,
-    marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     borderWidth: 2,
     borderRadius: sizes.radius,

@@ -8,11 +8,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n/formatters';
+import { useIsCompact } from '../../../records/use-is-compact';
 import { useRecordText } from '../../../records/use-record-text';
 import { Icon } from '../../../ui/Icon';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { spacing, tones, typography } from '../../../ui/theme';
+import { tones, typography } from '../../../ui/theme';
 import { useStepper } from '../stepper-context';
 import { Keypad } from './Keypad';
 import { Prompt } from './Prompt';
@@ -27,6 +28,7 @@ export function KeypadStep({ question }: { question: Question }) {
   const { goNext } = useStepper();
   const { prompt, rejection, canSkip, changeAnswer } = useQuestion(question);
   const currentLine = useCurrentLine();
+  const isCompact = useIsCompact();
   const { field, answer } = question;
   const [text, setText] = useState(
     typeof answer === 'number' ? formatNumberEntry(answer, decimalMark) : '',
@@ -40,27 +42,32 @@ export function KeypadStep({ question }: { question: Question }) {
     changeAnswer(parseNumberEntry(typedText));
   }
 
+  const rangeMessage = <RangeMessage field={field} fault={visibleFault} />;
   return (
     <StepFrame
       action={
         <NextButton kind={canSkip && isBlank ? 'skip' : 'next'} disabled={fault !== undefined} />
       }
-      footer={<RangeMessage field={field} fault={visibleFault} />}
+      footer={!isCompact && rangeMessage}
+      keypad={
+        <>
+          {/* In large text the message takes several lines. Above the keys, it does not move them. */}
+          {isCompact && visibleFault && rangeMessage}
+          <Keypad
+            label={getLabel(field)}
+            text={text}
+            unit={getUnit(field)}
+            picture={currentLine?.picture}
+            decimalMark={field.type === 'decimal' ? decimalMark : undefined}
+            allowsNegative={getNumberRange(field).min < 0}
+            isInvalid={visibleFault !== undefined}
+            onChangeText={changeText}
+            onSubmit={fault ? undefined : () => goNext()}
+          />
+        </>
+      }
     >
-      <Column gap="sm" justify="space-between" style={styles.page}>
-        <Prompt {...prompt} />
-        <Keypad
-          label={getLabel(field)}
-          text={text}
-          unit={getUnit(field)}
-          picture={currentLine?.picture}
-          decimalMark={field.type === 'decimal' ? decimalMark : undefined}
-          allowsNegative={getNumberRange(field).min < 0}
-          isInvalid={visibleFault !== undefined}
-          onChangeText={changeText}
-          onSubmit={fault ? undefined : () => goNext()}
-        />
-      </Column>
+      <Prompt {...prompt} />
     </StepFrame>
   );
 }
@@ -102,7 +109,5 @@ function RangeMessage({ field, fault }: { field: FieldDef; fault: NumberFault | 
 }
 
 const styles = StyleSheet.create({
-  // Takes back half of the bottom padding, so that a three-line prompt fits a screen 640 high.
-  page: { flexGrow: 1, marginBottom: -spacing.sm },
   message: { minHeight: typography.caption.lineHeight },
 });

@@ -7,7 +7,11 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { colours, OUTLINED_STYLE, sizes, spacing } from '../../../ui/theme';
-import { useIsCompact } from '../use-is-compact';
+import { useIsCompact } from '../../../records/use-is-compact';
+import { useSafeHeight } from './use-safe-height';
+
+/** A lower window has lower keys, which leaves room for the prompt. */
+const MIN_FULL_KEY_WINDOW_HEIGHT = 640;
 
 const DIGIT_ROWS = [
   ['1', '2', '3'],
@@ -24,7 +28,10 @@ interface KeysProps {
 
 export const Keys = memo(function Keys({ decimalMark, allowsNegative, onPress }: KeysProps) {
   const { t } = useTranslation();
-  const signVariant = useIsCompact() ? 'prompt' : 'number';
+  const isCompact = useIsCompact();
+  const isLowWindow = useSafeHeight() < MIN_FULL_KEY_WINDOW_HEIGHT;
+  const digitVariant = isCompact ? 'heading' : 'prompt';
+  const signVariant = isCompact ? 'heading' : 'number';
 
   const renderKey = (key: string, label: string, content: ReactNode) => (
     <Pressable
@@ -32,13 +39,17 @@ export const Keys = memo(function Keys({ decimalMark, allowsNegative, onPress }:
       role="button"
       aria-label={label}
       onPress={() => onPress(key)}
-      style={({ pressed }) => [styles.key, pressed && styles.pressedKey]}
+      style={({ pressed }) => [
+        styles.key,
+        isLowWindow && styles.lowKey,
+        pressed && styles.pressedKey,
+      ]}
     >
       {content}
     </Pressable>
   );
   const renderDigit = (digit: string) =>
-    renderKey(digit, digit, <Text variant="prompt">{digit}</Text>);
+    renderKey(digit, digit, <Text variant={digitVariant}>{digit}</Text>);
   const renderSign = (sign: string, label: string) =>
     renderKey(sign, label, <Text variant={signVariant}>{sign}</Text>);
 
@@ -77,5 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  lowKey: { minHeight: sizes.target },
   pressedKey: { backgroundColor: colours.dune },
 });

@@ -9,6 +9,7 @@ import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/Dialog';
 import { Column, Row } from '../../../ui/layout';
+import { useGuardedAction } from '../DoubleTapGuard';
 import { useStepper } from '../stepper-context';
 import { PictureButton } from './PictureButton';
 import { Prompt } from './Prompt';
@@ -109,6 +110,7 @@ function Individuals({ line }: { line: ResolvedLine }) {
 function RemoveButton({ name, onRemove }: { name: string; onRemove: () => void }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const confirmRemoval = useGuardedAction(onRemove);
   const label = t('entry.catch.removeNamed', { name });
   return (
     <>
@@ -125,7 +127,7 @@ function RemoveButton({ name, onRemove }: { name: string; onRemove: () => void }
           title={label}
           message={t('entry.catch.removeMessage')}
           confirmLabel={t('entry.catch.remove')}
-          onConfirm={onRemove}
+          onConfirm={confirmRemoval}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { useRecordText } from '../../../records/use-record-text';
 import { Grid } from '../../../ui/Grid';
 import { Icon } from '../../../ui/Icon';
 import { Tile } from '../../../ui/Tile';
+import { useGuardedAction } from '../DoubleTapGuard';
 import { CurrentAnswer } from './CurrentAnswer';
 import { KeypadStep } from './KeypadStep';
 import { Prompt } from './Prompt';
@@ -25,6 +26,7 @@ export function NumberStep({ question }: { question: Question }) {
   const [isKeypadOpen, setIsKeypadOpen] = useState(
     answer !== undefined && !tiles?.values.includes(Number(answer)),
   );
+  const openKeypad = useGuardedAction(() => setIsKeypadOpen(true));
   if (!tiles || isKeypadOpen) return <KeypadStep question={question} />;
 
   return (
@@ -47,7 +49,7 @@ export function NumberStep({ question }: { question: Question }) {
           <Tile
             picture={<Icon icon={Calculator} />}
             label={t('entry.number.other')}
-            onPress={() => setIsKeypadOpen(true)}
+            onPress={openKeypad}
           />
         )}
       </Grid>

@@ -10,7 +10,7 @@ import { AnswerPicker } from './AnswerPicker';
 import { CurrentAnswer } from './CurrentAnswer';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
-import { MIN_TILE_WIDTH } from './TilePicker';
+import { MIN_TILE_WIDTH } from './TileGrid';
 import { useQuestion } from './use-question';
 
 interface QuestionProps {

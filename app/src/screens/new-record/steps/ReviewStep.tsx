@@ -6,6 +6,7 @@ import Sailboat from 'lucide-react-native/icons/sailboat';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
 import { AnswerList, AnswerRow } from '../../../records/AnswerRow';
+import { useIsCompact } from '../../../records/use-is-compact';
 import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
@@ -24,6 +25,15 @@ export function ReviewStep() {
   const { formatDateTime } = useFormatters();
   const { getSiteName } = useRecordText();
   const { draft, resolved, isSaving, openStep, requestSave } = useStepper();
+  const isCompact = useIsCompact();
+  const nextBoatButton = !isEditDraft(draft) && (
+    <Button
+      icon={Sailboat}
+      label={t('entry.review.saveAndNext')}
+      busy={isSaving}
+      onPress={() => requestSave('saveAndNext')}
+    />
+  );
 
   return (
     <StepFrame
@@ -37,16 +47,7 @@ export function ReviewStep() {
           onPress={() => requestSave('save')}
         />
       }
-      footer={
-        !isEditDraft(draft) && (
-          <Button
-            icon={Sailboat}
-            label={t('entry.review.saveAndNext')}
-            busy={isSaving}
-            onPress={() => requestSave('saveAndNext')}
-          />
-        )
-      }
+      footer={!isCompact && nextBoatButton}
     >
       <Prompt picture="note" text={t('entry.review.prompt')} />
       <AnswerList>
@@ -72,6 +73,7 @@ export function ReviewStep() {
       </AnswerList>
       {resolved.asksCatch && <CatchSection />}
       {resolved.questions.length > 0 && <TripSection />}
+      {isCompact && nextBoatButton}
     </StepFrame>
   );
 }

@@ -5,20 +5,29 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { useStepper } from '../stepper-context';
-import { useIsCompact } from '../use-is-compact';
+import { useIsCompact } from '../../../records/use-is-compact';
+import { useSafeHeight } from './use-safe-height';
+
+/** In a lower window a fixed keypad would hide the prompt, so both scroll. */
+const MIN_FIXED_KEYPAD_WINDOW_HEIGHT = 540;
 
 interface StepFrameProps {
   /** The button beside Back. */
   action: ReactNode;
   /** Fixed above Back and `action`. */
   footer?: ReactNode;
+  /** Fixed below `children`, which scroll in the remaining height. */
+  keypad?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,24 +39,30 @@ export function useCurrentLine() {
   return line && describeLine(form.lineFields, line.values, resolved.lines.indexOf(line));
 }
 
-export function StepFrame({ action, footer, children }: StepFrameProps) {
+export function StepFrame({ action, footer, keypad, children }: StepFrameProps) {
   const { t } = useTranslation();
   const { title, form, draft, resolved, successMessage, headerAccessory, goBack } = useStepper();
   const currentLine = useCurrentLine();
   const isCompact = useIsCompact();
+  const isKeypadFixed = useSafeHeight() >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
+  const { stepNumber, stepCount } = getProgress(form, draft, resolved);
+  const successNotice = successMessage !== undefined && (
+    <Notice tone="success" message={successMessage} />
+  );
+  const isFooterFull = isCompact || keypad !== undefined;
 
   return (
     <Screen
       kind="root"
-      title={currentLine?.title ?? title}
+      // In large text, a title beside the header's buttons would take a third of the screen.
+      title={isCompact ? `${stepNumber}/${stepCount}` : (currentLine?.title ?? title)}
       headerAccessory={headerAccessory}
-      banner={
-        <ProgressBar label={t('entry.progress')} fraction={getProgress(form, draft, resolved)} />
-      }
+      banner={<ProgressBar label={t('entry.progress')} fraction={stepNumber / stepCount} />}
       footer={
         <>
           <WriteError />
-          {successMessage !== undefined && <Notice tone="success" message={successMessage} />}
+          {!isFooterFull && successNotice}
+          {isKeypadFixed && keypad}
           {footer}
           <Row gap="sm" align="stretch">
             <Button
@@ -62,7 +77,10 @@ export function StepFrame({ action, footer, children }: StepFrameProps) {
         </>
       }
     >
+      {isCompact && currentLine && !keypad && <Text variant="label">{currentLine.title}</Text>}
       {children}
+      {isFooterFull && successNotice}
+      {!isKeypadFixed && keypad}
     </Screen>
   );
 }
@@ -95,6 +113,11 @@ export function NextButton({ kind = 'next', disabled }: NextButtonProps) {
       label={t(`entry.forward.${kind}`)}
       disabled={disabled}
       onPress={goNext}
+      style={styles.nextButton}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  nextButton: { paddingHorizontal: spacing.xs },
+});

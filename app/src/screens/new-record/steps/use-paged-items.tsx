@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
+import { useGuardedAction } from '../DoubleTapGuard';
 
 export const PAGE_SIZE = 12;
 
@@ -12,14 +13,11 @@ export const PAGE_SIZE = 12;
 export function usePagedItems<Item>(items: Item[], firstRenderCount: number) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const showMore = useGuardedAction(() => setVisibleCount(visibleCount + 4 * PAGE_SIZE));
   return {
     visibleItems: items.slice(0, useDeferredValue(visibleCount, firstRenderCount)),
     moreButton: items.length > visibleCount && (
-      <Button
-        icon={ChevronDown}
-        label={t('entry.more')}
-        onPress={() => setVisibleCount(visibleCount + 4 * PAGE_SIZE)}
-      />
+      <Button icon={ChevronDown} label={t('entry.more')} onPress={showMore} />
     ),
     showFirstPage: () => setVisibleCount(PAGE_SIZE),
   };

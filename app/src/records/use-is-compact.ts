@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useTextScale } from '../../ui/text-scale';
+import { useTextScale } from '../ui/text-scale';
 
 const MIN_LABELLED_WIDTH = 300;
 

@@ -1,0 +1,81 @@
+import { Picture } from '../../../pictures/Picture';
+import { Button } from '../../../ui/Button';
+import { Grid } from '../../../ui/Grid';
+import { Option } from '../../../ui/Option';
+import { useIsWideLayout } from '../../../ui/text-scale';
+import { sizes, typography } from '../../../ui/theme';
+import { Tile } from '../../../ui/Tile';
+import { estimateWidestWord } from './word-width';
+
+/** Three columns fit a phone 320 wide. */
+export const MIN_TILE_WIDTH = 96;
+const TABLET_PICTURE_SIZE = 112;
+const MIN_OPTION_WIDTH = 148;
+/** The width of a cell that its text cannot use: gutter, border, padding and any radio mark. */
+const TILE_INSET = 19;
+const OPTION_INSET = 67;
+/** Divides `PAGE_SIZE`, so that a page fills its rows. */
+const MAX_COLUMN_COUNT = 4;
+
+export interface TileContent {
+  value: string;
+  label: string;
+  caption?: string;
+  /** Without one, the item is drawn as a wider, lower option. */
+  picture?: string;
+}
+
+export interface SelectionProps {
+  /** `button` where a tap starts something rather than marking an answer. */
+  role: 'button' | 'radio' | 'checkbox';
+  selectedValues: string[];
+  onSelect: (value: string) => void;
+}
+
+/** Has as many columns as fit without a line break inside a word. */
+export function TileGrid({
+  tiles,
+  role,
+  selectedValues,
+  onSelect,
+}: SelectionProps & { tiles: TileContent[] }) {
+  const pictureSize = useIsWideLayout() ? TABLET_PICTURE_SIZE : sizes.picture;
+
+  function renderTile({ value, label, caption, picture }: TileContent) {
+    const props = {
+      label,
+      selected: selectedValues.includes(value),
+      onPress: () => onSelect(value),
+    };
+    if (picture === undefined) {
+      return role === 'button' ? (
+        <Button key={value} {...props} />
+      ) : (
+        <Option key={value} {...props} role={role} />
+      );
+    }
+    return (
+      <Tile
+        key={value}
+        {...props}
+        role={role}
+        caption={caption === label ? undefined : caption}
+        picture={<Picture name={picture} size={pictureSize} />}
+      />
+    );
+  }
+
+  return (
+    <Grid minColumnWidth={getMinColumnWidth(tiles)} maxColumnCount={MAX_COLUMN_COUNT}>
+      {tiles.map(renderTile)}
+    </Grid>
+  );
+}
+
+function getMinColumnWidth(tiles: TileContent[]): number {
+  const texts = tiles.flatMap(({ label, caption = '' }) => [label, caption]);
+  const wordWidth = estimateWidestWord(texts) * typography.label.fontSize;
+  return tiles[0]?.picture === undefined
+    ? Math.max(MIN_OPTION_WIDTH, wordWidth + OPTION_INSET)
+    : Math.max(MIN_TILE_WIDTH, wordWidth + TILE_INSET);
+}
