@@ -6,6 +6,7 @@ import {
   PASSWORD_LENGTH,
   type CountryPreset,
 } from '@catch/domain/accounts';
+import { isLanguage } from '@catch/domain/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../state/app-context';
@@ -18,8 +19,8 @@ import { EmailField, NewPasswordField } from './credential-fields';
 import { useSubmission } from './use-submission';
 
 export function RegisterScreen() {
-  const { t } = useTranslation();
-  const { accounts } = useClient();
+  const { t, i18n } = useTranslation();
+  const { accounts, device } = useClient();
   const [name, setName] = useState('');
   const [countryPreset, setCountryPreset] = useState<CountryPreset>();
   const [displayName, setDisplayName] = useState('');
@@ -28,6 +29,8 @@ export function RegisterScreen() {
 
   async function registerOrganisation() {
     if (!countryPreset) return;
+    // The language on screen may be the system's, which the client does not know.
+    if (isLanguage(i18n.language)) await device.setLanguage(i18n.language);
     await accounts.registerOrganisation({
       name: name.trim(),
       countryPreset,
