@@ -13,6 +13,8 @@ import { APP_DIRECTORY } from './directories';
 import { launchPhone, type Phone, type PhoneOptions } from './phone';
 
 interface TestFixtures {
+  /** The server that `admin` and the phones talk to. */
+  serverUrl: string;
   /** The API session of the admin of a new organisation with the Kenya preset. */
   admin: MemberSession;
   /** A fresh install, at Welcome. */
@@ -51,19 +53,23 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  admin: async ({ server }, provide) => {
-    await provide(await registerOrganisation(server.url));
+  serverUrl: async ({ server }, provide) => {
+    await provide(server.url);
+    server.clock.setTime(Date.now());
   },
 
-  openPhone: async ({ browser, server }, provide) => {
+  admin: async ({ serverUrl }, provide) => {
+    await provide(await registerOrganisation(serverUrl));
+  },
+
+  openPhone: async ({ browser, serverUrl }, provide) => {
     const phones: Phone[] = [];
     await provide(async (options) => {
-      const phone = await launchPhone(browser, server.url, options);
+      const phone = await launchPhone(browser, serverUrl, options);
       phones.push(phone);
       return phone;
     });
     await Promise.all(phones.map((phone) => phone.page.context().close()));
-    server.clock.setTime(Date.now());
     expect(phones.flatMap((phone) => phone.uncaughtErrors)).toEqual([]);
   },
 
