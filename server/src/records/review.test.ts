@@ -37,6 +37,20 @@ describe('a correction', () => {
     });
   });
 
+  it('in the flat shape replaces the only line', async () => {
+    const { id } = await fixture.storeRecord();
+    const values = { fishers: 2, species: fixture.species.id, weight: 4.5 };
+    await fixture.correctRecord(id, { values });
+    expect((await fixture.readRecord(id)).lines).toEqual(fixture.buildLines(4.5));
+  });
+
+  it('in the flat shape is refused for a record of several lines', async () => {
+    const lines = [...fixture.buildLines(1), ...fixture.buildLines(2)];
+    const { id } = await fixture.storeRecord({ lines });
+    const values = { fishers: 2, species: fixture.species.id, weight: 4.5 };
+    expect((await fixture.correctRecord(id, { values })).status).toBe(422);
+  });
+
   it("is validated against the record's own form version", async () => {
     const { id } = await fixture.storeRecord();
     await fixture.admin.fetchBody('POST', '/config', {

@@ -84,21 +84,30 @@ async function buildCorrection(
   source: ReferenceSource,
   { context }: ChangeSet,
   row: RecordRow,
-  { values = row.answers, lines = row.lines, landingSiteId, occurredAt }: Correction,
+  { values = row.answers, lines, landingSiteId, occurredAt }: Correction,
 ) {
   const draft = {
     ...toRecordVersion(row),
     landingSiteId: landingSiteId?.toLowerCase() ?? row.landingSiteId,
     occurredAt: occurredAt ? parseCorrectedTime(occurredAt, context.changedAt) : row.occurredAt,
     values,
-    lines,
+    lines: lines ?? row.lines,
   };
   const references = await loadReferences(source, row.orgId, [draft]);
   const fields = references.forms.get(row.configId)?.fields ?? [];
-  const version = { ...draft, ...normaliseAnswers(draft, fields) };
+  const isFlat =
+    !lines &&
+    fitsFlatShape(row) &&
+    fields.some(({ key, level }) => level === 'line' && key in values);
+  const version = { ...draft, ...normaliseAnswers(isFlat ? { values } : draft, fields) };
   const rejection = references.validateAnswers(version);
   if (rejection) throw createInvalidRecordError(rejection);
   return buildContentColumns(version, fields, context.author);
+}
+
+/** A flat correction of any other record would discard lines or individuals. */
+function fitsFlatShape({ lines }: RecordRow): boolean {
+  return lines.length <= 1 && !lines[0]?.individuals;
 }
 
 /** The limit of 30 days before `capturedAt` does not apply: a wrong clock may have set that too. */
