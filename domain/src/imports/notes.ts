@@ -16,6 +16,8 @@ const FILE_MESSAGES = {
   quote_unclosed: 'A quotation mark is not closed. Correct it, or save the file as .xlsx.',
   sheet_missing: 'The file has no sheet named "{{name}}".',
   column_missing: 'The sheet has no column "{{name}}".',
+  not_a_list:
+    'This is a Kobo or ODK form. Import it under Form, which also offers its sites and species.',
   survey_missing: 'This is not an XLSForm: it has no sheet named "survey".',
   no_questions: 'The form has no question that can be imported.',
   group_unbalanced: '"{{type}}" has no matching begin or end. Add the missing row.',
@@ -40,6 +42,8 @@ const LIST_MESSAGES = {
   position_distant: '"{{name}}" at {{value}} is far from the other sites. Check signs and order.',
   species_unmatched:
     '"{{name}}" is not in the taxonomy, and is kept as your own entry. Check the spelling.',
+  name_shared:
+    '"{{name}}" is also your name for {{scientificName}}, so monitors will see it twice. Retire or rename one.',
   species_renamed: '"{{name}}" was matched to {{scientificName}}.',
   identifier_ignored:
     'The code "{{value}}" is unknown or is for another species, and was not used.',
@@ -52,6 +56,8 @@ const FORM_MESSAGES = {
   never_asked: '"{{name}}" was left out: it is disabled, or its condition is never true.',
   type_missing: 'The row has no type, and was left out.',
   asked_as_text: '"{{name}}" is asked as text: the app has no question of type "{{type}}".',
+  list_missing:
+    'The list "{{list}}" of "{{name}}" is not in this file. Import it under Sites or Species.',
   choices_missing: '"{{name}}" is asked as text: its list "{{list}}" is not in this file.',
   choice_merged: 'The choice "{{value}}" of "{{name}}" is repeated, and is offered once.',
   choice_renamed: 'The choice "{{value}}" of "{{name}}" is stored as "{{key}}".',
@@ -60,6 +66,8 @@ const FORM_MESSAGES = {
   settings_ignored: 'These settings of "{{name}}" were not carried over: {{columns}}.',
   label_changed: 'The text of "{{name}}" lost its formatting, inserted answers or end. Check it.',
   hint_merged: 'The hint of "{{name}}" is shown as part of its question.',
+  language_unavailable:
+    'The "{{language}}" texts are kept, but monitors cannot choose that language in the app.',
   language_unknown: 'Column {{column}} was left out. Name its language like label::Swahili (sw).',
   english_missing: '"{{name}}" has no English text, so its "{{language}}" text is shown instead.',
   condition_lost:

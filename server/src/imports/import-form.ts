@@ -38,7 +38,11 @@ export async function importForm(
 
   const { siteCandidates, speciesCandidates, notes, ...draft } = form;
   const sites = collectSites(siteCandidates, notes);
-  const species = await matchSpecies(speciesCandidates, taxonomy);
+  const species = await matchSpecies(
+    speciesCandidates,
+    taxonomy,
+    await listSpecies(queries, orgId),
+  );
   return { ...draft, sites, species: species.rows, notes: [...notes, ...species.notes] };
 }
 

@@ -1,3 +1,5 @@
+import { createNote, type ImportNote } from '@catch/domain/imports/notes';
+import { isLanguage, type Translations } from '@catch/domain/languages';
 import { normaliseText } from '@catch/domain/text';
 
 const ADMIN_LANGUAGES = ['en', 'sw', 'pt', 'fr'];
@@ -29,6 +31,20 @@ let tagsByName: Map<string, string> | undefined;
 export function findLanguageTag(name: string): string | undefined {
   tagsByName ??= buildLanguageIndex();
   return tagsByName.get(normaliseText(name));
+}
+
+/** Returns one note for each language of `texts` that the app's language picker lacks. */
+export function listLanguageNotes(texts: Translations[]): ImportNote[] {
+  return [...new Set(texts.flatMap(Object.keys))]
+    .filter((language) => !isLanguage(language))
+    .map((language) =>
+      createNote('language_unavailable', { language: describeLanguage(language) }),
+    );
+}
+
+/** Returns the language's name in that language, or `tag` if Intl has none. */
+function describeLanguage(tag: string): string {
+  return createDisplayNames(tag).of(tag) ?? tag;
 }
 
 function buildLanguageIndex(): Map<string, string> {

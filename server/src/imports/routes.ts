@@ -15,6 +15,7 @@ import type { Api } from '../http/api';
 import { acceptFileBodies } from '../http/request-bodies';
 import { readOrganisation } from '../members/organisations';
 import type { ServerServices } from '../services';
+import { listSpecies } from '../species/species-store';
 import { loadTaxonomy } from '../species/taxonomy-store';
 import { importForm } from './import-form';
 import { createImportRunner, createRefusal } from './import-runner';
@@ -84,14 +85,16 @@ function registerFileRoutes(api: Api, { database: { queries } }: ServerServices)
       },
     },
     async (request) => {
-      const { languages } = await readOrganisation(queries, getCallerMember(request).orgId);
+      const { orgId } = getCallerMember(request);
+      const { languages } = await readOrganisation(queries, orgId);
       const { candidates, notes, layout } = await runImport({
         kind: 'species',
         bytes: getFileBytes(request),
         query: request.query,
         defaultLanguage: languages.find((language) => language !== 'en') ?? 'en',
       });
-      const matches = await matchSpecies(candidates, await loadTaxonomy(queries));
+      const listedSpecies = await listSpecies(queries, orgId);
+      const matches = await matchSpecies(candidates, await loadTaxonomy(queries), listedSpecies);
       return { rows: matches.rows, notes: [...notes, ...matches.notes], layout };
     },
   );

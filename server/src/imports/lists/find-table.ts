@@ -40,6 +40,8 @@ export function findTable(sheets: Sheet[], kind: ListKind, query: ListImportQuer
 
 function chooseSheet(sheets: Sheet[], kind: ListKind): Sheet | undefined {
   if (sheets.length === 1) return sheets[0];
+  const names = sheets.map(({ name }) => name.toLowerCase());
+  if (names.includes('survey') && names.includes('choices')) throw new ImportError('not_a_list');
   return findMaximum(sheets, (sheet) => scoreTable(readSheet(sheet, kind, {}), kind)) ?? sheets[0];
 }
 

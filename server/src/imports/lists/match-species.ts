@@ -11,6 +11,7 @@ import type { Taxonomy } from '@catch/domain/taxonomy/taxonomy';
 import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH, normaliseText } from '@catch/domain/text';
 import { createSpeciesIndex } from '../../species/species-index';
 import { formatScientificName } from './scientific-name';
+import { createSharedNameCheck } from './shared-names';
 
 /** A species as a file gives it. A missing text is empty. */
 export interface SpeciesCandidate {
@@ -27,8 +28,13 @@ const ROWS_PER_TURN = 200;
 const NAME_SEPARATOR = ' / ';
 
 /** Runs on the main thread, which holds the taxonomy, so it yields to other requests. */
-export async function matchSpecies(candidates: SpeciesCandidate[], taxonomy: Taxonomy) {
+export async function matchSpecies(
+  candidates: SpeciesCandidate[],
+  taxonomy: Taxonomy,
+  listedSpecies: Species[],
+) {
   const notes: ImportNote[] = [];
+  const listSharedNameNotes = createSharedNameCheck(listedSpecies);
   const index = createSpeciesIndex([]);
   const firstRowsById = new Map<string, { species: ImportedSpecies; row: number }>();
   for (const [candidateIndex, candidate] of candidates.entries()) {
@@ -47,7 +53,7 @@ export async function matchSpecies(candidates: SpeciesCandidate[], taxonomy: Tax
     } else {
       index.addEntry(entry);
       firstRowsById.set(entry.id, { species, row: location.row });
-      notes.push(...matchNotes);
+      notes.push(...matchNotes, ...listSharedNameNotes(entry, location));
     }
   }
   return { rows: [...firstRowsById.values()].map(({ species }) => species), notes };

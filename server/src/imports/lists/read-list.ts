@@ -55,9 +55,11 @@ function readEntries(
   const entries: ListEntry[] = [];
   for (const { row, cells } of rows) {
     const location = { sheet, row };
-    if (row < headerRow)
+    if (row === headerRow) continue;
+    if (row < headerRow || isTotalRow(cells)) {
       notes.push(createNote('row_skipped', { value: joinCells(cells) }, location));
-    if (row <= headerRow) continue;
+      continue;
+    }
     for (const group of assignmentGroups) {
       const entryCells = group.map((assignment) => ({
         ...assignment,
@@ -78,6 +80,12 @@ function readEntries(
       notes.push(createNote('name_missing', {}, location));
   }
   return entries;
+}
+
+/** A total's label may be in a column that is not read, with only numbers beside it. */
+function isTotalRow(cells: string[]): boolean {
+  const [label = '', ...otherTexts] = cells.filter((cell) => /\p{L}/u.test(cell));
+  return otherTexts.length === 0 && TOTAL_OR_COMMENT.test(normaliseText(label));
 }
 
 function isTotalOrHeading(cells: ListEntry['cells']): boolean {

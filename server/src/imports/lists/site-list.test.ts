@@ -62,6 +62,10 @@ it.each([
     'Site,Lat,Lon\nGazi,-4.425,39.505\nSite,Lat,Lon\nDiani Beach,-4.305,39.585\nTotal,,',
   ],
   [
+    'a total that is labelled in a column that is not read',
+    'No,Site,Lat,Lon\n1,Gazi,-4.425,39.505\n2,Diani Beach,-4.305,39.585\nTotal,2,,',
+  ],
+  [
     'columns of minutes',
     'Site,Lat deg,Lat min,N/S,Lon deg,Lon min\nGazi,4,25.5,S,39,30.3\nDiani Beach,4,18.3,S,39,35.1',
   ],
@@ -144,4 +148,9 @@ it('accounts for every row of any table as a site or a note', () => {
     expect(lostRows).toEqual([]);
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+it('refuses an XLSForm, and says where to import it', async () => {
+  const form = createWorkbook({ survey: [['type', 'name']], choices: [['list_name', 'name']] });
+  await expect(readSites(form)).rejects.toThrow('Import it under Form');
 });

@@ -129,7 +129,11 @@ function guessIdentifier(
 
 function guessLocalNames(columns: Column[], isOnlyName: boolean): Assignment[] {
   const role = 'localName';
-  const namedColumns = columns.filter(isLocalNameColumn);
+  // In a Kobo or ODK choice list, "name" holds a code and "label" the name.
+  const hasLabelColumn = columns.some(({ words }) => words[0] === 'label');
+  const namedColumns = columns
+    .filter(isLocalNameColumn)
+    .filter(({ heading }) => !hasLabelColumn || heading.toLowerCase() !== 'name');
   if (namedColumns.length > 0) {
     return namedColumns.map((column) => ({
       column,

@@ -1,16 +1,17 @@
+import type { Species } from '@catch/domain/api/species';
 import { getBundledTaxa } from '@catch/domain/taxonomy/bundled-taxa';
 import { createTaxonomy } from '@catch/domain/taxonomy/taxonomy';
 import { expect, it } from 'vitest';
 import { readTable } from '../read-table';
-import { matchSpecies } from './match-species';
+import { createIndexEntry, matchSpecies } from './match-species';
 import { readSpeciesList } from './species-list';
 
 const taxonomy = createTaxonomy(getBundledTaxa());
 const YELLOWFIN = { aphiaId: 127027, scientificName: 'Thunnus albacares' };
 
-async function readSpecies(text: string) {
+async function readSpecies(text: string, listedSpecies: Species[] = []) {
   const { candidates } = readSpeciesList(await readTable(Buffer.from(text)), {}, 'sw');
-  return matchSpecies(candidates, taxonomy);
+  return matchSpecies(candidates, taxonomy, listedSpecies);
 }
 
 it.each([
@@ -21,6 +22,8 @@ it.each([
   'AphiaID,name_sw\n127027,Jodari',
   'FAO code,Name\nyft,Jodari',
   'Jodari,Thunnus albacares',
+  'list_name,name,label\nfish,f01,Jodari (Thunnus albacares)',
+  'Local name\nThunnus albacares - Jodari',
 ])('reads the yellowfin tuna from %j', async (text) => {
   expect((await readSpecies(text)).rows).toEqual([{ ...YELLOWFIN, localNames: { sw: 'Jodari' } }]);
 });
@@ -69,4 +72,24 @@ it('prefers the name to an AphiaID that contradicts it', async () => {
     rows: [YELLOWFIN],
     notes: [{ code: 'identifier_ignored', params: { value: '219688' } }],
   });
+});
+
+const LISTED_YELLOWFIN = createIndexEntry({ ...YELLOWFIN, localNames: { sw: 'Jodari' } });
+
+it('reports a new entry that has the local name of a listed species', async () => {
+  const { notes } = await readSpecies('Local name\nJODARI', [LISTED_YELLOWFIN]);
+  expect(notes.at(-1)).toMatchObject({
+    code: 'name_shared',
+    params: { scientificName: 'Thunnus albacares' },
+  });
+});
+
+it('reports no shared name for the listed species itself', async () => {
+  const { notes } = await readSpecies('Jodari,Thunnus albacares', [LISTED_YELLOWFIN]);
+  expect(notes).toEqual([]);
+});
+
+it('keeps a second local name in brackets, although it has Latin endings', async () => {
+  const { rows } = await readSpecies('Local name\nUmhure (Meia agulha)');
+  expect(rows).toEqual([{ localNames: { sw: 'Umhure (Meia agulha)' } }]);
 });

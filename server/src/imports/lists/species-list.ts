@@ -1,9 +1,11 @@
 import type { ListImportQuery } from '@catch/domain/api/imports';
 import { createNote } from '@catch/domain/imports/notes';
+import type { Translations } from '@catch/domain/languages';
+import { listLanguageNotes } from '../language-names';
 import type { Sheet } from '../read-table';
 import { mergeLocalNames, type SpeciesCandidate } from './match-species';
 import { getEntryText, readList, type ListEntry } from './read-list';
-import { cleanSpeciesName, looksScientific } from './scientific-name';
+import { cleanSpeciesName, extractScientificName, looksScientific } from './scientific-name';
 import { isScientificColumn, SPECIES_LIST } from './species-columns';
 
 /** Reads the names as typed. `matchSpecies` then looks them up in the taxonomy. */
@@ -18,6 +20,7 @@ export function readSpeciesList(sheets: Sheet[], query: ListImportQuery, default
   const nameColumn = entries[0]?.cells.find(({ role }) => role === 'scientificName')?.column;
   const isScientific = nameColumn !== undefined && isScientificColumn(nameColumn);
   const candidates = entries.map((entry) => readCandidate(entry, language, isScientific));
+  notes.push(...listLanguageNotes(candidates.map(({ localNames }) => localNames)));
   return { candidates, notes, layout };
 }
 
@@ -26,7 +29,8 @@ function readCandidate(
   language: string,
   isInScientificColumn: boolean,
 ): SpeciesCandidate {
-  const name = cleanSpeciesName(getEntryText(entry, 'scientificName'));
+  const { scientificName, localNames } = extractScientificName(readLocalNames(entry, language));
+  const name = cleanSpeciesName(getEntryText(entry, 'scientificName')) || scientificName;
   // Catch statistics mix local names such as "Changu" into a column of binomials.
   const isScientific = looksScientific(name) || (isInScientificColumn && name.includes(' '));
   return {
@@ -35,9 +39,13 @@ function readCandidate(
     nameLanguage: isScientific ? undefined : language,
     aphiaId: getEntryText(entry, 'aphiaId'),
     faoCode: getEntryText(entry, 'faoCode'),
-    localNames: entry.cells
-      .filter(({ role, text }) => role === 'localName' && text)
-      .map((cell) => ({ [cell.language ?? language]: cell.text }))
-      .reduce(mergeLocalNames, {}),
+    localNames,
   };
+}
+
+function readLocalNames({ cells }: ListEntry, defaultLanguage: string): Translations {
+  return cells
+    .filter(({ role, text }) => role === 'localName' && text)
+    .map(({ language = defaultLanguage, text }) => ({ [language]: text }))
+    .reduce(mergeLocalNames, {});
 }

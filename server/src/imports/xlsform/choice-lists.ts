@@ -1,7 +1,7 @@
 /** Reads the choices of the site and species questions as entries of the organisation's lists. */
 import { parsePosition } from '@catch/domain/coordinates';
 import type { SpeciesCandidate } from '../lists/match-species';
-import { cleanSpeciesName, looksScientific } from '../lists/scientific-name';
+import { cleanSpeciesName, extractScientificName, looksScientific } from '../lists/scientific-name';
 import type { SiteCandidate } from '../lists/site-list';
 import type { ChoiceRow, Question } from './survey';
 
@@ -26,26 +26,29 @@ export function readSpeciesChoices({
 }: Question): FromChoice<SpeciesCandidate>[] {
   // A programme's own three-letter codes collide with FAO's, so the form must say that they are FAO's.
   const hasFaoNames = /fao|asfis|alpha/i.test(`${name} ${listName}`);
-  return choices.map((choice) => ({
-    choiceName: choice.name,
-    location: choice.location,
-    name: findCell(choice, /scien|cientif|latin/) || findScientificName(choice),
-    aphiaId: findCell(choice, /aphia/),
-    faoCode:
-      findCell(choice, /fao|asfis|alpha/) ||
-      (hasFaoNames && /^[A-Z]{3}$/.test(choice.name) ? choice.name : ''),
-    localNames: Object.keys(choice.labels).length > 0 ? choice.labels : { en: choice.name },
-  }));
+  return choices.map((choice) => {
+    const { scientificName, localNames } = extractScientificName(choice.labels);
+    return {
+      choiceName: choice.name,
+      location: choice.location,
+      name: findCell(choice, /scien|cientif|latin/) || scientificName || findScientificName(choice),
+      aphiaId: findCell(choice, /aphia/),
+      faoCode:
+        findCell(choice, /fao|asfis|alpha/) ||
+        (hasFaoNames && /^[A-Z]{3}$/.test(choice.name) ? choice.name : ''),
+      localNames: Object.keys(localNames).length > 0 ? localNames : { en: choice.name },
+    };
+  });
 }
 
-/** Looks in labels such as "Tafi (Siganus sutor)" and in names such as "siganus_sutor". */
+/** Looks in labels such as "Tafi, Siganus sutor" and in names such as "siganus_sutor". */
 function findScientificName({ name, labels }: ChoiceRow): string {
   const parts = [
     ...Object.values(labels).flatMap((label) => label.split(/[(),/|:]| [-–] /)),
     name,
   ].map(cleanSpeciesName);
   const scientificNames = parts.filter(looksScientific);
-  // In "Octopus (Octopus cyanea)" both parts are taxa, and the binomial is meant.
+  // In "Octopus, Octopus cyanea" both parts are taxa, and the binomial is meant.
   return scientificNames.findLast((part) => part.includes(' ')) ?? scientificNames[0] ?? '';
 }
 

@@ -87,6 +87,8 @@ function convertQuestion(
       valuesByName,
     });
   }
+  if (role && question.listName && question.choices.length === 0)
+    report('list_missing', { list: question.listName });
   if (role && !fixedField) report('replaced_by_step');
   else if (!question.type) report('type_unsupported', { type: question.sourceType });
   else {

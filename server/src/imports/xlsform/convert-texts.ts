@@ -3,12 +3,14 @@ import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import type { FieldDef } from '@catch/domain/forms/form';
 import { truncateText } from '@catch/domain/imports/notes';
 import type { Translations } from '@catch/domain/languages';
-import { PICTURE_NAMES, type PictureName } from '@catch/domain/pictures';
+import { PICTURE_NAMES } from '@catch/domain/pictures';
+import { PRESETS } from '@catch/domain/presets/presets';
 import { splitWords } from '../words';
 import type { ReportNote } from './question-notes';
 import type { ChoiceRow, Question } from './survey';
 
-const PICTURES_BY_WORD = new Map<string, PictureName>([
+const PICTURES_BY_WORD = new Map<string, string>([
+  ...listPresetPictures(),
   ...Object.values(PICTURE_NAMES)
     .flat()
     .map((name) => [name.replaceAll('-', ''), name] as const),
@@ -52,11 +54,21 @@ export function addEnglishText(
   return { ...texts, en: truncateText(text, MAX_LABEL_LENGTH) };
 }
 
-export function guessChoicePicture({ name, labels }: ChoiceRow): PictureName | undefined {
+export function guessChoicePicture({ name, labels }: ChoiceRow): string | undefined {
   return [...Object.values(labels), name]
     .map(splitWords)
     .filter((words) => words.length <= MAX_PICTURE_WORD_COUNT)
     .flatMap((words) => [words.join(''), words.at(-1) ?? ''])
     .map((word) => PICTURES_BY_WORD.get(word) ?? PICTURES_BY_WORD.get(word.replace(/s$/, '')))
     .find(Boolean);
+}
+
+/** Pairs each label of the presets' choices, in every language, with its picture. */
+function listPresetPictures(): [string, string][] {
+  return Object.values(PRESETS)
+    .flatMap(({ fields }) => fields)
+    .flatMap(({ choices = [] }) => choices)
+    .flatMap(({ labels, icon }) =>
+      Object.values(labels).map((label): [string, string] => [splitWords(label).join(''), icon]),
+    );
 }

@@ -12,6 +12,7 @@ import { ImportError } from '../import-error';
 import { findLanguageTag } from '../language-names';
 import { hasValues, type Sheet } from '../read-table';
 import { collapseSpaces, splitWords } from '../words';
+import { convertToPlainText } from './plain-text';
 
 export interface FormRow {
   location: Required<NoteLocation>;
@@ -143,20 +144,8 @@ function addText(
   { property, language, isDefault }: NonNullable<FormColumn['text']>,
   cell: string,
 ): void {
-  const text = truncateText(removeMarkup(cell), MAX_LABEL_LENGTH);
+  const text = truncateText(convertToPlainText(cell), MAX_LABEL_LENGTH);
   const otherText = row[property][language];
   if (text !== collapseSpaces(cell) || (otherText && otherText !== text)) row.isTextChanged = true;
   if (text !== '' && text !== '-' && !(otherText && isDefault)) row[property][language] = text;
-}
-
-function removeMarkup(text: string): string {
-  return collapseSpaces(
-    text
-      .replace(/\$\{[^{}]*\}/g, '…')
-      .replace(/…([ #]{0,3}…)+/g, '…')
-      .replace(/<\/?(br|p|li|div|h\d)\b[^<>]*>/gi, ' ')
-      .replace(/<\/?(span|font|a|b|i|u|em|strong|ul|ol|center|su[bp])\b[^<>]*>/gi, '')
-      .replace(/^#{1,6} /gm, '')
-      .replace(/(\*{1,2}|__)([^\s*_][^*_]*)\1/g, '$2'),
-  );
 }

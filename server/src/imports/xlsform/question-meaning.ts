@@ -13,6 +13,10 @@ function createRule(matching: string, excluded: string): WordRule {
   };
 }
 
+/** A number of containers is no count of fish, and one container's weight is not the line's. */
+const CONTAINER_WORDS = `bucket buckets basket baskets box boxes crate crates bag bags ndoo vikapu
+  balde baldes cesto cestos caixa caixas seau seaux panier paniers caisse caisses`;
+
 const WORD_RULES: Record<QuestionRole, WordRule> = {
   site: createRule(
     'site landing bmu port village bandari diko kijiji desembarque aldeia debarquement',
@@ -23,7 +27,8 @@ const WORD_RULES: Record<QuestionRole, WordRule> = {
   gear: createRule('gear gears zana arte artes engin engins', 'secondary owner'),
   fishers: createRule(
     'fishers fishermen crew wavuvi pescadores tripulacao tripulantes pecheurs equipage',
-    'age female male women children id',
+    `age female male men women children id wanaume wanawake watoto
+     homens mulheres criancas hommes femmes enfants`,
   ),
   hours: createRule('hours hrs duration masaa saa horas duracao heures duree', 'travel'),
   species: createRule(
@@ -32,9 +37,13 @@ const WORD_RULES: Record<QuestionRole, WordRule> = {
   ),
   count: createRule(
     'count number many individuals pieces idadi numero quantos nombre combien',
-    'boat boats crew fishers fishermen wavuvi pescadores pecheurs days nets hooks traps gear phone',
+    `boat boats crew fishers fishermen wavuvi pescadores pecheurs days nets hooks traps gear phone
+     ${CONTAINER_WORDS}`,
   ),
-  weight: createRule('weight kg kgs kilos wt uzito peso poids', 'price bei preco prix ice'),
+  weight: createRule(
+    'weight kg kgs kilos wt uzito peso poids',
+    `price bei preco prix ice ${CONTAINER_WORDS}`,
+  ),
   price: createRule('price bei preco prix', 'fuel ice bait'),
   length: createRule(
     'length urefu comprimento longueur taille',
@@ -66,6 +75,9 @@ const UNIT_RULES: Partial<Record<QuestionRole, Record<'own' | 'other', RegExp>>>
 const CURRENCY_CODE = /\b(usd|eur|gbp|kes|tzs|mzn|mga|zar|sos|ugx|xof|xaf|idr|php)\b/;
 
 const EXACT_NAME_SCORE = 5;
+const TOTAL_WORDS = createWordSet('total totale jumla');
+/** Ranks "Total weight" above "Weight sold", and below an exact name. */
+const TOTAL_SCORE_FACTOR = 1.2;
 const NUMBER_TYPES = ['integer', 'int', 'decimal', 'range'];
 const SOURCE_TYPES: Partial<Record<QuestionRole, string[]>> = {
   site: ['select_one', 'text'],
@@ -92,7 +104,8 @@ export function scoreMeaning(question: Question, role: QuestionRole): number {
   if (name === role || (role === 'site' && SITE_WORDS.has(name))) return EXACT_NAME_SCORE;
   if (hasAnyWord([...nameWords, ...labelWords], excluded) || isYesOrNo(question)) return 0;
   const labelScore = hasAnyWord(labelWords, matching) ? 1 + 1 / labelWords.length : 0;
-  return labelScore + (hasAnyWord(nameWords, matching) ? 2 : 0);
+  const score = labelScore + (hasAnyWord(nameWords, matching) ? 2 : 0);
+  return hasAnyWord(labelWords, TOTAL_WORDS) ? score * TOTAL_SCORE_FACTOR : score;
 }
 
 function isYesOrNo({ choices }: Question): boolean {

@@ -12,7 +12,8 @@ const CHOICES = `
   zones     | south | South
   reefs     | inner | Inner | north
   reefs     | outer | Outer | south
-  reefs     | inner | Inner | south`;
+  reefs     | inner | Inner | south
+  gears     | line  | Linha de mão`;
 const EARLIER_FIELDS: FieldMeaning[] = [{ key: 'boat', type: 'choice', level: 'trip' }];
 
 function importRows(survey: string, query: FormImportQuery = {}) {
@@ -51,13 +52,33 @@ describe('questions', () => {
     expect(notes).toMatchObject([{ code: 'constraint_lost', row: 2 }]);
   });
 
-  it('lose markup and inserted answers from their labels, with a note', () => {
-    expect(
-      importRows('type | name | label \n text | tag | **Tag** of ${fish} #${number}'),
-    ).toMatchObject({
-      fields: [{ labels: { en: 'Tag of …' } }],
+  it.each([
+    ['**Length** (cm) of ${fish_name} #${number}', 'Length (cm)'],
+    ['Dhererka (cm) ${fish} #${number}', 'Dhererka (cm)'],
+    ['Poids de **${fish_name}** (kg)', 'Poids (kg)'],
+    ['${fish}: price (${unit})', 'price'],
+    ['Fish ${number}: length', 'Fish: length'],
+    ['Was the ${fish} sold?', 'Was the … sold?'],
+  ])('labelled "%s" read "%s", with a note', (label, expectedLabel) => {
+    expect(importRows(`type | name | label \n text | tag | ${label}`)).toMatchObject({
+      fields: [{ labels: { en: expectedLabel } }],
       notes: [{ code: 'label_changed' }],
     });
+  });
+
+  it('report once a language that monitors cannot choose', () => {
+    const { notes } = importRows(`
+      type | name | label | label::Somali (so)
+      text | sea  | Sea   | Bad
+      text | wind | Wind  | Dabayl`);
+    expect(notes).toMatchObject([
+      { code: 'language_unavailable', params: { language: 'Soomaali' } },
+    ]);
+  });
+
+  it('get pictures for choices that a preset has in the same language', () => {
+    const { fields } = importRows('type | name \n select_one gears | arte');
+    expect(fields[0]?.choices).toMatchObject([{ icon: 'handline' }]);
   });
 
   it('report a default, which is never preselected', () => {
@@ -168,7 +189,60 @@ describe('repeats', () => {
   });
 });
 
+describe("Kobo's own types", () => {
+  it.each([
+    ['score', 'score__row', 'kobo--score-choices'],
+    ['rank', 'rank__level', 'kobo--rank-items'],
+  ])('give a single choice for each row of a %s', (groupType, rowType, listColumn) => {
+    const { fields } = importRows(`
+      type | name | ${listColumn}
+      begin_${groupType} | grounds | zones
+      ${rowType} | best
+      end_${groupType}`);
+    expect(fields).toMatchObject([
+      { key: 'best', choices: [{ value: 'north' }, { value: 'south' }] },
+    ]);
+  });
+
+  it('leave out each question of a matrix, with a note', () => {
+    const form = importRows(`
+      type             | name
+      begin_kobomatrix | effort
+      integer          | days
+      end_kobomatrix
+      text             | remark`);
+    expect(form).toMatchObject({ fields: [{ key: 'remark' }], notes: [{ row: 2 }, { row: 3 }] });
+  });
+});
+
+describe('a suggestion', () => {
+  it.each(['Number of men fishers', 'Number of buckets', 'Weight of one bucket (kg)'])(
+    'is not made for "%s"',
+    (label) => {
+      expect(importRows(`type | name | label \n integer | q1 | ${label}`).suggestedMapping).toEqual(
+        {},
+      );
+    },
+  );
+
+  it('prefers the total weight to a part of it', () => {
+    const { suggestedMapping } = importRows(`
+      type    | name | label
+      decimal | q1   | Weight sold (kg)
+      decimal | q2   | Total weight of the catch (kg)`);
+    expect(suggestedMapping).toEqual({ weight: 'q2' });
+  });
+});
+
 describe('a mapping', () => {
+  it('reports a list of sites that is in another file', () => {
+    const { notes } = importRows(
+      'type | name \n select_one_from_file bmus.csv | bmu \n text | remark',
+      { site: 'bmu' },
+    );
+    expect(notes[0]).toMatchObject({ code: 'list_missing', params: { list: 'bmus.csv' } });
+  });
+
   it('rewrites conditions to the fixed key', () => {
     const { fields } = importRows(
       'type | name | relevant \n integer | crew \n text | leader | ${crew} > 5',

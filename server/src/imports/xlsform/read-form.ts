@@ -4,10 +4,12 @@ import { MAX_CHOICES, MAX_FIELDS, MAX_FORM_BYTES } from '@catch/domain/forms/val
 import { createNote, type ImportNote } from '@catch/domain/imports/notes';
 import type { QuestionRole } from '@catch/domain/imports/roles';
 import { ImportError } from '../import-error';
+import { listLanguageNotes } from '../language-names';
 import type { Sheet } from '../read-table';
 import { readSiteChoices, readSpeciesChoices } from './choice-lists';
 import { convertQuestions, type OrganisationContext } from './convert-questions';
 import { readFormSheets } from './form-sheets';
+import { convertKoboGroups } from './kobo-groups';
 import { planForm, suggestMapping, type FormPlan } from './mapping';
 import { createReporter, reportIgnoredColumns } from './question-notes';
 import { readSurvey, type Group, type Question } from './survey';
@@ -15,7 +17,8 @@ import { readSurvey, type Group, type Question } from './survey';
 export function readForm(sheets: Sheet[], query: FormImportQuery, context: OrganisationContext) {
   const notes: ImportNote[] = [];
   const { surveyRows, choiceRows } = readFormSheets(sheets, query.language, notes);
-  const { questions, groups } = readSurvey(surveyRows, choiceRows, notes);
+  notes.push(...listLanguageNotes([...surveyRows, ...choiceRows].map(({ labels }) => labels)));
+  const { questions, groups } = readSurvey(convertKoboGroups(surveyRows, notes), choiceRows, notes);
   assertSize(questions);
   const plan = removeUnreachableIndividuals(
     questions,
