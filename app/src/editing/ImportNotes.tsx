@@ -7,6 +7,8 @@ import { Button } from '../ui/Button';
 import { Card, Column } from '../ui/layout';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Heading, Text } from '../ui/Text';
+import { getLanguageName } from './language-options';
+import { groupNotes } from './note-groups';
 
 const FIRST_PAGE_SIZE = 3;
 const PAGE_SIZE = 50;
@@ -15,12 +17,11 @@ const PAGE_SIZE = 50;
 export function ImportNotes({ notes }: { notes: ImportNote[] }) {
   const { t } = useTranslation();
   if (notes.length === 0) return null;
-  const codes = [...new Set(notes.map(({ code }) => code))];
   return (
     <Column gap="sm">
       <Heading>{t('catalogue.import.noteCount', { count: notes.length })}</Heading>
-      {codes.map((code) => (
-        <NoteGroup key={code} notes={notes.filter((note) => note.code === code)} />
+      {groupNotes(notes).map((group) => (
+        <NoteGroup key={group.code} notes={group.notes} />
       ))}
     </Column>
   );
@@ -55,9 +56,10 @@ export function ImportErrorNotice({ error }: { error: unknown }) {
   return <Notice tone="danger" message={describeNote(problem.note as ImportNote, t)} />;
 }
 
-export function describeNote(note: ImportNote, t: TFunction): string {
+function describeNote(note: ImportNote, t: TFunction): string {
   const { code, params, sheet, row } = note;
-  const text = t(`catalogue.notes.${code}`, { replace: params, defaultValue: '' });
+  const language = params.language && getLanguageName(String(params.language));
+  const text = t(`catalogue.notes.${code}`, { replace: { ...params, language }, defaultValue: '' });
   // A newer server may send a code that this app does not know.
   if (!text) return note.message;
   if (row === undefined) return text;

@@ -17,10 +17,12 @@ interface DateFieldProps {
   /** YYYY-MM-DD, or undefined for any date. */
   value: string | undefined;
   onChange: (date: string | undefined) => void;
+  /** Removes the button that clears the date. */
+  required?: boolean;
 }
 
-/** An optional date for filters, typed or picked from a calendar. */
-export function DateField({ label, value, onChange }: DateFieldProps) {
+/** A date, typed or picked from a calendar. */
+export function DateField({ label, value, onChange, required }: DateFieldProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -40,14 +42,14 @@ export function DateField({ label, value, onChange }: DateFieldProps) {
       />
       {isOpen && (
         <Dialog title={label} onClose={() => setIsOpen(false)}>
-          <DatePicker value={value} onChange={selectDate} />
+          <DatePicker value={value} onChange={selectDate} required={required} />
         </Dialog>
       )}
     </>
   );
 }
 
-function DatePicker({ value, onChange }: Omit<DateFieldProps, 'label'>) {
+function DatePicker({ value, onChange, required }: Omit<DateFieldProps, 'label'>) {
   const { t } = useTranslation();
   const { nowMs } = useClient().device.readClock();
   const today = getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes);
@@ -71,7 +73,7 @@ function DatePicker({ value, onChange }: Omit<DateFieldProps, 'label'>) {
         keyboardType="numbers-and-punctuation"
       />
       <Calendar value={value} initialDate={today} onChange={onChange} />
-      <Button label={t('common.anyDate')} onPress={() => onChange(undefined)} />
+      {!required && <Button label={t('common.anyDate')} onPress={() => onChange(undefined)} />}
     </>
   );
 }

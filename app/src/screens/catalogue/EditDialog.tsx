@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardedDialog } from '../../editing/GuardedDialog';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { ErrorNotice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 
@@ -30,20 +30,8 @@ export function EditDialog({
   children,
 }: EditDialogProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  // Both states use one Dialog, because iOS cannot present a modal while it dismisses another.
-  if (isConfirming) {
-    return (
-      <Dialog title={t('catalogue.discardTitle')} onClose={() => setIsConfirming(false)}>
-        <Text>{t('catalogue.discardMessage')}</Text>
-        <Button variant="danger" label={t('catalogue.discard')} onPress={onClose} />
-        <Button label={t('common.cancel')} onPress={() => setIsConfirming(false)} />
-      </Dialog>
-    );
-  }
   return (
-    <Dialog title={title} onClose={isChanged ? () => setIsConfirming(true) : onClose}>
+    <GuardedDialog title={title} isChanged={isChanged} onClose={onClose}>
       {children}
       <ErrorNotice error={saving.error} />
       <Button
@@ -64,6 +52,6 @@ export function EditDialog({
           <Text variant="caption">{t('catalogue.retireHint')}</Text>
         </>
       )}
-    </Dialog>
+    </GuardedDialog>
   );
 }

@@ -2,9 +2,9 @@ import type { FieldDef, FieldLevel, FieldType } from '@catch/domain/forms/form';
 import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardedDialog } from '../../editing/GuardedDialog';
 import { Picture } from '../../pictures/Picture';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { Grid } from '../../ui/Grid';
 import { Divider } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -27,6 +27,7 @@ export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
   const [type, setType] = useState<FieldType>('choice');
   const [level, setLevel] = useState<FieldLevel>('trip');
   const readyMadeFields = listReadyMadeFields(draft);
+  const hasName = name.trim() !== '';
 
   function addNewQuestion() {
     const field = createNewField(draft, { name, language, type, level });
@@ -42,7 +43,7 @@ export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Dialog title={t('editor.add.title')} onClose={onClose}>
+    <GuardedDialog title={t('editor.add.title')} isChanged={hasName} onClose={onClose}>
       {readyMadeFields.length > 0 && (
         <>
           <Text>{t('editor.add.readyMade')}</Text>
@@ -72,9 +73,9 @@ export function AddQuestionDialog({ onClose }: { onClose: () => void }) {
       <Button
         variant="primary"
         label={t('editor.add.confirm')}
-        disabled={name.trim() === ''}
+        disabled={!hasName}
         onPress={addNewQuestion}
       />
-    </Dialog>
+    </GuardedDialog>
   );
 }

@@ -3,9 +3,9 @@ import { MAX_MESSAGE_LENGTH } from '@catch/domain/records/record';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardedDialog } from '../../editing/GuardedDialog';
 import { useServerMutation } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -25,14 +25,19 @@ interface MessageDialogProps {
 }
 
 /** Asks for the reason or answer that goes with a change to records, and sends the change. */
-export function MessageDialog({ onClose, onReloaded = onClose, ...props }: MessageDialogProps) {
+export function MessageDialog({
+  initialText = '',
+  onClose,
+  onReloaded = onClose,
+  ...props
+}: MessageDialogProps) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const [text, setText] = useState(props.initialText ?? '');
+  const [text, setText] = useState(initialText);
   const mutation = useServerMutation(props.sendMessage);
 
   return (
-    <Dialog title={props.title} onClose={onClose}>
+    <GuardedDialog title={props.title} isChanged={text !== initialText} onClose={onClose}>
       <Text>{props.description}</Text>
       <TextField
         multiline
@@ -60,6 +65,6 @@ export function MessageDialog({ onClose, onReloaded = onClose, ...props }: Messa
           />
         </>
       )}
-    </Dialog>
+    </GuardedDialog>
   );
 }

@@ -3,6 +3,7 @@ import { MAX_LABEL_LENGTH, normaliseText } from '@catch/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../../editing/DiscardGuard';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { TextField } from '../../../ui/TextField';
@@ -43,7 +44,10 @@ export function ChoiceList({ field }: { field: FieldDef }) {
   );
 }
 
-/** Keeps the focus after each addition, so that a list can be typed in one go. */
+/**
+ * Keeps the focus after each addition, so that a list can be typed in one go. Losing the focus adds
+ * the name too, because every other text of the editor is saved without a button.
+ */
 function NewChoiceField({ field }: { field: FieldDef }) {
   const { t } = useTranslation();
   const { draft, updateField, inputLanguage: language } = useEditor();
@@ -72,10 +76,18 @@ function NewChoiceField({ field }: { field: FieldDef }) {
         value={name}
         onChangeText={setName}
         onSubmitEditing={submitName}
+        onBlur={submitName}
         submitBehavior="submit"
         maxLength={MAX_LABEL_LENGTH}
       />
       <Button icon={Plus} label={t('editor.choices.add')} disabled={!canAdd} onPress={submitName} />
+      {canAdd && (
+        <DiscardGuard
+          title={t('catalogue.discardTitle')}
+          message={t('catalogue.discardMessage')}
+          confirmLabel={t('catalogue.discard')}
+        />
+      )}
     </Column>
   );
 }

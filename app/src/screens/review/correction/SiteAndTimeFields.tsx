@@ -41,6 +41,7 @@ export function SiteAndTimeFields({ correction }: { correction: CorrectionState 
         onChange={(landingSiteId) => setDraft({ ...draft, landingSiteId })}
       />
       <DateField
+        required
         label={t('review.correction.date')}
         value={local.date}
         onChange={(date) => changeTime({ date })}
