@@ -3,23 +3,29 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/formatters';
 import { useProfile, useServices } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { Card, Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Option } from '../../ui/Option';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
-
-const TOOLS = ['excel', 'powerBi', 'r', 'warehouse'] as const;
-type Tool = (typeof TOOLS)[number];
-
-const TABLES = ['landings', 'catches', 'individuals'] as const;
+import { listSnippets, readsRegionalNumbers, TOOLS, type Tool } from './tool-snippets';
 
 export function KeyAddresses({ secret }: { secret: string }) {
   const { t } = useTranslation();
   const { files } = useServices();
+  const { serverUrl } = useProfile();
+  const { decimalMark } = useFormatters();
   const [tool, setTool] = useState<Tool>('excel');
-  const snippets = useSnippets(tool, secret);
+  const [decimalComma, setDecimalComma] = useState(decimalMark === ',');
+  const snippets = listSnippets(tool, { serverUrl, secret, decimalComma }).map(
+    ({ source, text }) => ({
+      name: source === 'feed' ? t('dataOut.addresses.feed') : t(`dataOut.files.${source}`),
+      text,
+    }),
+  );
   const sharing = useMutation({ mutationFn: (text: string) => files.shareText(text) });
   const copiedText = sharing.data === 'copied' ? sharing.variables : undefined;
   return (
@@ -32,6 +38,14 @@ export function KeyAddresses({ secret }: { secret: string }) {
         value={tool}
         onChange={setTool}
       />
+      {readsRegionalNumbers(tool) && (
+        <Option
+          role="checkbox"
+          label={t('dataOut.download.decimalComma')}
+          selected={decimalComma}
+          onPress={() => setDecimalComma(!decimalComma)}
+        />
+      )}
       <ErrorNotice error={sharing.error} />
       {snippets.map(({ name, text }) => (
         <Card key={name} gap="sm">
@@ -55,19 +69,4 @@ export function KeyAddresses({ secret }: { secret: string }) {
       ))}
     </>
   );
-}
-
-/** Returns what to paste into `tool`. */
-function useSnippets(tool: Tool, secret: string): { name: string; text: string }[] {
-  const { t } = useTranslation();
-  const { serverUrl } = useProfile();
-  if (tool === 'warehouse') {
-    return [{ name: t('dataOut.addresses.feed'), text: `${serverUrl}/feed?key=${secret}` }];
-  }
-  return TABLES.map((table) => {
-    const url = `${serverUrl}/exports/${table}.csv?key=${secret}`;
-    // readr guesses a column's type from a sample of rows, in which a newer field may be blank.
-    const text = tool === 'r' ? `${table} <- readr::read_csv("${url}", guess_max = Inf)` : url;
-    return { name: t(`dataOut.files.${table}`), text };
-  });
 }
