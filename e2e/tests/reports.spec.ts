@@ -59,7 +59,9 @@ test('the address holds the filters', async ({ openAdminPhone }) => {
   await expect(reports.page).toHaveURL(/\/reports$/);
 });
 
-test('the last report viewed is there offline', async ({ openAdminPhone }) => {
+test('the last report viewed is there offline, until the network returns', async ({
+  openAdminPhone,
+}) => {
   const phone = await openAdminPhone();
   const reports = await openReports(phone);
   await reports.pressButton('Filters');
@@ -72,6 +74,9 @@ test('the last report viewed is there offline', async ({ openAdminPhone }) => {
   await expect(reports.getText(/last report that you viewed/)).toBeVisible();
   await expect(reports.getText(/All dates · Creek/)).toBeVisible();
   await expect(reports.getFigure('Recorded catch')).toContainText('100 kg');
+
+  await phone.setAirplaneMode(false);
+  await expect(reports.getFigure('Recorded catch')).toContainText('124 kg');
 });
 
 test('a printed report has every table row and no controls', async ({ openAdminPhone }) => {
@@ -97,6 +102,7 @@ test('a link opens without sign-in until the admin revokes it', async ({
     '100',
     '10',
   ]);
+  await expect(shared.getText('Left out to protect fishers: 12 trips')).toBeVisible();
   await expectAccessibleScreen(shared.page);
 
   await reports.pressButton('Revoke the link for County office');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useFormatters } from '../i18n/formatters';
@@ -6,10 +6,12 @@ import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/text-scale';
 import { colours, spacing, typography } from '../ui/theme';
 import { computeTicks, positionLabels } from './axis';
+import { chooseDecimalPlaces } from './decimals';
+import { IsPrintingContext } from './printing';
 
 const PLOT_HEIGHT = 160;
-/** Fits the printable width of A4 and Letter, since a printed chart is not laid out again. */
-const MAX_WIDTH = 640;
+/** Fits the narrowest card on paper, since a printed chart is not measured again. */
+const PRINTED_WIDTH = 400;
 const MAX_BAR_WIDTH = 56;
 const BAR_SHARE_OF_SLOT = 0.72;
 /** A generous estimate for the `small` text variant. */
@@ -32,6 +34,7 @@ interface ColumnChartProps {
 /** A bar chart of a sequence, such as days or length classes. */
 export function ColumnChart({ label, ...plotProps }: ColumnChartProps) {
   const [width, setWidth] = useState(0);
+  const isPrinting = use(IsPrintingContext);
   return (
     <View
       accessible
@@ -41,7 +44,7 @@ export function ColumnChart({ label, ...plotProps }: ColumnChartProps) {
       // A screen hidden behind another measures 0.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      {width > 0 && <Plot width={width} {...plotProps} />}
+      {width > 0 && <Plot width={isPrinting ? PRINTED_WIDTH : width} {...plotProps} />}
     </View>
   );
 }
@@ -50,7 +53,7 @@ export function ColumnChart({ label, ...plotProps }: ColumnChartProps) {
 function Plot({
   width,
   columns,
-  decimalPlaces = 0,
+  decimalPlaces: usualPlaces = 0,
 }: Omit<ColumnChartProps, 'label'> & { width: number }) {
   const { formatNumber } = useFormatters();
   const textScale = useTextScale();
@@ -58,6 +61,7 @@ function Plot({
     Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH * textScale + spacing.sm;
 
   const maxValue = Math.max(...columns.map(({ value = 0 }) => value));
+  const decimalPlaces = chooseDecimalPlaces([maxValue], usualPlaces);
   const ticks = computeTicks(maxValue, 10 ** -decimalPlaces);
   const topTick = ticks.at(-1)!;
   const valueTexts = columns.map(({ value }) =>
@@ -170,6 +174,6 @@ function Label({ text, align = 'center', ...frame }: LabelProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { width: '100%', maxWidth: MAX_WIDTH, minHeight: PLOT_HEIGHT, pointerEvents: 'none' },
+  chart: { width: '100%', minHeight: PLOT_HEIGHT, pointerEvents: 'none' },
   positioned: { position: 'absolute' },
 });

@@ -3,7 +3,7 @@ import { Picture } from '../pictures/Picture';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/text-scale';
-import { colours, sizes, spacing } from '../ui/theme';
+import { colours, sizes, spacing, type TextVariant } from '../ui/theme';
 
 /** More bars than this are better read from a table. */
 export const MAX_RANKED_COUNT = 10;
@@ -22,8 +22,6 @@ export interface RankedItem {
   picture?: string;
   value: number;
   valueText: string;
-  /** Shown below the bar. */
-  note?: string;
 }
 
 interface RankedBarsProps {
@@ -45,22 +43,27 @@ export function RankedBars({ label, items, size = 'normal' }: RankedBarsProps) {
         <Row key={item.key} role="listitem" wrap style={styles.wrapping}>
           {item.picture ? <Picture name={item.picture} size={pictureSize} /> : null}
           <Column gap="xs" style={[styles.figures, { flexBasis }]}>
-            <Row wrap justify="space-between" style={styles.wrapping}>
-              <Text variant={variant}>{item.label}</Text>
-              <Text variant={variant} colour={colours.inkMuted}>
-                {item.valueText}
-              </Text>
-            </Row>
+            <BarLabel item={item} variant={variant} />
             <View style={styles.track}>
               <View
                 style={[styles.bar, { height: barHeight, width: `${getPercentage(item.value)}%` }]}
               />
             </View>
-            {item.note ? <Text variant="caption">{item.note}</Text> : null}
           </Column>
         </Row>
       ))}
     </Column>
+  );
+}
+
+export function BarLabel({ item, variant }: { item: RankedItem; variant: TextVariant }) {
+  return (
+    <Row wrap justify="space-between" style={styles.wrapping}>
+      <Text variant={variant}>{item.label}</Text>
+      <Text variant={variant} colour={colours.inkMuted}>
+        {item.valueText}
+      </Text>
+    </Row>
   );
 }
 

@@ -1,14 +1,16 @@
 import type { Report, ReportFigures } from '@catch/domain/api/reports';
 import { listMonths } from '@catch/domain/calendar';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCard } from '../../charts/ChartCard';
 import { ChartTable } from '../../charts/ChartTable';
 import { ColumnChart } from '../../charts/ColumnChart';
 import { MAX_RANKED_COUNT, RankedBars } from '../../charts/RankedBars';
 import { useFormatters } from '../../i18n/formatters';
+import { PART_SEPARATOR } from '../../records/use-record-text';
+import { Text } from '../../ui/Text';
 import { MEASURES, readMeasure, type Measure } from './report-measures';
 import type { ReportText } from './use-report-text';
-import type { ReactNode } from 'react';
 
 /** The chart shows the last ten years. Its table has every month. */
 const MAX_CHART_MONTH_COUNT = 120;
@@ -16,6 +18,8 @@ const MAX_CHART_MONTH_COUNT = 120;
 interface MeasureProps {
   measure: Measure;
   text: ReportText;
+  /** In a shared report, a breakdown's rows may add up to fewer. */
+  totalTripCount: number;
 }
 
 /** One measure by month, site and gear. */
@@ -50,19 +54,23 @@ export function ReportBreakdowns({ report, ...props }: MeasureProps & { report: 
         heading={t('reports.columns.gear')}
         getName={(row) => getGearName(row.gear)}
       />
-      {report.bySite.length > 1 && report.byMonth.length > 1 && (
-        <Breakdown
-          {...props}
-          title={t('reports.bySiteAndMonth')}
-          rows={[...report.bySiteAndMonth].sort((left, right) =>
-            right.month.localeCompare(left.month),
-          )}
-          getKey={(row) => row.month + row.landingSiteId}
-          heading={t('reports.columns.site')}
-          getName={(row) => `${getSiteName(row.landingSiteId)}\n${formatMonth(row.month)}`}
-          chart={null}
-        />
-      )}
+      {report.bySite.length > 1 &&
+        report.byMonth.length > 1 &&
+        report.bySiteAndMonth.length > 0 && (
+          <Breakdown
+            {...props}
+            title={t('reports.bySiteAndMonth')}
+            rows={[...report.bySiteAndMonth].sort((left, right) =>
+              right.month.localeCompare(left.month),
+            )}
+            getKey={(row) => row.month + row.landingSiteId}
+            heading={t('reports.columns.site')}
+            getName={(row) =>
+              getSiteName(row.landingSiteId) + PART_SEPARATOR + formatMonth(row.month)
+            }
+            chart={null}
+          />
+        )}
     </>
   );
 }
@@ -82,42 +90,41 @@ function Breakdown<Row extends ReportFigures>(props: BreakdownProps<Row>) {
     title,
     heading,
     rows,
-    getKey,
     getName,
     measure,
     text,
     chart = <RankingChart {...props} />,
   } = props;
   const { t } = useTranslation();
-  if (rows.length === 0) return null;
-
-  const measureName = t(`reports.measures.${measure}`);
-  const unit = text.getUnit(measure);
-  const valueColumn = {
-    heading: unit,
-    getText: (row: Row) => text.formatValue(measure, readMeasure(row, measure)?.value),
-    numeric: true,
-  };
+  const withheldTripCount = rows.reduce(
+    (count, row) => count - row.tripCount,
+    props.totalTripCount,
+  );
   const tripColumn = {
-    heading: text.getUnit('tripCount'),
-    getText: (row: Row) => text.formatValue('tripCount', readMeasure(row, measure)?.tripCount),
-    numeric: true,
+    ...text.defineColumn('tripCount'),
+    getValue: (row: Row) => (readMeasure(row, measure) ?? row).tripCount,
   };
-  const isTripCount = measure === 'tripCount';
   return (
-    <ChartCard
-      title={title}
-      caption={
-        isTripCount ? measureName : t('reports.measureWithUnit', { measure: measureName, unit })
-      }
-    >
-      {chart}
-      <ChartTable
-        label={title}
-        items={rows}
-        getKey={getKey}
-        columns={[{ heading, getText: getName }, ...(isTripCount ? [] : [valueColumn]), tripColumn]}
-      />
+    <ChartCard title={title} caption={text.describeMeasure(measure)}>
+      {rows.length > 0 && (
+        <>
+          {chart}
+          <ChartTable
+            label={title}
+            items={rows}
+            nameHeading={heading}
+            getName={getName}
+            columns={
+              measure === 'tripCount' ? [tripColumn] : [text.defineColumn(measure), tripColumn]
+            }
+          />
+        </>
+      )}
+      {withheldTripCount > 0 && (
+        <Text variant="caption">
+          {t('reports.shared.withheld', { amount: text.formatTrips(withheldTripCount) })}
+        </Text>
+      )}
     </ChartCard>
   );
 }

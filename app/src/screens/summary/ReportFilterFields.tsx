@@ -1,12 +1,15 @@
 import type { ReportFilters, ReportNames } from '@catch/domain/api/reports';
+import { getLocalDate } from '@catch/domain/time';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClient, useProfile } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/DateField';
 import { Grid } from '../../ui/Grid';
 import { Select } from '../../ui/Select';
 import { useIsWideLayout } from '../../ui/text-scale';
+import { listNamedPeriods } from './named-periods';
 import type { ReportText } from './use-report-text';
 
 interface ReportFilterFieldsProps {
@@ -34,7 +37,8 @@ export function ReportFilterFields({ filters, names, text, onChange }: ReportFil
         />
       )}
       {(isWide || isExpanded) && (
-        <Grid minColumnWidth={220} maxColumnCount={5}>
+        <Grid minColumnWidth={220} maxColumnCount={3}>
+          <PeriodSelect filters={filters} onChange={onChange} />
           <DateField
             label={t('reports.filters.from')}
             value={filters.from}
@@ -66,6 +70,30 @@ export function ReportFilterFields({ filters, names, text, onChange }: ReportFil
         </Grid>
       )}
     </>
+  );
+}
+
+/** Sets both dates at once. */
+function PeriodSelect({
+  filters,
+  onChange,
+}: Pick<ReportFilterFieldsProps, 'filters' | 'onChange'>) {
+  const { t } = useTranslation();
+  const { nowMs } = useClient().device.readClock();
+  const periods = listNamedPeriods(getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes));
+
+  function selectPeriod(periodName: string) {
+    const { from, to } = periods.find(({ name }) => name === periodName)!;
+    onChange({ from, to });
+  }
+
+  return (
+    <Select
+      label={t('reports.filters.period')}
+      options={periods.map(({ name }) => ({ value: name, label: t(`reports.filters.${name}`) }))}
+      value={periods.find(({ from, to }) => from === filters.from && to === filters.to)?.name}
+      onChange={selectPeriod}
+    />
   );
 }
 

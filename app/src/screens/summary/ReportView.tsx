@@ -1,4 +1,5 @@
 import type { Report, ReportFigures } from '@catch/domain/api/reports';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Printer from 'lucide-react-native/icons/printer';
 import { useEffect, useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { useServices } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Heading, Text } from '../../ui/Text';
 import { Figure, FigureRow } from './Figure';
@@ -21,14 +23,14 @@ interface ReportViewProps {
   report: Report;
   /** Shown in place of the figures when the report has none. */
   emptyState: ReactNode;
-  /** Printed below the title. */
-  remark?: string;
+  /** A shared report says what it leaves out. */
+  isShared?: boolean;
   /** Buttons beside Print. */
   actions?: ReactNode;
 }
 
 /** A whole report, as admins and the holders of a link see it. */
-export function ReportView({ report, emptyState, remark, actions }: ReportViewProps) {
+export function ReportView({ report, emptyState, isShared = false, actions }: ReportViewProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const text = useReportText(report);
@@ -36,11 +38,11 @@ export function ReportView({ report, emptyState, remark, actions }: ReportViewPr
   const [chosenMeasure, setChosenMeasure] = useState<Measure>();
   const { total } = report;
   const measures = total ? listKnownMeasures(total) : [];
-  const measure = measures.find((known) => known === chosenMeasure) ?? 'weightKg';
+  const measure = measures.find((known) => known === chosenMeasure) ?? measures[0];
 
   return (
     <IsPrintingContext value={isPrinting}>
-      <ChartCardRow id={viewId}>
+      <ChartCardRow id={viewId} role="article">
         <Row wrap justify="space-between" style={styles.fullWidth}>
           <Column gap="xs" style={styles.title}>
             <Heading aria-level={2}>{report.organisationName}</Heading>
@@ -58,11 +60,11 @@ export function ReportView({ report, emptyState, remark, actions }: ReportViewPr
             </Row>
           )}
         </Row>
-        {total ? (
+        {total && measure ? (
           <>
             <HeadlineFigures total={total} text={text} />
             <Column style={styles.fullWidth}>
-              {remark ? <Text variant="caption">{remark}</Text> : null}
+              {isShared && <Notice icon={EyeOff} message={t('reports.shared.privacy')} />}
               {!isPrinting && (
                 <Select
                   label={t('reports.measure')}
@@ -75,9 +77,14 @@ export function ReportView({ report, emptyState, remark, actions }: ReportViewPr
                 />
               )}
             </Column>
-            <ReportBreakdowns report={report} measure={measure} text={text} />
+            <ReportBreakdowns
+              report={report}
+              measure={measure}
+              text={text}
+              totalTripCount={total.tripCount}
+            />
             <SpeciesComposition report={report} text={text} />
-            <LengthFrequencies report={report} text={text} />
+            <LengthFrequencies report={report} text={text} isShared={isShared} />
             <Text variant="caption" style={styles.fullWidth}>
               {t('reports.method')}
             </Text>

@@ -7,16 +7,16 @@ import {
 } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share2 from 'lucide-react-native/icons/share-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogue, useProfile } from '../../state/app-context';
-import { buildPath, useCachedServerQuery, type CachedReply } from '../../state/server-data';
+import { buildPath, useCachedServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { CachedNotice } from './CachedNotice';
 import { ReportFilterFields } from './ReportFilterFields';
 import { ReportView } from './ReportView';
 import type { SummaryParams } from './routes';
@@ -44,7 +44,12 @@ export function ReportsScreen() {
       {isReversed ? (
         <Notice tone="warning" message={t('reports.filters.reversed')} />
       ) : (
-        <QueryState query={query}>{(data) => <AdminReport {...data} text={text} />}</QueryState>
+        <>
+          <CachedNotice query={query} message={t('reports.cached')} />
+          <QueryState query={query}>
+            {({ reply }) => <AdminReport report={reply} text={text} />}
+          </QueryState>
+        </>
       )}
     </Screen>
   );
@@ -58,16 +63,11 @@ function useFilterNames(report: Report | undefined): ReportNames {
   return { sites, species, gears };
 }
 
-function AdminReport({
-  reply: report,
-  isCached,
-  text,
-}: CachedReply<Report> & { text: ReportText }) {
+function AdminReport({ report, text }: { report: Report; text: ReportText }) {
   const { t } = useTranslation();
   const [isSharing, setIsSharing] = useState(false);
   return (
     <>
-      {isCached && <Notice icon={WifiOff} message={t('reports.cached')} />}
       <ReportView
         report={report}
         emptyState={

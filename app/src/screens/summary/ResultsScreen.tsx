@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChartCard, ChartCardRow } from '../../charts/ChartCard';
-import { RankedBars, type RankedItem } from '../../charts/RankedBars';
+import { Pictogram } from '../../charts/Pictogram';
+import { RankedBars } from '../../charts/RankedBars';
 import { useFormatters } from '../../i18n/formatters';
 import { Picture } from '../../pictures/Picture';
 import { useRecordText } from '../../records/use-record-text';
@@ -124,7 +125,7 @@ function GroupTiles({ groups, selected, onSelect }: GroupTilesProps) {
   );
 }
 
-function GroupCharts({ months, species }: CatchResults) {
+function GroupCharts({ group, months, species }: CatchResults) {
   const { t } = useTranslation();
   const { formatMonth, formatNumber, formatWeight } = useFormatters();
   const createSpeciesBars = useSpeciesBars();
@@ -135,40 +136,33 @@ function GroupCharts({ months, species }: CatchResults) {
     valueText: formatWeight(kgPerFisherTrip),
     note: t('summary.trips', { count: tripCount, formattedCount: formatNumber(tripCount) }),
   }));
+  const tooFewMessage = <Text>{t('results.tooFew')}</Text>;
   return (
     <ChartCardRow>
-      <ResultsCard
-        title={t('results.catchPerFisher')}
-        caption={t('results.catchPerFisherUnit')}
-        items={monthBars}
-      />
-      <ResultsCard
-        title={t('results.mainSpecies')}
-        caption={t('results.mainSpeciesUnit')}
-        items={createSpeciesBars(species)}
-      />
+      <ChartCard title={t('results.catchPerFisher')} caption={t('results.catchPerFisherUnit')}>
+        {months.length > 0 ? (
+          <Pictogram
+            label={t('results.catchPerFisher')}
+            items={monthBars}
+            picture={group ?? 'fish'}
+            formatUnit={formatWeight}
+          />
+        ) : (
+          tooFewMessage
+        )}
+      </ChartCard>
+      <ChartCard title={t('results.mainSpecies')} caption={t('results.mainSpeciesUnit')}>
+        {species.length > 0 ? (
+          <RankedBars
+            label={t('results.mainSpecies')}
+            items={createSpeciesBars(species)}
+            size="large"
+          />
+        ) : (
+          tooFewMessage
+        )}
+      </ChartCard>
     </ChartCardRow>
-  );
-}
-
-function ResultsCard({
-  title,
-  caption,
-  items,
-}: {
-  title: string;
-  caption: string;
-  items: RankedItem[];
-}) {
-  const { t } = useTranslation();
-  return (
-    <ChartCard title={title} caption={caption}>
-      {items.length > 0 ? (
-        <RankedBars label={title} items={items} size="large" />
-      ) : (
-        <Text>{t('results.tooFew')}</Text>
-      )}
-    </ChartCard>
   );
 }
 

@@ -38,7 +38,7 @@ export function SharedReportScreen() {
           {(report) => (
             <ReportView
               report={report}
-              remark={t('reports.shared.privacy')}
+              isShared
               emptyState={
                 <EmptyState
                   icon={EyeOff}

@@ -47,7 +47,7 @@ export function SummaryCharts({ days, topSpecies, total }: RecentTotals) {
 
 function RecordsPerDay({ days }: Pick<RecentTotals, 'days'>) {
   const { t } = useTranslation();
-  const { formatNumber, formatDayAndMonth } = useFormatters();
+  const { formatDayAndMonth } = useFormatters();
   const title = t('summary.recordsPerDay');
   return (
     <ChartCard title={title} caption={t('summary.lastDays')}>
@@ -61,19 +61,11 @@ function RecordsPerDay({ days }: Pick<RecentTotals, 'days'>) {
       <ChartTable
         label={title}
         items={[...days].reverse()}
-        getKey={(day) => day.date}
+        nameHeading={t('summary.date')}
+        getName={(day) => formatDayAndMonth(day.date)}
         columns={[
-          { heading: t('summary.date'), getText: (day) => formatDayAndMonth(day.date) },
-          {
-            heading: t('summary.records'),
-            getText: (day) => formatNumber(day.recordCount),
-            numeric: true,
-          },
-          {
-            heading: t('summary.weight'),
-            getText: (day) => formatNumber(day.totalWeightKg, 1),
-            numeric: true,
-          },
+          { heading: t('summary.records'), getValue: (day) => day.recordCount },
+          { heading: t('summary.weight'), getValue: (day) => day.totalWeightKg, decimalPlaces: 1 },
         ]}
       />
     </ChartCard>

@@ -4,24 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Moon from 'lucide-react-native/icons/moon';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { useClient, useProfile } from '../../state/app-context';
-import {
-  buildPath,
-  useCachedServerQuery,
-  useServerMutation,
-  type CachedReply,
-} from '../../state/server-data';
+import { buildPath, useCachedServerQuery, useServerMutation } from '../../state/server-data';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Card } from '../../ui/layout';
-import { ErrorNotice, Notice } from '../../ui/Notice';
+import { ErrorNotice } from '../../ui/Notice';
 import { Option } from '../../ui/Option';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { CachedNotice } from './CachedNotice';
 import { summariseRecentDays, SUMMARY_DAY_COUNT } from './chart-series';
 import { SummaryCharts } from './SummaryCharts';
 
@@ -43,40 +38,34 @@ export function SummaryScreen() {
         />
       }
     >
-      <QueryState query={query}>{(data) => <SummaryContent {...data} />}</QueryState>
+      <CachedNotice query={query} message={t('summary.cached')} />
+      <QueryState query={query}>{({ reply }) => <SummaryContent aggregates={reply} />}</QueryState>
       <ResultsSwitch />
     </Screen>
   );
 }
 
-function SummaryContent({ reply, isCached }: CachedReply<Aggregates>) {
+function SummaryContent({ aggregates }: { aggregates: Aggregates }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  return (
-    <>
-      {isCached && <Notice icon={WifiOff} message={t('summary.cached')} />}
-      {reply.asOf !== null && (
-        <Text variant="strong">{t('summary.asOf', { date: formatDate(reply.asOf) })}</Text>
-      )}
-      <RecentDays aggregates={reply} />
-    </>
-  );
-}
-
-function RecentDays({ aggregates }: { aggregates: Aggregates }) {
-  const { t } = useTranslation();
   if (aggregates.asOf === null)
     return (
       <EmptyState icon={Moon} title={t('summary.noRunTitle')} message={t('summary.noRunMessage')} />
     );
   const totals = summariseRecentDays(aggregates, aggregates.asOf);
-  if (totals.total.recordCount > 0) return <SummaryCharts {...totals} />;
   return (
-    <EmptyState
-      icon={ChartColumn}
-      title={t('summary.noRecordsTitle')}
-      message={t('summary.noRecordsMessage')}
-    />
+    <>
+      <Text variant="strong">{t('summary.asOf', { date: formatDate(aggregates.asOf) })}</Text>
+      {totals.total.recordCount > 0 ? (
+        <SummaryCharts {...totals} />
+      ) : (
+        <EmptyState
+          icon={ChartColumn}
+          title={t('summary.noRecordsTitle')}
+          message={t('summary.noRecordsMessage')}
+        />
+      )}
+    </>
   );
 }
 

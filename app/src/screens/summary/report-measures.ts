@@ -19,11 +19,17 @@ export interface Reading {
   tripCount: number;
 }
 
+/** A breakdown's row, or a species' row, which has fewer measures. */
+export type Figures = Partial<ReportFigures> & { tripCount: number };
+
+/** A sum of known weights is also 0 where there was a catch but none of it was weighed. */
+function isWeightUnknown({ weightKg, speciesTripCount, unweighedTripCount }: Figures): boolean {
+  return weightKg === 0 && speciesTripCount !== 0 && unweighedTripCount !== 0;
+}
+
 /** Returns undefined where the measure is unknown or withheld. */
-export function readMeasure(
-  figures: Partial<ReportFigures> & { tripCount: number },
-  measure: Measure,
-): Reading | undefined {
+export function readMeasure(figures: Figures, measure: Measure): Reading | undefined {
+  if (measure === 'weightKg' && isWeightUnknown(figures)) return undefined;
   const figure = figures[measure];
   if (typeof figure !== 'number') return figure ?? undefined;
   const tripCounts: Partial<Record<Measure, number | null>> = {
@@ -34,5 +40,5 @@ export function readMeasure(
 }
 
 export function listKnownMeasures(figures: ReportFigures): Measure[] {
-  return (Object.keys(MEASURES) as Measure[]).filter((measure) => figures[measure] !== null);
+  return (Object.keys(MEASURES) as Measure[]).filter((measure) => readMeasure(figures, measure));
 }

@@ -1,14 +1,13 @@
 import type { Report, ReportFilters } from '@catch/domain/api/reports';
 import { getTranslation } from '@catch/domain/languages';
-import { DECIMAL_PLACES } from '@catch/domain/records/decimal';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NumberColumn } from '../../charts/ChartTable';
+import { chooseDecimalPlaces } from '../../charts/decimals';
 import { useFormatters } from '../../i18n/formatters';
 import { PART_SEPARATOR } from '../../records/use-record-text';
-import { MEASURES, type Measure } from './report-measures';
+import { MEASURES, readMeasure, type Figures, type Measure } from './report-measures';
 import { labelSpecies } from './species-labels';
-
-const UNKNOWN_MARK = '–';
 
 export type ReportText = ReturnType<typeof useReportText>;
 
@@ -36,15 +35,25 @@ export function useReportText({ names, currency }: Pick<Report, 'names' | 'curre
     return speciesLabels.get(speciesId) ?? t('records.answers.unknownSpecies', { id: speciesId });
   }
 
-  /** A value below 0.1 keeps all its decimals, so that a rare species' rate does not read as 0. */
-  function formatValue(measure: Measure, value: number | undefined): string {
-    if (value === undefined) return UNKNOWN_MARK;
-    return formatNumber(value, value < 0.1 ? DECIMAL_PLACES : MEASURES[measure].decimalPlaces);
+  const getUnit = (measure: Measure) => t(`reports.units.${measure}`, { currency });
+
+  function describeMeasure(measure: Measure): string {
+    const name = t(`reports.measures.${measure}`);
+    if (measure === 'tripCount') return name;
+    return t('reports.measureWithUnit', { measure: name, unit: getUnit(measure) });
+  }
+
+  function defineColumn(measure: Measure): NumberColumn<Figures> {
+    return {
+      heading: measure === 'value' ? describeMeasure(measure) : getUnit(measure),
+      getValue: (row) => readMeasure(row, measure)?.value,
+      decimalPlaces: MEASURES[measure].decimalPlaces,
+    };
   }
 
   function formatQuantity(measure: Measure, amount: number): string {
-    const value = formatValue(measure, amount);
-    const { quantity } = MEASURES[measure];
+    const { quantity, decimalPlaces } = MEASURES[measure];
+    const value = formatNumber(amount, chooseDecimalPlaces([amount], decimalPlaces));
     if (quantity === 'money') return t('reports.money', { value, currency });
     return quantity === 'weight' ? t('formats.weight', { value }) : value;
   }
@@ -70,10 +79,10 @@ export function useReportText({ names, currency }: Pick<Report, 'names' | 'curre
     getSiteName,
     getGearName,
     getSpeciesLabel,
-    formatValue,
+    describeMeasure,
+    defineColumn,
     formatQuantity,
     describeFilters,
-    getUnit: (measure: Measure) => t(`reports.units.${measure}`, { currency }),
     formatTrips: (count: number) =>
       t('summary.trips', { count, formattedCount: formatNumber(count) }),
   };
