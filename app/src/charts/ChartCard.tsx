@@ -10,13 +10,15 @@ interface ChartCardProps {
   title: string;
   /** States the unit, the period or what is left out. */
   caption?: string;
+  /** Takes a row of its own. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
-export function ChartCard({ title, caption, children }: ChartCardProps) {
-  const flexBasis = MIN_CARD_WIDTH * useTextScale();
+export function ChartCard({ title, caption, isFullWidth = false, children }: ChartCardProps) {
+  const minWidth = MIN_CARD_WIDTH * useTextScale();
   return (
-    <Card style={[styles.card, { flexBasis }]}>
+    <Card style={[styles.card, { flexBasis: isFullWidth ? '100%' : minWidth }]}>
       <Column gap="xs">
         <Heading aria-level={2}>{title}</Heading>
         {caption ? <Text variant="caption">{caption}</Text> : null}

@@ -5,6 +5,8 @@ import { useTextScale } from '../../ui/text-scale';
 import { colours, spacing } from '../../ui/theme';
 
 const MIN_WIDTH = 150;
+/** A generous estimate for the `prompt` text variant. */
+const CHARACTER_WIDTH = 14;
 
 interface FigureProps {
   label: string;
@@ -14,7 +16,8 @@ interface FigureProps {
 
 /** A headline number. */
 export function Figure({ label, valueText, notes }: FigureProps) {
-  const flexBasis = MIN_WIDTH * useTextScale();
+  const flexBasis =
+    Math.max(MIN_WIDTH, valueText.length * CHARACTER_WIDTH + spacing.sm) * useTextScale();
   return (
     <Card role="group" aria-label={label} gap="xs" style={[styles.figure, { flexBasis }]}>
       <Text variant="prompt" colour={colours.sea}>

@@ -1,5 +1,4 @@
 import type { Report, ReportFigures } from '@catch/domain/api/reports';
-import { listMonths } from '@catch/domain/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCard } from '../../charts/ChartCard';
@@ -9,11 +8,13 @@ import { MAX_RANKED_COUNT, RankedBars } from '../../charts/RankedBars';
 import { useFormatters } from '../../i18n/formatters';
 import { PART_SEPARATOR } from '../../records/use-record-text';
 import { Text } from '../../ui/Text';
+import { fillMonths } from './chart-series';
 import { MEASURES, readMeasure, type Measure } from './report-measures';
 import type { ReportText } from './use-report-text';
 
 /** The chart shows the last ten years. Its table has every month. */
 const MAX_CHART_MONTH_COUNT = 120;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface MeasureProps {
   measure: Measure;
@@ -66,7 +67,9 @@ export function ReportBreakdowns({ report, ...props }: MeasureProps & { report: 
             getKey={(row) => row.month + row.landingSiteId}
             heading={t('reports.columns.site')}
             getName={(row) =>
-              getSiteName(row.landingSiteId) + PART_SEPARATOR + formatMonth(row.month)
+              getSiteName(row.landingSiteId) +
+              PART_SEPARATOR +
+              formatMonth(row.month).replace(' ', NO_BREAK_SPACE)
             }
             chart={null}
           />
@@ -155,12 +158,16 @@ function RankingChart<Row extends ReportFigures>({
 function MonthChart({ rows, measure }: { rows: Report['byMonth']; measure: Measure }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const values = new Map(rows.map((row) => [row.month, readMeasure(row, measure)?.value]));
-  const months = listMonths(rows[0]!.month, rows.at(-1)!.month).slice(-MAX_CHART_MONTH_COUNT);
+  const columns = fillMonths(rows)
+    .slice(-MAX_CHART_MONTH_COUNT)
+    .map(({ month, row }) => ({
+      label: formatMonth(month),
+      value: row && readMeasure(row, measure)?.value,
+    }));
   return (
     <ColumnChart
       label={t('reports.byMonth')}
-      columns={months.map((month) => ({ label: formatMonth(month), value: values.get(month) }))}
+      columns={columns}
       decimalPlaces={MEASURES[measure].decimalPlaces}
     />
   );

@@ -22,6 +22,8 @@ interface SectionProps {
 export function SpeciesComposition({ report, text }: SectionProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  // A printed table cannot scroll sideways.
+  const isFullWidth = use(IsPrintingContext);
   const { bySpecies, total, names } = report;
   const withheldKg = (total?.weightKg ?? 0) - sumDecimals(bySpecies.map((row) => row.weightKg));
   if (bySpecies.length === 0 && withheldKg === 0) return null;
@@ -38,7 +40,7 @@ export function SpeciesComposition({ report, text }: SectionProps) {
       valueText: t('reports.percentage', { value: formatNumber(computePercentage(row, report)!) }),
     }));
   return (
-    <ChartCard title={title} caption={t('reports.compositionUnit')}>
+    <ChartCard title={title} caption={t('reports.compositionUnit')} isFullWidth={isFullWidth}>
       {bars.length > 0 && <RankedBars label={title} items={bars} />}
       {bySpecies.length > 0 && <SpeciesTable report={report} text={text} />}
       {withheldKg > 0 && (

@@ -18,6 +18,7 @@ import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/text-scale';
 import { Tile } from '../../ui/Tile';
+import { fillMonths } from './chart-series';
 import { useSpeciesBars } from './use-species-bars';
 
 /** Leaves part of a third tile in view on a phone, which shows that the row scrolls. */
@@ -129,12 +130,14 @@ function GroupCharts({ group, months, species }: CatchResults) {
   const { t } = useTranslation();
   const { formatMonth, formatNumber, formatWeight } = useFormatters();
   const createSpeciesBars = useSpeciesBars();
-  const monthBars = months.map(({ month, kgPerFisherTrip, tripCount }) => ({
+  const monthBars = fillMonths(months).map(({ month, row }) => ({
     key: month,
     label: formatMonth(month),
-    value: kgPerFisherTrip,
-    valueText: formatWeight(kgPerFisherTrip),
-    note: t('summary.trips', { count: tripCount, formattedCount: formatNumber(tripCount) }),
+    value: row?.kgPerFisherTrip ?? 0,
+    valueText: row ? formatWeight(row.kgPerFisherTrip) : '',
+    note: row
+      ? t('summary.trips', { count: row.tripCount, formattedCount: formatNumber(row.tripCount) })
+      : t('results.tooFew'),
   }));
   const tooFewMessage = <Text>{t('results.tooFew')}</Text>;
   return (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { binLengths, summariseRecentDays } from './chart-series';
+import { binLengths, fillMonths, summariseRecentDays } from './chart-series';
 
 const AS_OF = '2024-03-30';
 
@@ -28,6 +28,15 @@ test('keeps the ten heaviest species, heaviest first', () => {
   );
   const { topSpecies } = summariseRecentDays({ days: [], species }, AS_OF);
   expect(topSpecies.map((row) => row.totalWeightKg)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
+});
+
+test('a month without a row stays in the sequence', () => {
+  const rows = [{ month: '2023-12' }, { month: '2024-02' }];
+  expect(fillMonths(rows)).toEqual([
+    { month: '2023-12', row: rows[0] },
+    { month: '2024-01', row: undefined },
+    { month: '2024-02', row: rows[1] },
+  ]);
 });
 
 const buildClasses = (...lengths: number[]) =>

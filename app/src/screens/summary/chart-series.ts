@@ -1,6 +1,7 @@
 /** Turns the server's sparse totals into the continuous series that charts draw. */
 import type { LengthClass } from '@catch/domain/api/reports';
 import type { Aggregates } from '@catch/domain/api/summary';
+import { listMonths } from '@catch/domain/calendar';
 import { sumDecimals } from '@catch/domain/records/decimal';
 import { addDays } from '@catch/domain/time';
 
@@ -37,6 +38,15 @@ export function summariseRecentDays(aggregates: Omit<Aggregates, 'asOf'>, asOf: 
     .sort((left, right) => right.totalWeightKg - left.totalWeightKg)
     .slice(0, TOP_SPECIES_COUNT);
   return { days, topSpecies, total: sumTotals(days) };
+}
+
+/** Lists every month from the first of the ascending `rows` to the last, with its row if it has one. */
+export function fillMonths<Row extends { month: string }>(rows: Row[]) {
+  if (rows.length === 0) return [];
+  return listMonths(rows[0]!.month, rows.at(-1)!.month).map((month) => ({
+    month,
+    row: rows.find((row) => row.month === month),
+  }));
 }
 
 export interface LengthBin {
