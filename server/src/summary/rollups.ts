@@ -37,12 +37,17 @@ const readDecimal = (answers: string, key: string) =>
 const LINE_SPECIES = `coalesce(line -> 'values' ->> 'species', '') COLLATE "C" AS species_id`;
 const LINE_WEIGHT = readDecimal("line -> 'values'", 'weight');
 const LINE_PRICE = readDecimal("line -> 'values'", 'price');
+/** A price is `value` / `priced_kg`: both come from the lines that have a weight and a price. */
 const LINE_SUMS = `
   sum(${LINE_WEIGHT}) AS weight_kg,
   sum(${LINE_WEIGHT}) FILTER (WHERE line -> 'values' ->> 'price' IS NOT NULL) AS priced_kg,
   sum(${LINE_WEIGHT} * ${LINE_PRICE}) AS value`;
 
-// A trip with an unknown weight, or with unknown or zero effort, leaves both sums of a rate.
+// A trip with an unknown weight, or with unknown or zero effort, leaves both sums of a rate. So
+// each rate stores a numerator and a denominator that have the same filter:
+//   kg per trip        = weighed_kg / weighed_trip_count  (IF_WEIGHED)
+//   kg per fisher-trip = crewed_kg / fisher_trips         (IF_CREWED)
+//   kg per fisher-hour = timed_kg / fisher_hours          (IF_TIMED)
 const IF_WEIGHED = 'FILTER (WHERE fully_weighed)';
 const IF_CREWED = 'FILTER (WHERE fully_weighed AND fishers > 0)';
 const IF_TIMED = 'FILTER (WHERE fully_weighed AND fishers > 0 AND hours > 0)';

@@ -58,7 +58,8 @@ function selectDisclosableRows<Row>(
 }
 
 function suppressFigures<Row extends ReportFigures>(row: Row): Row {
-  // Every trip without the filtered species may be among a catch rate's trips, and is no cover.
+  // A catch rate's trips may include every trip without the filtered species, and those do not
+  // count towards MIN_GROUP_SIZE.
   const otherTripCount = row.tripCount - countLandings(row);
   return {
     ...row,

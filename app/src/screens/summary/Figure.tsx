@@ -17,7 +17,7 @@ interface FigureProps {
 /** A headline number. */
 export function Figure({ label, valueText, notes }: FigureProps) {
   const flexBasis =
-    Math.max(MIN_WIDTH, valueText.length * CHARACTER_WIDTH + spacing.sm) * useTextScale();
+    Math.max(MIN_WIDTH, valueText.length * CHARACTER_WIDTH + 2 * spacing.md) * useTextScale();
   return (
     <Card role="group" aria-label={label} gap="xs" style={[styles.figure, { flexBasis }]}>
       <Text variant="prompt" colour={colours.sea}>
