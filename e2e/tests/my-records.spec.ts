@@ -8,6 +8,7 @@ import type { CatchRecord } from '@catch/domain/records/record';
 import { formatInstant, MINUTE_MS } from '@catch/domain/time';
 import { MyRecordsPage } from '../pages/my-records-page';
 import { NewRecordPage, recordLanding } from '../pages/new-record-page';
+import { SettingsPage } from '../pages/settings-page';
 import { SyncStatusPage } from '../pages/sync-status-page';
 import { expect, test } from '../support/fixtures';
 import { BEACH_POSITION } from '../support/phone';
@@ -54,6 +55,22 @@ test('a row changes to sent while the list is open', async ({ openMonitorPhone }
   await phone.setAirplaneMode(false);
 
   await myRecords.waitForStatus('Sent');
+});
+
+test('a row that is already drawn follows a change of language', async ({
+  admin,
+  openAdminPhone,
+}) => {
+  await uploadLandings(admin, [PAST_INSTANT]);
+  const { page } = await openAdminPhone();
+  const myRecords = new MyRecordsPage(page);
+  await myRecords.openTab('Records');
+  await myRecords.waitForStatus('Sent');
+
+  await new SettingsPage(page).chooseLanguage('Kiswahili');
+  await page.getByRole('tab').nth(1).click();
+
+  await expect(myRecords.rows).toContainText('Imetumwa');
 });
 
 test("the tally counts the organisation's day and month", async ({
