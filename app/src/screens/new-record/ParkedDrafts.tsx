@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getAnswer } from '@catch/domain/forms/answers';
 import { useFormatters } from '../../i18n/formatters';
 import { Picture } from '../../pictures/Picture';
+import { useIsCompact } from '../../records/use-is-compact';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';
 import { useClient, useView } from '../../state/app-context';
 import { ListRow } from '../../ui/ListRow';
@@ -23,6 +24,7 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { getSiteName, describeLine, formatAnswer, getAnswerPicture } = useRecordText();
+  const isCompact = useIsCompact();
   const fields = useClient().catalogue.getConfig(draft.configId)?.fields ?? [];
   const time = formatDateTime(draft.occurredAt ?? draft.startedAtMs);
 
@@ -40,15 +42,17 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
     ...choices,
     ...lines,
   ];
+  const picture = <Picture name={parts.at(-1)?.picture ?? 'boat'} />;
 
   return (
     <ListRow
       testID="parked-draft"
-      leading={<Picture name={parts.at(-1)?.picture ?? 'boat'} />}
+      leading={!isCompact && picture}
       title={parts.map(({ title }) => title).join(PART_SEPARATOR)}
       subtitle={time}
       onPress={() => navigation.navigate('NewRecord', { draftId: draft.id })}
     >
+      {isCompact && picture}
       <Tag
         tone="warning"
         icon={CirclePause}
