@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { AppPage } from './app-page';
 import { HomePage } from './home-page';
 
@@ -29,7 +29,12 @@ export class NewRecordPage extends AppPage {
   /** Opens New record and passes the site, time and GPS steps. It suits any form. */
   async startRecord(site = 'Gazi') {
     await this.openFromHome();
-    await this.passFixedSteps(site);
+    await this.pressEnterOn(this.getTile(site), this.nextButton, this.nextButton);
+  }
+
+  /** For set-up steps: a hardware keyboard need not wait for the double-tap guard. */
+  async pressEnterOn(...controls: Locator[]) {
+    for (const control of controls) await control.press('Enter');
   }
 
   async passFixedSteps(site = 'Gazi') {
@@ -81,7 +86,8 @@ export class NewRecordPage extends AppPage {
 
   /** Answers the Kenya preset's trip questions, and ends at the species grid. */
   async answerTrip({ gear = 'Handline', fishers = 2 }: Landing = {}) {
-    await this.chooseTiles(gear, 'Dhow', 'Seagrass', String(fishers));
+    const names = [gear, 'Dhow', 'Seagrass', String(fishers)];
+    await this.pressEnterOn(...names.map((name) => this.getTile(name)));
     await this.typeNumbers(undefined);
   }
 

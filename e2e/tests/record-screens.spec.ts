@@ -1,47 +1,90 @@
+import { registerOrganisation } from '@catch/dev/testing/api-session';
+import { createField } from '@catch/dev/testing/entry-forms';
 import type { Page } from '@playwright/test';
-import { MyRecordsPage } from '../pages/my-records-page';
 import { NewRecordPage } from '../pages/new-record-page';
-import { test } from '../support/fixtures';
+import { SettingsPage } from '../pages/settings-page';
+import { expect, test } from '../support/fixtures';
 import { VIEWPORTS } from '../support/phone';
 import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
 
-/** Records a landing and opens it, calling `checkScreen` on each kind of page. */
-async function visitRecordScreens(page: Page, checkScreen: (page: Page) => Promise<void>) {
+/** Records a gleaner's landing in Malagasy and opens it, calling `checkScreen` on each kind of page. */
+async function visitRecordScreens(page: Page, checkScreen: () => Promise<void>) {
   const newRecord = new NewRecordPage(page);
-  const myRecords = new MyRecordsPage(page);
-  const actions = [
-    () => newRecord.openFromHome(),
-    () => newRecord.chooseTiles('Gazi'),
-    () => newRecord.nextButton.click(),
-    () => newRecord.nextButton.click(),
-    () => newRecord.chooseTiles('Handline', 'Dhow', 'Seagrass'),
-    () => newRecord.chooseTiles('2'),
-    () => newRecord.typeNumbers(4),
-    () => newRecord.pressButton('Octopus'),
-    () => newRecord.typeNumbers(1, 6000),
-    () => newRecord.typeNumbers(45),
-    () => newRecord.pressButton('Yes, it is right'),
-    () => newRecord.typeNumbers(300),
-    () => newRecord.pressButton('Measure'),
-    () => newRecord.typeNumbers(15),
-    () => newRecord.nextButton.click(),
-    () => newRecord.pressButton('Done'),
-    () => newRecord.saveRecord(),
-    () => myRecords.openRecord('Sent'),
-    () => myRecords.pressButton('Report a mistake'),
-  ];
-  for (const takeAction of actions) {
-    await takeAction();
-    await checkScreen(page);
-  }
+  const pressButtons = (...names: string[]) =>
+    newRecord.pressEnterOn(...names.map((name) => newRecord.getButton(name)));
+  const chooseTiles = (...names: string[]) =>
+    newRecord.pressEnterOn(...names.map((name) => newRecord.getTile(name)));
+  const sentRow = page.getByTestId('record-row').filter({ hasText: 'Lasa' });
+
+  await pressButtons('Firaketana vaovao');
+  await checkScreen();
+  await chooseTiles('Andavadoaka');
+  await checkScreen();
+  await pressButtons('Manaraka');
+  await checkScreen();
+  await pressButtons('Manaraka');
+  await chooseTiles('Voloso', 'An-tongotra');
+  await checkScreen();
+  await chooseTiles('Ambony riaky');
+  await checkScreen();
+  await chooseTiles('1');
+  await pressButtons('Dingano', 'Orita');
+  await newRecord.typeNumbers(1, 6000);
+  await checkScreen();
+  await newRecord.typeNumbers(45);
+  await checkScreen();
+  await pressButtons('Eny, marina', 'Dingano');
+  await checkScreen();
+  await pressButtons('Refeso');
+  await newRecord.typeNumbers(15);
+  await checkScreen();
+  await pressButtons('Manaraka', 'Vita');
+  await checkScreen();
+  await pressButtons('Tehirizo');
+  await sentRow.waitFor();
+  await checkScreen();
+  await sentRow.click();
+  await page.getByTestId('catch-line').waitFor();
+  await checkScreen();
+  await pressButtons('Hilaza fahadisoana');
+  await checkScreen();
 }
 
-test('the record screens pass axe', async ({ openMonitorPhone }) => {
-  const { page } = await openMonitorPhone({ viewport: VIEWPORTS.tablet });
-  await visitRecordScreens(page, expectAccessibleScreen);
+test.describe('in Malagasy, the record screens', () => {
+  test.use({
+    admin: async ({ server }, provide) =>
+      provide(await registerOrganisation(server.url, { countryPreset: 'MG' })),
+  });
+
+  test('pass axe and stay whole on a tablet', async ({ openMonitorPhone }) => {
+    const { page } = await openMonitorPhone({ viewport: VIEWPORTS.tablet });
+    await new SettingsPage(page).chooseLanguage('Malagasy');
+    await visitRecordScreens(page, async () => {
+      await expectWholeScreen(page);
+      await expectAccessibleScreen(page);
+    });
+  });
+
+  test('stay whole at 320 px with 200% text', async ({ openMonitorPhone }) => {
+    const { page } = await openMonitorPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 });
+    await new SettingsPage(page).chooseLanguage('Malagasy');
+    await visitRecordScreens(page, () => expectWholeScreen(page));
+  });
 });
 
-test('the record screens stay whole at 320 px with 200% text', async ({ openMonitorPhone }) => {
+test('a long prompt and an error leave every key in view', async ({ admin, openMonitorPhone }) => {
+  const prompts = {
+    en: 'How long were they away, from leaving the beach to landing? '.repeat(3).trim(),
+  };
+  await admin.fetchBody('POST', '/config', { fields: [createField('hours', { prompts })] });
   const { page } = await openMonitorPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 });
-  await visitRecordScreens(page, expectWholeScreen);
+  const newRecord = new NewRecordPage(page);
+  await newRecord.startRecord();
+
+  await newRecord.numberInput.fill('6000');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  for (const name of ['1', '0', 'Decimal mark', 'Erase', 'Next']) {
+    await expect(newRecord.getButton(name)).toBeInViewport({ ratio: 1 });
+  }
 });
