@@ -1,6 +1,6 @@
 /**
  * Renders the logo to the icons and launch images of the browser, Android and iOS builds.
- * Usage: npx tsx dev/src/app-icons.ts
+ * Usage: npm run icons
  */
 
 import type { Drawing, Layer } from '@catch/app/src/pictures/drawing';

@@ -1,6 +1,6 @@
 /**
  * Renders every picture, captioned, to docs/images/pictures.png.
- * Usage: npx tsx dev/src/picture-sheet.ts
+ * Usage: npm run picture-sheet
  */
 
 import { getDrawing } from '@catch/app/src/pictures/registry';
