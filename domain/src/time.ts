@@ -46,3 +46,9 @@ export function getLocalTime(instant: string | number, utcOffsetMinutes: number)
 export function parseLocalTime(date: string, time: string, utcOffsetMinutes: number): number {
   return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
 }
+
+/** True for a date that exists, written as YYYY-MM-DD. */
+export function isCalendarDate(text: string): boolean {
+  // dayjs turns 31 February into 3 March, so only a date that survives the round trip exists.
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && addDays(text, 0) === text;
+}

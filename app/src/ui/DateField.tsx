@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@catch/domain/time';
+import { getLocalDate, isCalendarDate } from '@catch/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,6 @@ import { Calendar } from './Calendar';
 import { Dialog } from './Dialog';
 import { PickerButton } from './PickerButton';
 import { TextField } from './TextField';
-
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 interface DateFieldProps {
   label: string;
@@ -58,8 +56,7 @@ function DatePicker({ value, onChange, required }: Omit<DateFieldProps, 'label'>
 
   function changeText(text: string) {
     setTypedText(text);
-    // dayjs turns 31 February into 3 March, so only a date that survives the round trip exists.
-    if (DATE_PATTERN.test(text) && addDays(text, 0) === text) onChange(text);
+    if (isCalendarDate(text)) onChange(text);
   }
 
   return (

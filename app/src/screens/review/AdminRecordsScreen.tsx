@@ -14,7 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { useIsWideLayout } from '../../ui/text-scale';
-import { countFilters, toRecordFilters } from './filter-params';
+import { countFilters, removeInvalidDates, toRecordFilters } from './filter-params';
 import { MoreRecordsButton } from './MoreRecordsButton';
 import { useRecordList } from './record-queries';
 import { RecordFilterBar } from './RecordFilterBar';
@@ -26,7 +26,7 @@ import { useRecordSummariser } from './use-record-summary';
 export function AdminRecordsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<ReviewParams, 'AdminRecords'>>();
-  const { params = {} } = useRoute<RouteProp<ReviewParams, 'AdminRecords'>>();
+  const params = removeInvalidDates(useRoute<RouteProp<ReviewParams, 'AdminRecords'>>().params);
   const query = useRecordList(toRecordFilters(params));
   const records = query.data ?? [];
   const summariseRecord = useRecordSummariser();

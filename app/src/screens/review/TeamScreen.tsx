@@ -1,5 +1,5 @@
 import type { MemberActivity, TeamActivity } from '@catch/domain/api/team';
-import { getLocalDate } from '@catch/domain/time';
+import { getLocalDate, isCalendarDate } from '@catch/domain/time';
 import {
   useNavigation,
   useRoute,
@@ -36,7 +36,11 @@ export function TeamScreen() {
   const { params } = useRoute<RouteProp<ReviewParams, 'Team'>>();
   const { nowMs } = useClient().device.readClock();
   const today = getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes);
-  const month = params?.month ?? today.slice(0, MONTH_FORMAT.length);
+  const requestedDate = `${params?.month}-01`;
+  const month = (isCalendarDate(requestedDate) ? requestedDate : today).slice(
+    0,
+    MONTH_FORMAT.length,
+  );
   const query = useServerQuery<TeamActivity>(buildPath('/team', { month }));
 
   return (

@@ -1,5 +1,6 @@
 import type { RecordFilters } from '@catch/domain/api/records';
 import { RECORD_FLAGS } from '@catch/domain/records/record';
+import { isCalendarDate } from '@catch/domain/time';
 
 export const RECORD_STATES = ['needsReview', ...RECORD_FLAGS, 'excluded'] as const;
 export type RecordState = (typeof RECORD_STATES)[number];
@@ -17,6 +18,19 @@ export const NO_FILTERS: Record<keyof FilterParams, undefined> = {
   speciesId: undefined,
   state: undefined,
 };
+
+/** An address may be mistyped or truncated. */
+export function removeInvalidDates({
+  from = '',
+  to = '',
+  ...params
+}: FilterParams = {}): FilterParams {
+  return {
+    ...params,
+    from: isCalendarDate(from) ? from : undefined,
+    to: isCalendarDate(to) ? to : undefined,
+  };
+}
 
 export function countFilters(params: FilterParams): number {
   return Object.values(params).filter(Boolean).length;

@@ -14,7 +14,7 @@ import {
 import { cleanSpeciesName, isHigherTaxonName, looksScientific } from './scientific-name';
 import { SITE_WORDS } from './site-columns';
 
-export const SPECIES_WORDS = createWordSet(`
+const SPECIES_WORDS = createWordSet(`
   species specie sp spp spishi especie especies espece especes fish samaki peixe poisson
 `);
 const SCIENTIFIC_WORDS = createWordSet(`
