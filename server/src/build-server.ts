@@ -12,7 +12,11 @@ import { LOG_SERIALIZERS } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { ProblemError } from './http/problems';
 import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/request-bodies';
-import { createValidatorCompiler, ignoreEmptyQueryParameters } from './http/validation';
+import {
+  createValidatorCompiler,
+  ignoreEmptyQueryParameters,
+  ignoreNullBodyProperties,
+} from './http/validation';
 import { registerPages } from './pages/routes';
 import { registerRoutes } from './routes';
 import type { ServerServices } from './services';
@@ -48,6 +52,7 @@ export async function buildServer(
   });
   acceptJsonBodies(server);
   ignoreEmptyQueryParameters(server);
+  ignoreNullBodyProperties(server);
   closeConnectionsWhenDrained(server);
 
   await server.register(cors, { delegator: getCorsOptions });

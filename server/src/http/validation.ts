@@ -1,4 +1,4 @@
-import { Ajv, type Options } from 'ajv';
+import { Ajv, type Options, type SchemaObject } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
 
@@ -24,4 +24,18 @@ export function ignoreEmptyQueryParameters(server: FastifyInstance): void {
     const parameters = Object.entries(request.query).filter(([, value]) => value !== '');
     request.query = Object.fromEntries(parameters);
   });
+}
+
+/** Reads a body's null property as left out, unless its schema gives null a meaning. */
+export function ignoreNullBodyProperties(server: FastifyInstance): void {
+  const ajv = createAjv();
+  server.addHook<{ Body: Record<string, unknown> | null | undefined }>(
+    'preValidation',
+    async ({ body, routeOptions }) => {
+      const bodySchema = routeOptions.schema?.body as SchemaObject | undefined;
+      for (const [name, schema] of Object.entries<SchemaObject>(bodySchema?.properties ?? {})) {
+        if (body?.[name] === null && !ajv.validate(schema, null)) delete body[name];
+      }
+    },
+  );
 }
