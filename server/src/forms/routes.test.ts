@@ -163,3 +163,10 @@ test('a condition nested 100,000 deep is refused', async () => {
 test('a label that PostgreSQL cannot store is a malformed request', async () => {
   expect((await publishFields([{ ...NOTE, labels: { en: 'a\0b' } }])).status).toBe(400);
 });
+
+test('a field of an unknown type is refused by its key', async () => {
+  const { body } = await admin.sendRequest('POST', '/config', {
+    fields: [NOTE, { key: 'photo', type: 'image' }],
+  });
+  expect(body).toMatchObject({ status: 422, code: 'form_invalid', field: 'photo' });
+});

@@ -7,6 +7,7 @@ import {
 } from '@catch/domain/api/forms';
 import { MAX_FORM_BYTES } from '@catch/domain/forms/validate-form';
 import { formatInstant } from '@catch/domain/time';
+import type { FastifySchemaValidationError } from 'fastify';
 import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
@@ -41,6 +42,7 @@ export function registerFormRoutes(
     {
       config: { access: 'admin' },
       bodyLimit: MAX_FORM_BYTES,
+      attachValidation: true,
       schema: {
         summary: 'Publishes the next version of the form',
         body: NewFormConfig,
@@ -48,6 +50,7 @@ export function registerFormRoutes(
       },
     },
     async (request, reply) => {
+      if (request.validationError) throw nameInvalidField(request.validationError, request.body);
       const { orgId } = getCallerMember(request);
       const config = await publishForm(queries, orgId, request.body, formatInstant(clock.now()));
       return reply.status(201).send(config);
@@ -82,4 +85,17 @@ export function registerFormRoutes(
       return config;
     },
   );
+}
+
+/** Returns `form_invalid` for a schema violation inside a field that has a key, else `error`. */
+function nameInvalidField(
+  error: Error & { validation: FastifySchemaValidationError[] },
+  body: NewFormConfig,
+): Error {
+  const fieldIndex = /^\/fields\/(\d+)\/(?!key$)/.exec(
+    error.validation[0]?.instancePath ?? '',
+  )?.[1];
+  if (fieldIndex === undefined) return error;
+  const { key } = body.fields[Number(fieldIndex)]!;
+  return new ProblemError('form_invalid', `"${key}": ${error.message}.`, { field: key });
 }
