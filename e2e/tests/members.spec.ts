@@ -26,11 +26,11 @@ async function openMembers({ page }: Phone): Promise<MembersPage> {
 /** Follows a card's or a mail's link into the browser app. */
 async function followJoinLink({ page, serverUrl }: Phone, query: string): Promise<HomePage> {
   await page.goto(`${serverUrl}/join?${query}`);
-  await page.getByRole('link', { name: 'No app? Continue here' }).click();
+  await page.getByRole('link').last().click();
   return new HomePage(page);
 }
 
-test("an admin adds monitors by name, and one joins by their card's link", async ({
+test("an admin adds monitors by name, and one joins in the language of their card's link", async ({
   openAdminPhone,
   openPhone,
 }) => {
@@ -39,9 +39,9 @@ test("an admin adds monitors by name, and one joins by their card's link", async
 
   const home = await followJoinLink(
     await openPhone(),
-    `code=${await members.readCardCode('Juma')}`,
+    `lang=fr&code=${await members.readCardCode('Juma')}`,
   );
-  await home.pressButton('Join');
+  await home.pressButton('Rejoindre');
 
   await expect(home.getText(/Juma Bakari/)).toBeVisible();
 });

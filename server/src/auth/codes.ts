@@ -32,10 +32,10 @@ export function hashCode({ authSecret }: ServerSettings, code: string): Buffer {
   return computeHmac(authSecret, 'code', normaliseCode(code));
 }
 
-export function buildCardLink({ publicUrl }: ServerSettings, code: string): string {
-  return `${publicUrl}/join?code=${code}`;
-}
-
-export function buildMailLink(settings: ServerSettings, code: string): string {
-  return `${buildCardLink(settings, code)}&kind=mail`;
+/** `code` is the last parameter, so that a script can read it to the end of the link. */
+export function buildJoinLink(
+  { publicUrl }: ServerSettings,
+  { code, ...parameters }: { kind?: 'mail'; lang: string; code: string },
+): string {
+  return `${publicUrl}/join?${new URLSearchParams({ ...parameters, code }).toString()}`;
 }

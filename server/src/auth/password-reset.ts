@@ -7,7 +7,7 @@ import { createRateLimiter, getAddressKey } from '../http/rate-limits';
 import { composePasswordReset } from '../mail/compose-mail';
 import type { ServerServices } from '../services';
 import { findAccountByEmail } from './accounts';
-import { buildMailLink, generateCode } from './codes';
+import { buildJoinLink, generateCode } from './codes';
 
 /** Longer than the window of `resetsByEmail`, so a stranger's requests leave the owner a valid code. */
 const RESET_LIFETIME_HOURS = 2;
@@ -52,12 +52,13 @@ async function sendPasswordReset(services: ServerServices, email: string): Promi
     .insertInto('codes')
     .values({ accountId: account.id, codeHash, expiresAt })
     .execute();
+  const language = account.language ?? 'en';
   await services.mailer.sendMail(
     composePasswordReset({
       to: email,
-      language: account.language ?? 'en',
+      language,
       code,
-      link: buildMailLink(services.settings, code),
+      link: buildJoinLink(services.settings, { kind: 'mail', lang: language, code }),
       lifetimeHours: RESET_LIFETIME_HOURS,
     }),
   );

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Member, MemberWithCard, NewMonitors } from '@catch/domain/api/members';
 import { DAY_MS, formatInstant } from '@catch/domain/time';
-import { buildCardLink, generateCode } from '../auth/codes';
+import { buildJoinLink, generateCode } from '../auth/codes';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
@@ -42,6 +42,16 @@ export function addMonitors(
   });
 }
 
+/** Returns a numbered name, such as "Monitor 7", for a monitor who was given none. */
+export async function createMonitorName(queries: Queries, orgId: string): Promise<string> {
+  const { memberCount } = await queries
+    .selectFrom('members')
+    .select((builder) => builder.fn.countAll().as('memberCount'))
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return `Monitor ${memberCount}`;
+}
+
 /** Voids the member's unused card. Their signed-in devices stay signed in. */
 export function issueNewCard(services: ServerServices, key: MemberKey): Promise<MemberWithCard> {
   return services.database.queries.transaction().execute(async (transaction) => {
@@ -67,5 +77,6 @@ async function replaceCard(
     .insertInto('codes')
     .values({ ...key, codeHash, expiresAt })
     .execute();
-  return { ...member, code, link: buildCardLink(services.settings, code), expiresAt };
+  const link = buildJoinLink(services.settings, { lang: member.language, code });
+  return { ...member, code, link, expiresAt };
 }

@@ -119,6 +119,12 @@ describe('a card', () => {
     expect((await admin.sendRequest('POST', '/members:batch', { monitors })).status).toBe(409);
   });
 
+  test('is issued under a numbered name when the request gives none', async () => {
+    const owner = await registerOrganisation(server.url);
+    const monitor = await owner.fetchBody('POST', '/members', { role: 'monitor' });
+    expect(monitor).toMatchObject({ displayName: 'Monitor 1', code: expect.any(String) });
+  });
+
   test('is not issued to a new admin', async () => {
     const { body } = await admin.sendRequest('POST', '/members', {
       displayName: 'Juma',
@@ -153,6 +159,13 @@ describe('an invitation', () => {
     expect(subjects).toEqual(
       LANGUAGES.map((language) => MAIL_STRINGS[language].invitation('Gazi BMU')),
     );
+  });
+
+  test("has a link that names the member's language and ends with the code", async () => {
+    const email = createEmailAddress();
+    await inviteMember(email, 'fr');
+    const code = findMailedCode(inbox.messages, email);
+    expect(inbox.messages.at(-1)?.text).toContain(`/join?kind=mail&lang=fr&code=${code}\n`);
   });
 
   test("keeps a header in the organisation's name as text", async () => {

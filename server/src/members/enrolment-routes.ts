@@ -14,7 +14,7 @@ import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
 import { createRateLimiter, getAddressKey } from '../http/rate-limits';
 import type { ServerServices } from '../services';
-import { addMonitors, issueNewCard } from './cards';
+import { addMonitors, createMonitorName, issueNewCard } from './cards';
 import { sendInvitation, upsertInvitedMember } from './invitations';
 import { readMember } from './member-queries';
 
@@ -37,7 +37,8 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
       config: { access: 'admin' },
       schema: {
         summary: 'Invites a member by email, or adds a monitor with a card',
-        description: "`language` defaults to the caller's.",
+        description:
+          "`language` defaults to the caller's. A monitor without an email or a name gets a numbered name.",
         body: NewMember,
         response: { 201: AddedMember },
       },
@@ -56,10 +57,8 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
         return reply.status(201).send(member);
       }
       if (role === 'admin') throw new ProblemError('email_required');
-      if (displayName === undefined)
-        throw new ProblemError('malformed_request', 'body must have email or displayName');
       const [monitor] = await addMonitors(services, admin.orgId, {
-        monitors: [{ displayName }],
+        monitors: [{ displayName: displayName ?? (await createMonitorName(queries, admin.orgId)) }],
         language,
       });
       return reply.status(201).send(monitor!);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getDefaultDisplayName, normaliseEmail } from '@catch/domain/accounts';
 import type { Member, NewMember } from '@catch/domain/api/members';
 import { DAY_MS, formatInstant } from '@catch/domain/time';
-import { buildMailLink, generateCode } from '../auth/codes';
+import { buildJoinLink, generateCode } from '../auth/codes';
 import { ProblemError } from '../http/problems';
 import { composeInvitation } from '../mail/compose-mail';
 import type { ServerServices } from '../services';
@@ -57,7 +57,7 @@ export async function sendInvitation(services: ServerServices, member: Member): 
     to: member.email,
     language: member.language,
     code,
-    link: buildMailLink(services.settings, code),
+    link: buildJoinLink(services.settings, { kind: 'mail', lang: member.language, code }),
     organisationName: organisation.name,
     lifetimeDays: INVITATION_LIFETIME_DAYS,
   });

@@ -32,8 +32,13 @@ interface JoinPage {
 export function renderJoinPage({ code: rawCode, kind, language, publicUrl }: JoinPage): string {
   const strings = JOIN_STRINGS[language];
   const code = normaliseCode(rawCode).length === CODE_LENGTH ? formatCode(rawCode) : '';
-  const phoneQuery = new URLSearchParams({ code, server: publicUrl, kind }).toString();
-  const browserQuery = new URLSearchParams({ code, kind }).toString();
+  const phoneQuery = new URLSearchParams({
+    code,
+    server: publicUrl,
+    kind,
+    lang: language,
+  }).toString();
+  const browserQuery = new URLSearchParams({ code, kind, lang: language }).toString();
   return `<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">

@@ -96,6 +96,16 @@ describe('the join page', () => {
     expect(text).toContain(expectedText);
   });
 
+  test("prefers the link's language to the browser's", async () => {
+    const { text } = await fetchPage(`/join?lang=sw&code=${CODE}`, { 'accept-language': 'en' });
+    expect(text).toContain('Fungua programu');
+  });
+
+  test("passes the link's language to the app", async () => {
+    const { text } = await fetchPage(`/join?lang=sw&code=${CODE}`);
+    expect(text).toContain(`/app/redeem?code=${CODE}&amp;kind=card&amp;lang=sw`);
+  });
+
   test('repeats no markup from its address', async () => {
     const markup = encodeURIComponent('"><script>');
     const { text } = await fetchPage(`/join?code=${markup}&kind=${markup}`);

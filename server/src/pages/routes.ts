@@ -1,8 +1,9 @@
 /** What a browser opens. Only these replies carry security headers: the API's stay small for 2G. */
 import { extname } from 'node:path';
-import { LANGUAGES, type Language } from '@catch/domain/languages';
+import { isLanguage, LANGUAGES, type Language } from '@catch/domain/languages';
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 import { Type } from 'typebox';
 import type { Api } from '../http/api';
@@ -45,12 +46,13 @@ function registerJoinPage(pages: Api, publicUrl: string): void {
         querystring: Type.Object({
           code: Type.Optional(Type.String()),
           kind: Type.Optional(Type.String()),
+          lang: Type.Optional(Type.String()),
         }),
       },
     },
     (request, reply) => {
-      const { code = '', kind } = request.query;
-      const language = (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
+      const { code = '', kind, lang = '' } = request.query;
+      const language = isLanguage(lang) ? lang : negotiateLanguage(request);
       return reply
         .type('text/html; charset=utf-8')
         .header('cache-control', 'no-store')
@@ -59,6 +61,10 @@ function registerJoinPage(pages: Api, publicUrl: string): void {
         );
     },
   );
+}
+
+function negotiateLanguage(request: FastifyRequest): Language {
+  return (new Negotiator(request).language([...LANGUAGES]) ?? 'en') as Language;
 }
 
 async function registerBrowserApp(pages: Api, appDirectory: string): Promise<void> {

@@ -1,9 +1,10 @@
 import { ClientError } from '@catch/client/errors';
 import { hasLengthWithin, PASSWORD_LENGTH } from '@catch/domain/accounts';
+import { isLanguage } from '@catch/domain/languages';
 import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Server from 'lucide-react-native/icons/server';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
@@ -18,14 +19,26 @@ import { NewPinScreen } from './NewPinScreen';
 import { useSubmission } from './use-submission';
 
 /** The query of a card's or mail's link. */
-export type RedeemParams = { code?: string; server?: string; kind?: string } | undefined;
+export type RedeemParams =
+  { code?: string; server?: string; kind?: string; lang?: string } | undefined;
 
 export function RedeemScreen() {
   const { params } = useRoute<RouteProp<{ Redeem: RedeemParams }>>();
   const activeProfile = useView('activeProfile');
+  useLinkedLanguage(params?.lang);
   // The code may add a second member, so the one in front protects their records first.
   if (activeProfile && !activeProfile.hasPin) return <NewPinScreen />;
   return <RedeemForm key={params?.code} link={params ?? {}} />;
+}
+
+/** Switches to the link's language, unless that would change an unlocked member's own. */
+function useLinkedLanguage(language = ''): void {
+  const { device, views } = useClient();
+  useEffect(() => {
+    if (!isLanguage(language) || views.activeProfile.getSnapshot()) return;
+    // If the write fails, the screen stays usable in its current language.
+    device.setLanguage(language).catch(() => undefined);
+  }, [device, views, language]);
 }
 
 function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
