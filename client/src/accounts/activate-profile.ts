@@ -23,7 +23,7 @@ export function putUnlockedProfile(
   const memberLanguage = isLanguage(profile.member.language) ? profile.member.language : undefined;
   const language = device.appliesLanguageToNextProfile
     ? device.language
-    : (profile.language ?? device.language ?? memberLanguage);
+    : (profile.language ?? memberLanguage ?? device.language);
   const isLanguageUnsent =
     profile.isLanguageUnsent || language !== (profile.language ?? memberLanguage);
 

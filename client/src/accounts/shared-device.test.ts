@@ -110,6 +110,17 @@ describe('several members', () => {
     expect(phone.client.views.device.getSnapshot().language).toBe('sw');
   });
 
+  test("a second member starts in their card's language, not the first member's", async () => {
+    const { admin, phone } = await setUpLockedPhone();
+    const { code } = await admin.fetchBody<MemberWithCard>('POST', '/members', {
+      displayName: 'Baraka',
+      role: 'monitor',
+      language: 'sw',
+    });
+    await phone.client.accounts.redeemCode({ code });
+    expect(phone.client.views.device.getSnapshot().language).toBe('sw');
+  });
+
   test('the server is told of a new language', async () => {
     const { client } = (await setUpMonitor()).phone;
     await client.device.setLanguage('pt');
