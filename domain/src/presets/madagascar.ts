@@ -7,7 +7,7 @@ const currency = 'MGA';
 
 // prettier-ignore
 const gears: ChoiceRow[] = [
-  ['spear', 'spear', { en: 'Octopus spear', mg: 'Voloso', fr: 'Harpon à poulpe' }, '10.1'],
+  ['spear', 'hook-stick', { en: 'Octopus spear', mg: 'Voloso', fr: 'Harpon à poulpe' }, '10.1'],
   ['gleaning', 'gleaning', { en: 'Gleaning by hand', mg: 'Mihaka', fr: 'Ramassage à la main' }, '10.9'],
   ['diving', 'diving', { en: 'Free diving', mg: 'Manirike', fr: 'Plongée en apnée' }, '10.8'],
   ['handline', 'handline', { en: 'Handline', mg: 'Fintana', fr: 'Ligne à main' }, '09.1'],
@@ -15,7 +15,7 @@ const gears: ChoiceRow[] = [
   ['shark_net', 'driftnet', { en: 'Shark net', mg: 'Jarifa', fr: 'Filet à requins' }, '07.1'],
   ['beach_seine', 'beach-seine', { en: 'Beach seine', mg: 'Tarikaky', fr: 'Senne de plage' }, '02.1'],
   ['speargun', 'speargun', { en: 'Speargun', mg: 'Basim-pia', fr: 'Fusil sous-marin' }, '10.2'],
-  ['crab_hook', 'hook-stick', { en: 'Crab hook', mg: 'Fingavitra', fr: 'Crochet à crabe' }, '10.2'],
+  ['crab_hook', 'crab', { en: 'Crab hook', mg: 'Fingavitra', fr: 'Crochet à crabe' }, '10.2'],
   ['hoop_net', 'hoop-net', { en: 'Crab hoop net', mg: 'Garigary', fr: 'Balance à crabe' }, '05.1'],
   ['scoop_net', 'scoop-net', { en: 'Crab scoop', mg: 'Kipaoky', fr: 'Raquette' }, '10.6'],
 ];

@@ -77,5 +77,10 @@ describe.each(COUNTRY_PRESETS)('the %s preset', (country) => {
 test("Madagascar's first tiles describe gleaning for octopus on foot", () => {
   const { fields, species } = PRESETS.MG;
   const firstTiles = [...fields.flatMap((field) => field.choices?.[0] ?? []), species[0]!];
-  expect(firstTiles.map((tile) => tile.icon)).toEqual(['spear', 'on-foot', 'reef-flat', 'octopus']);
+  expect(firstTiles.map((tile) => tile.icon)).toEqual([
+    'hook-stick',
+    'on-foot',
+    'reef-flat',
+    'octopus',
+  ]);
 });
