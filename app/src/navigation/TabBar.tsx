@@ -67,7 +67,10 @@ const styles = StyleSheet.create({
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: contentWidths.narrow },
   tab: {
-    flex: 1,
+    // A long caption takes the width that a short one leaves.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.target,
     minHeight: sizes.key,
     alignItems: 'center',
     justifyContent: 'center',
