@@ -13,6 +13,10 @@
       <h1>Dev panel</h1>
       <p>The real app, server and database. <a href="/app/">Open the app at full width</a>.</p>
       <h2>Demo sign-ins</h2>
+      <p>
+        Demo Fisheries is made up: its people, catches and prices are generated. Sign in as its
+        admin, or type a monitor's card under “I have a code”.
+      </p>
       <dl id="sign-ins"></dl>
       <form id="conditions">
         <h2>Conditions at the beach</h2>

@@ -12,6 +12,7 @@ import { generateLanding, type LandingContext } from './generate-landing';
 
 const DEMO_ORGANISATION_NAME = 'Demo Fisheries';
 export const DEMO_ADMIN = { email: 'admin@demo.example', password: 'demo password' };
+const DEMO_ADMIN_NAME = 'Zawadi Kombo';
 const DEMO_MONITOR_NAMES = ['Amina', 'Baraka', 'Mwanaisha', 'Juma'] as const;
 
 const DAY_COUNT = 95;
@@ -27,6 +28,7 @@ export async function seedDemo(
     name: DEMO_ORGANISATION_NAME,
     ...credentials,
   });
+  await admin.fetchBody('PATCH', `/members/${admin.member.id}`, { displayName: DEMO_ADMIN_NAME });
   await admin.fetchBody('PATCH', '/organisation', { sharesResults: true });
   const config = await admin.fetchBody<FormConfig>('GET', '/config');
   const sites = await admin.fetchBody<LandingSite[]>('GET', '/sites');

@@ -13,7 +13,7 @@ function renderState({ signIns, messages }: PanelState): void {
     createTextElement('dd', value),
   ]);
   const mailElements = messages.map(({ to, subject, text }) =>
-    createTextElement('pre', `To: ${to}\n${subject}\n\n${text}`),
+    createTextElement('pre', `To: ${to}\nSubject: ${subject}\n\n${text}`),
   );
   document.getElementById('sign-ins')?.replaceChildren(...signInElements);
   document.getElementById('mail')?.replaceChildren(...mailElements.toReversed());
