@@ -27,6 +27,11 @@ export interface FileService {
   downloadUrl(url: string): Promise<void>;
   /** Prints the view whose `id` is `viewId`. Absent on phones, which print from the browser app. */
   printView?: (viewId: string) => void;
+  /**
+   * Makes the browser's own Print command print the view `viewId`, as it renders after
+   * `setIsPrinting(true)`. Returns a function that undoes this.
+   */
+  setPrintableView?: (viewId: string, setIsPrinting: (isPrinting: boolean) => void) => () => void;
   /** Offers `text` to other apps on a phone, or copies it in a browser. */
   shareText(text: string): Promise<'shared' | 'copied'>;
 }

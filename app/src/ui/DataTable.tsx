@@ -3,7 +3,12 @@ import { Text } from './Text';
 import { useTextScale } from './text-scale';
 import { colours, spacing } from './theme';
 
-const MIN_COLUMN_WIDTHS = { numeric: 84, text: 124 };
+/** Text of up to this many characters stays on one line. */
+const MAX_UNWRAPPED_LENGTH = 9;
+/** A generous estimate, at normal text size. */
+const CHARACTER_WIDTH = 9.5;
+const LINE_BREAK_PATTERN = /[ \n-]/;
+const MIN_COLUMN_WIDTH = 64;
 const MAX_COLUMN_FRACTION = 0.62;
 
 export interface TableColumn<Item> {
@@ -26,10 +31,10 @@ export function DataTable<Item>({ label, columns, items, getKey }: DataTableProp
   // Part of the next column stays in sight, to show that the table scrolls.
   const maxWidth = useWindowDimensions().width * MAX_COLUMN_FRACTION;
 
-  function getCellStyle({ numeric }: TableColumn<Item>) {
-    const width = Math.min(maxWidth, MIN_COLUMN_WIDTHS[numeric ? 'numeric' : 'text'] * textScale);
-    return [styles.cell, { width, flexGrow: width }, numeric && styles.numeric];
-  }
+  const cellStyles = columns.map((column) => {
+    const width = Math.min(maxWidth, estimateMinWidth(column, items) * textScale);
+    return [styles.cell, { width }, column.numeric ? styles.numeric : styles.text];
+  });
 
   return (
     <ScrollView
@@ -40,12 +45,12 @@ export function DataTable<Item>({ label, columns, items, getKey }: DataTableProp
     >
       <View role="table" aria-label={label} style={styles.table}>
         <View role="row" style={[styles.row, styles.headingRow]}>
-          {columns.map((column) => (
+          {columns.map((column, index) => (
             <Text
               key={column.heading}
               role="columnheader"
               variant="label"
-              style={getCellStyle(column)}
+              style={cellStyles[index]}
             >
               {column.heading}
             </Text>
@@ -53,13 +58,13 @@ export function DataTable<Item>({ label, columns, items, getKey }: DataTableProp
         </View>
         {items.map((item) => (
           <View key={getKey(item)} role="row" style={styles.row}>
-            {columns.map((column) => (
+            {columns.map((column, index) => (
               <Text
                 key={column.heading}
                 role="cell"
                 variant="caption"
                 colour={colours.ink}
-                style={getCellStyle(column)}
+                style={cellStyles[index]}
               >
                 {column.getText(item)}
               </Text>
@@ -71,11 +76,24 @@ export function DataTable<Item>({ label, columns, items, getKey }: DataTableProp
   );
 }
 
+/** Fits the column's longest word, so that no number breaks across lines. */
+function estimateMinWidth<Item>({ heading, getText }: TableColumn<Item>, items: Item[]): number {
+  const cells = items.map(getText);
+  const words = [heading, ...cells].flatMap((text) => text.split(LINE_BREAK_PATTERN));
+  const unwrappedLength = Math.min(findMaxLength(cells), MAX_UNWRAPPED_LENGTH);
+  return Math.max(findMaxLength(words), unwrappedLength) * CHARACTER_WIDTH + 2 * spacing.sm;
+}
+
+function findMaxLength(texts: string[]): number {
+  return texts.reduce((maxLength, text) => Math.max(maxLength, text.length), 0);
+}
+
 const styles = StyleSheet.create({
   viewport: { flexGrow: 0 },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colours.dune },
   headingRow: { backgroundColor: colours.shallows },
-  cell: { padding: spacing.sm },
-  numeric: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  cell: { padding: spacing.sm, minWidth: MIN_COLUMN_WIDTH },
+  text: { flexGrow: 2 },
+  numeric: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,3 +1,4 @@
+import { flushSync } from 'react-dom';
 import type { FileService } from '../../services';
 
 /** page.css prints this element alone. */
@@ -11,6 +12,19 @@ function chooseFile(): Promise<File | undefined> {
     input.addEventListener('cancel', () => resolve(undefined));
     input.click();
   });
+}
+
+/** The view is copied out of its scroll container, which would clip it to one page. */
+function copyViewForPrint(viewId: string): void {
+  const view = document.getElementById(viewId);
+  if (!view) throw new Error(`No view has the id "${viewId}".`);
+  document.getElementById(PRINT_COPY_ID)?.remove();
+  const copy = document.createElement('div');
+  copy.id = PRINT_COPY_ID;
+  copy.append(view.cloneNode(true));
+  document.body.append(copy);
+  // Mobile browsers fire "afterprint" before they render, so the copy stays until the next tap.
+  addEventListener('pointerdown', () => copy.remove(), { once: true });
 }
 
 export const BROWSER_FILES: FileService = {
@@ -28,18 +42,19 @@ export const BROWSER_FILES: FileService = {
     link.click();
   },
 
-  // The view is copied out of its scroll container, which would clip it to one page.
   printView(viewId) {
-    const view = document.getElementById(viewId);
-    if (!view) throw new Error(`No view has the id "${viewId}".`);
-    document.getElementById(PRINT_COPY_ID)?.remove();
-    const copy = document.createElement('div');
-    copy.id = PRINT_COPY_ID;
-    copy.append(view.cloneNode(true));
-    document.body.append(copy);
-    // Mobile browsers fire "afterprint" before they render, so the copy stays until the next tap.
-    addEventListener('pointerdown', () => copy.remove(), { once: true });
+    copyViewForPrint(viewId);
     print();
+  },
+
+  setPrintableView(viewId, setIsPrinting) {
+    function preparePrint() {
+      flushSync(() => setIsPrinting(true));
+      copyViewForPrint(viewId);
+      setIsPrinting(false);
+    }
+    addEventListener('beforeprint', preparePrint);
+    return () => removeEventListener('beforeprint', preparePrint);
   },
 
   async shareText(text) {

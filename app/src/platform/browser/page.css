@@ -34,6 +34,14 @@ body {
     display: block;
     print-color-adjust: exact;
   }
+  /* A report's text becomes about 9 points, and two of its cards fit across A4. */
+  #print-copy > article {
+    zoom: 0.72;
+  }
+  /* A table's scroller would clip the rows that a page break pushes down. */
+  #print-copy :has(> * > [role='table']) {
+    overflow: visible;
+  }
   #print-copy > * > *,
   #print-copy [role='row'] {
     break-inside: avoid;

@@ -99,9 +99,10 @@ export function ReportView({ report, emptyState, isShared = false, actions }: Re
 
 /** Renders the view once for paper, hands it to the printer, and returns to the screen's form. */
 function usePrinting() {
-  const { printView } = useServices().files;
+  const { printView, setPrintableView } = useServices().files;
   const viewId = useId();
   const [isPrinting, setIsPrinting] = useState(false);
+  useEffect(() => setPrintableView?.(viewId, setIsPrinting), [setPrintableView, viewId]);
   useEffect(() => {
     if (!isPrinting) return undefined;
     const frame = requestAnimationFrame(() => {
