@@ -98,3 +98,25 @@ it.each([
 ])('refuses %s as %s', async (_description, code, file) => {
   await expect(readRows(file)).rejects.toMatchObject({ note: { code } });
 });
+
+describe('a workbook with a sheet of more rows than the caller takes', () => {
+  const longRows = Array.from({ length: 100 }, () => ['Gazi']);
+
+  it('is refused if its other sheets are empty', async () => {
+    await expect(readTable(createWorkbook({ Log: longRows, Spare: [] }), 10)).rejects.toMatchObject(
+      {
+        note: { code: 'too_many_rows', params: { max: 10 } },
+      },
+    );
+  });
+
+  it('is read if another sheet fits', async () => {
+    const workbook = createWorkbook({ Log: longRows, Sites: [['Waa']] });
+    expect(await readTable(workbook, 10)).toHaveLength(2);
+  });
+
+  it('is read if the further rows hold only empty text', async () => {
+    const workbook = createWorkbook({ Sites: [['Waa'], ...longRows.map(() => [''])] });
+    expect(await readTable(workbook, 10)).toHaveLength(1);
+  });
+});

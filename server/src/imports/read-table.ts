@@ -3,13 +3,7 @@ import { MAX_IMPORT_BYTES } from '@catch/domain/imports/limits';
 import { ImportError } from './import-error';
 import { readCsv } from './read-csv';
 import { readWorkbook } from './read-workbook';
-
-export interface Sheet {
-  /** Empty for a CSV. */
-  name: string;
-  /** `rows[0]` is row 1, and empty rows are kept. Cells are trimmed; rows may differ in length. */
-  rows: string[][];
-}
+import { hasValues, type Sheet } from './sheet';
 
 /** Excel's own limit. */
 const MAX_CELL_LENGTH = 32_767;
@@ -19,13 +13,13 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 /**
  * Rejects with `ImportError`. It is CPU-bound: a request runs it through `createImportRunner`.
- * `maxCsvRowCount` stops the parsing of a CSV that the caller would refuse anyway.
+ * `maxRowCount` stops the parsing of a file that the caller would refuse anyway.
  */
-export async function readTable(bytes: Uint8Array, maxCsvRowCount = Infinity): Promise<Sheet[]> {
+export async function readTable(bytes: Uint8Array, maxRowCount = Infinity): Promise<Sheet[]> {
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) throw new ImportError('legacy_workbook');
   const rawSheets = hasSignature(bytes, ZIP_SIGNATURE)
-    ? await readWorkbook(bytes)
-    : [{ name: '', rows: readCsv(bytes, maxCsvRowCount) }];
+    ? await readWorkbook(bytes, maxRowCount)
+    : [{ name: '', rows: readCsv(bytes, maxRowCount) }];
   assertTextLength(rawSheets);
   const sheets = rawSheets.map(({ name, rows }) => ({
     name,
@@ -33,10 +27,6 @@ export async function readTable(bytes: Uint8Array, maxCsvRowCount = Infinity): P
   }));
   if (!sheets.some(({ rows }) => rows.some(hasValues))) throw new ImportError('file_empty');
   return sheets;
-}
-
-export function hasValues(cells: string[]): boolean {
-  return cells.some((cell) => cell !== '');
 }
 
 /** A workbook stores a repeated text once, so its cells can hold far more than its bytes. */

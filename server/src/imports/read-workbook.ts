@@ -5,6 +5,7 @@
 import {
   BYTES_PER_MEGABYTE,
   MAX_CELL_COUNT,
+  MAX_HEADER_DEPTH,
   MAX_UNPACKED_MEGABYTES,
 } from '@catch/domain/imports/limits';
 import { Unzip, UnzipInflate, zipSync, type Zippable } from 'fflate';
@@ -18,9 +19,9 @@ const MAX_ENTRY_COUNT = 5000;
 /** Excel shows 15 significant digits; further ones are binary rounding error. */
 const SIGNIFICANT_DIGITS = 15;
 
-export async function readWorkbook(bytes: Uint8Array) {
+export async function readWorkbook(bytes: Uint8Array, maxRowCount: number) {
   try {
-    const sheets = await readXlsxFile(repackWorkbook(bytes));
+    const sheets = await readXlsxFile(repackWorkbook(bytes, maxRowCount));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map((cells) => cells.map(formatCell)),
@@ -30,17 +31,35 @@ export async function readWorkbook(bytes: Uint8Array) {
   }
 }
 
-function repackWorkbook(bytes: Uint8Array): Buffer {
+function repackWorkbook(bytes: Uint8Array, maxRowCount: number): Buffer {
   const entries: Zippable = {};
+  const rowCounts: number[] = [];
   let cellCount = 0;
   for (const [path, chunks] of unpackXmlEntries(bytes)) {
     const xml = removeEmptyCells(Buffer.concat(chunks).toString());
-    if (xml.includes('sheetData')) cellCount += measureSheetArea(xml);
+    if (xml.includes('sheetData')) {
+      cellCount += measureSheetArea(xml);
+      rowCounts.push(countFilledRows(xml));
+    }
     if (cellCount > MAX_CELL_COUNT)
       throw new ImportError('too_many_cells', { max: MAX_CELL_COUNT });
     entries[path] = Buffer.from(xml);
   }
+  assertSomeSheetFits(rowCounts, maxRowCount);
   return Buffer.from(zipSync(entries, { level: 0 }).buffer);
+}
+
+function countFilledRows(xml: string): number {
+  return xml.split(/[/:]row>/, MAX_CELL_COUNT).filter((row) => /[^\s>]\s?<\/(\w+:)?[vt]>/.test(row))
+    .length;
+}
+
+/** A workbook may hold a short list beside a long log of catches. */
+function assertSomeSheetFits(rowCounts: number[], maxRowCount: number): void {
+  const filledCounts = rowCounts.filter((count) => count > 0);
+  if (filledCounts.length > 0 && Math.min(...filledCounts) > maxRowCount + MAX_HEADER_DEPTH) {
+    throw new ImportError('too_many_rows', { max: maxRowCount });
+  }
 }
 
 /** Counts the bytes that actually inflate, whatever the headers declare. */

@@ -1,7 +1,8 @@
 /** Reads a table of WoRMS records, headed as in the WoRMS API or in Darwin Core. */
 import { MAX_APHIA_ID, type Taxon } from '@catch/domain/api/species';
 import { getTaxonPicture } from '@catch/domain/taxonomy/taxon-picture';
-import { hasValues, readTable } from '../imports/read-table';
+import { readTable } from '../imports/read-table';
+import { hasValues } from '../imports/sheet';
 import { trimNames } from './merge-species';
 import { extendBundledTaxonomy } from './taxonomy-store';
 

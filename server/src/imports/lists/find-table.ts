@@ -4,7 +4,7 @@ import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@catch/domain/imports/limits';
 import type { ColumnRole } from '@catch/domain/imports/roles';
 import { getColumnIndex } from '../column-letters';
 import { ImportError } from '../import-error';
-import { hasValues, type Sheet } from '../read-table';
+import { hasValues, type Sheet } from '../sheet';
 import { findMaximum } from '../statistics';
 import { collapseSpaces, splitWords } from '../words';
 import { findHeaderRow, type NumberedRow } from './header-row';

@@ -10,7 +10,7 @@ import {
 import type { ColumnRole } from '@catch/domain/imports/roles';
 import { normaliseText } from '@catch/domain/text';
 import { getColumnLetters } from '../column-letters';
-import { hasValues, type Sheet } from '../read-table';
+import { hasValues, type Sheet } from '../sheet';
 import { findTable, hasSameHeading, isEmptyColumn, type Table } from './find-table';
 import type { Assignment, Column, ListKind } from './list-kind';
 

@@ -1,7 +1,7 @@
 import type { ImportedSite, ListImportQuery, SiteImport } from '@catch/domain/api/imports';
 import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
 import { MAX_NAME_LENGTH, normaliseText } from '@catch/domain/text';
-import type { Sheet } from '../read-table';
+import type { Sheet } from '../sheet';
 import {
   parseCoordinate,
   parsePosition,

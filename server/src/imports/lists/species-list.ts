@@ -2,7 +2,7 @@ import type { ListImportQuery } from '@catch/domain/api/imports';
 import { createNote } from '@catch/domain/imports/notes';
 import type { Translations } from '@catch/domain/languages';
 import { listLanguageNotes } from '../language-names';
-import type { Sheet } from '../read-table';
+import type { Sheet } from '../sheet';
 import { mergeLocalNames, type SpeciesCandidate } from './match-species';
 import { getEntryText, readList, type ListEntry } from './read-list';
 import { cleanSpeciesName, extractScientificName, looksScientific } from './scientific-name';

@@ -10,7 +10,7 @@ import {
 import type { Translations } from '@catch/domain/languages';
 import { ImportError } from '../import-error';
 import { findLanguageTag } from '../language-names';
-import { hasValues, type Sheet } from '../read-table';
+import { hasValues, type Sheet } from '../sheet';
 import { collapseSpaces, splitWords } from '../words';
 import { convertToPlainText } from './plain-text';
 

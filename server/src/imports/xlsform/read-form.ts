@@ -5,7 +5,7 @@ import { createNote, type ImportNote } from '@catch/domain/imports/notes';
 import type { QuestionRole } from '@catch/domain/imports/roles';
 import { ImportError } from '../import-error';
 import { listLanguageNotes } from '../language-names';
-import type { Sheet } from '../read-table';
+import type { Sheet } from '../sheet';
 import { readSiteChoices, readSpeciesChoices } from './choice-lists';
 import { convertQuestions, type OrganisationContext } from './convert-questions';
 import { readFormSheets } from './form-sheets';
