@@ -20,11 +20,8 @@ export interface Clock {
  * none of the five countries observes daylight saving time.
  */
 export function getLocalDate(instant: string | number, utcOffsetMinutes: number): string {
-  return dayjs
-    .utc(instant)
-    .add(utcOffsetMinutes, 'minute')
-    .toISOString()
-    .slice(0, DATE_FORMAT.length);
+  const localMs = new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS;
+  return formatInstant(localMs).slice(0, DATE_FORMAT.length);
 }
 
 /** Adds `dayCount` days, which may be negative, to a YYYY-MM-DD date. */

@@ -12,18 +12,26 @@ export const MAX_NUMBER_MAGNITUDE = 99_999_999_999;
 
 export type AnswerValidator = (answer: unknown) => Rejection | undefined;
 
+interface Rule<Value> {
+  code: RejectionCode;
+  isMet: (answer: Value) => boolean;
+}
+
 export function getNumberRange(field: FieldDef): { min: number; max: number } {
   return { min: field.min ?? -MAX_NUMBER_MAGNITUDE, max: field.max ?? MAX_NUMBER_MAGNITUDE };
 }
 
 /** The validator checks a given answer; whether one is required depends on the whole record. */
 export function createAnswerValidator(field: FieldDef): AnswerValidator {
-  // Without `strict`, yup casts "1 5" to 15.
-  const schema: Schema = buildSchema(field)
-    .strict()
-    .typeError('wrong_type')
-    .nonNullable('wrong_type');
+  const { typeSchema, rules } = describeAnswer(field);
+  // Without `strict`, yup casts "1 5" to 15. Each test's message is its `RejectionCode`.
+  const schema = rules.reduce<Schema>(
+    (partialSchema, { code, isMet }) => partialSchema.test(code, code, (answer) => isMet(answer)),
+    typeSchema.strict().typeError('wrong_type').nonNullable('wrong_type').defined('wrong_type'),
+  );
   return (answer) => {
+    // The same tests as `validateSync`, at a tenth of its cost.
+    if (schema.isType(answer) && rules.every(({ isMet }) => isMet(answer))) return undefined;
     try {
       schema.validateSync(answer);
       return undefined;
@@ -35,38 +43,45 @@ export function createAnswerValidator(field: FieldDef): AnswerValidator {
   };
 }
 
-/** Each test's message is its `RejectionCode`. */
-function buildSchema(field: FieldDef): Schema {
+function defineSchema<Value>(typeSchema: Schema<Value | undefined>, ...rules: Rule<Value>[]) {
+  // A rule runs only on an answer that has passed `typeSchema`.
+  return { typeSchema: typeSchema as Schema, rules: rules as Rule<unknown>[] };
+}
+
+function describeAnswer(field: FieldDef) {
   switch (field.type) {
     case 'text':
     case 'species':
-      return string()
-        .max(MAX_TEXT_LENGTH, 'text_too_long')
-        .test('storable', 'invalid_text', (text = '') => isStorableText(text));
+      return defineSchema(
+        string(),
+        { code: 'text_too_long', isMet: (text) => text.length <= MAX_TEXT_LENGTH },
+        { code: 'invalid_text', isMet: isStorableText },
+      );
     case 'integer':
-      return buildRangeSchema(field).integer('wrong_type');
+      return defineSchema(number(), createRangeRule(field), {
+        code: 'wrong_type',
+        isMet: Number.isInteger,
+      });
     case 'decimal':
-      return buildRangeSchema(field).test(
-        'places',
-        'too_many_decimals',
-        (value = 0) => field.key !== 'weight' || fitsDecimalPlaces(value),
-      );
+      return defineSchema(number(), createRangeRule(field), {
+        code: 'too_many_decimals',
+        isMet: (value) => field.key !== 'weight' || fitsDecimalPlaces(value),
+      });
     case 'choice':
-      return string();
+      return defineSchema(string());
     case 'multiChoice':
-      return array().test(
-        'distinct',
-        'unknown_choice',
-        (values = []) => new Set(values).size === values.length,
-      );
+      return defineSchema(array(), {
+        code: 'unknown_choice',
+        isMet: (values) => new Set(values).size === values.length,
+      });
     case 'photoless-boolean':
-      return boolean();
+      return defineSchema(boolean());
   }
 }
 
-function buildRangeSchema(field: FieldDef) {
+function createRangeRule(field: FieldDef): Rule<number> {
   const { min, max } = getNumberRange(field);
-  return number().test('range', 'out_of_range', (value = min) => value >= min && value <= max);
+  return { code: 'out_of_range', isMet: (value) => value >= min && value <= max };
 }
 
 function getRejectionParams(code: RejectionCode, field: FieldDef): Rejection['params'] {

@@ -35,7 +35,8 @@ export class ChangeSet {
   }
 
   findRow(predicate: (row: RecordRow) => boolean): RecordRow | undefined {
-    return [...this.rows.values()].find(predicate);
+    for (const row of this.rows.values()) if (predicate(row)) return row;
+    return undefined;
   }
 
   putRow(row: RecordRow): RecordRow {

@@ -6,6 +6,8 @@ import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-sessi
 import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { lockAuthor, saveWithdrawals } from './record-store';
+import { appendRevision } from './revision-log';
 import { MAX_ANSWER_SETS } from './batch-limits';
 
 let server: TestServer;
@@ -193,4 +195,28 @@ describe('a batch', () => {
     const response = await fixture.monitor.sendRequest('POST', '/records:batch', { records });
     expect(response.status).toBe(413);
   });
+});
+
+it('applies a withdrawal that commits between the read and the write of its upload', async () => {
+  const { queries, pool } = server.database;
+  const { member, organisation } = fixture.monitor;
+  const author = { orgId: organisation.id, memberId: member.id, utcOffsetMinutes: 0 };
+  const upload = fixture.buildUpload();
+  async function countBlockedWriters() {
+    const { rowCount } = await pool.query(
+      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+    );
+    return rowCount;
+  }
+
+  const { receipt } = await queries.transaction().execute(async (transaction) => {
+    await lockAuthor(transaction, author);
+    const pendingReceipt = fixture.sendRecord(upload);
+    await expect.poll(countBlockedWriters, { timeout: 10_000 }).toBe(1);
+    await saveWithdrawals(transaction, author, [upload.id], []);
+    await appendRevision(transaction, author, undefined);
+    return { receipt: pendingReceipt };
+  });
+  await receipt;
+  expect(await fixture.readRecord(upload.id)).toMatchObject({ flags: ['withdrawn'] });
 });

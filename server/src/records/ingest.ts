@@ -12,8 +12,10 @@ import {
   ConcurrentInsertError,
   loadRows,
   lockAuthor,
+  readRevisionIfNew,
   saveChanges,
   saveWithdrawals,
+  tryInsertRows,
 } from './record-store';
 import type { RecordServices } from './record-services';
 import { formatRevision, readRevision } from './revision-log';
@@ -24,6 +26,8 @@ interface CheckedBatch {
   reports: MistakeReport[];
   claimedRevision?: RecordsRevision;
 }
+
+type BatchOutcome = Omit<BatchReply, 'withdrawn' | 'serverTime'>;
 
 export async function ingestBatch(
   services: RecordServices,
@@ -39,14 +43,9 @@ export async function ingestBatch(
     reports: (reports ?? []).flatMap((report) => parseReport(report) ?? []),
     claimedRevision,
   };
-  const commitBatch = () =>
-    services.queries
-      .transaction()
-      .execute((transaction) => storeBatch(transaction, context, batch));
-  const outcome = await commitBatch().catch((error: unknown) => {
-    if (error instanceof ConcurrentInsertError) return commitBatch();
-    throw error;
-  });
+  const outcome =
+    (await tryStoreNewRecords(services.queries, context, batch)) ??
+    (await commitBatch(services.queries, context, batch));
   return {
     ...outcome,
     withdrawn: withdrawals,
@@ -55,15 +54,58 @@ export async function ingestBatch(
   };
 }
 
+/**
+ * Stores the usual batch, which holds only new records, in two round trips instead of seven.
+ * Returns undefined, having written nothing, for any other batch.
+ */
+async function tryStoreNewRecords(
+  queries: Queries,
+  context: ChangeContext,
+  batch: CheckedBatch,
+): Promise<BatchOutcome | undefined> {
+  if (batch.withdrawalIds.length > 0) return undefined;
+  const changes = new ChangeSet(context, []);
+  const { results, reported } = applyBatch(changes, batch, []);
+  if (changes.changedRows.size === 0 || changes.historyRows.length > 0) return undefined;
+
+  const keys = { ids: listRecordIds(batch), contents: listContents(batch) };
+  // On one connection, no failover or restore can come between the read and the write.
+  return queries.connection().execute(async (connection) => {
+    const previous = await readRevisionIfNew(
+      connection,
+      context.author,
+      keys,
+      batch.claimedRevision,
+    );
+    const next = previous && (await tryInsertRows(connection, changes, previous));
+    if (!next) return undefined;
+    return {
+      results,
+      reported,
+      previousRevision: formatRevision(previous),
+      revision: formatRevision(next),
+    };
+  });
+}
+
+function commitBatch(queries: Queries, context: ChangeContext, batch: CheckedBatch) {
+  const runTransaction = () =>
+    queries.transaction().execute((transaction) => storeBatch(transaction, context, batch));
+  return runTransaction().catch((error: unknown) => {
+    if (error instanceof ConcurrentInsertError) return runTransaction();
+    throw error;
+  });
+}
+
 async function storeBatch(
   transaction: Queries,
   context: ChangeContext,
   batch: CheckedBatch,
-): Promise<Omit<BatchReply, 'withdrawn' | 'serverTime'>> {
+): Promise<BatchOutcome> {
   const { author } = context;
   await lockAuthor(transaction, author);
   const previousRevision = await readRevision(transaction, author, [batch.claimedRevision]);
-  const contents = batch.uploads.flatMap((upload) => upload.content ?? []);
+  const contents = listContents(batch);
   const storedRows = await loadRows(transaction, author.orgId, listRecordIds(batch), contents);
   const changes = new ChangeSet(context, storedRows);
   const unstoredIds = contents.map(({ id }) => id).filter((id) => !changes.getRow(id));
@@ -87,6 +129,10 @@ async function storeBatch(
     previousRevision: formatRevision(mustPull ? revision : previousRevision),
     revision: formatRevision(revision),
   };
+}
+
+function listContents({ uploads }: CheckedBatch) {
+  return uploads.flatMap((upload) => upload.content ?? []);
 }
 
 function listRecordIds({ uploads, withdrawalIds, reports }: CheckedBatch): string[] {

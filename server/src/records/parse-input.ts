@@ -12,6 +12,7 @@ const INSTANT_KEYS = ['occurredAt', 'capturedAt', 'updatedAt'] as const;
 /** Between these, an instant has a four-digit year in every time zone. */
 const MIN_INSTANT_MS = Date.UTC(1001, 0);
 const MAX_INSTANT_MS = Date.UTC(9999, 0);
+const CANONICAL_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 const ajv = createAjv();
 const isRawUpload = ajv.compile<RawUpload>(RawUpload);
@@ -57,10 +58,11 @@ export function parseReport(input: unknown): MistakeReport | undefined {
   return { id: input.id, recordId: input.recordId.toLowerCase(), message, reportedAt };
 }
 
-/** Returns `text` in UTC, or undefined for a leap second or a year that is out of range. */
+/** Returns the valid date-time `text` in UTC, or undefined for a leap second or an extreme year. */
 export function parseInstant(text: string): string | undefined {
   const epochMs = Date.parse(text);
-  return epochMs >= MIN_INSTANT_MS && epochMs < MAX_INSTANT_MS ? formatInstant(epochMs) : undefined;
+  if (!(epochMs >= MIN_INSTANT_MS && epochMs < MAX_INSTANT_MS)) return undefined;
+  return CANONICAL_INSTANT_PATTERN.test(text) ? text : formatInstant(epochMs);
 }
 
 /** Replaces each NUL and unpaired surrogate, which jsonb refuses, with U+FFFD. */

@@ -1,5 +1,5 @@
 /** Converts between the API's records and rows of the `records` table. */
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { FieldDef } from '@catch/domain/forms/form';
 import { getContentKey } from '@catch/domain/records/duplicate';
 import type { CatchRecord, RecordVersion } from '@catch/domain/records/record';
@@ -9,8 +9,8 @@ import type { Selectable } from 'kysely';
 import type { CallerMember } from '../auth/identify-caller';
 import type { RecordTables } from './tables';
 
-/** The most whole bytes that a JavaScript number holds exactly. */
-const CONTENT_HASH_BYTES = 6;
+/** 48 bits, which a JavaScript number holds exactly. */
+const CONTENT_HASH_DIGITS = 12;
 
 export type Author = Pick<CallerMember, 'orgId' | 'memberId' | 'utcOffsetMinutes'>;
 
@@ -54,6 +54,7 @@ export type ReplyRow = Pick<RecordRow, (typeof REPLY_COLUMNS)[number]>;
 
 export function buildContentColumns(version: RecordVersion, fields: FieldDef[], author: Author) {
   const speciesIds = version.lines.map((line) => line.values.species);
+  const digest = hash('sha256', author.memberId + getContentKey(version), 'hex');
   return {
     id: version.id,
     configId: version.configId,
@@ -72,10 +73,7 @@ export function buildContentColumns(version: RecordVersion, fields: FieldDef[], 
     speciesIds: [...new Set(speciesIds.filter((id) => typeof id === 'string'))],
     totalWeightKg: sumLineWeights(version.lines),
     fullyWeighed: isFullyWeighed(version.lines, fields),
-    contentHash: createHash('sha256')
-      .update(author.memberId + getContentKey(version))
-      .digest()
-      .readUIntBE(0, CONTENT_HASH_BYTES),
+    contentHash: parseInt(digest.slice(0, CONTENT_HASH_DIGITS), 16),
   };
 }
 

@@ -1,11 +1,21 @@
-/** The only writer of `records`. In one transaction: `lockAuthor`, `loadRows`, `saveChanges`. */
+/**
+ * The only writer of `records`. In one transaction: `lockAuthor`, `loadRows`, `saveChanges`.
+ * New rows need no transaction: `readRevisionIfNew`, then `tryInsertRows`.
+ */
+import type { RecordsRevision } from '@catch/domain/api/sync';
 import { DUPLICATE_WINDOW_MS } from '@catch/domain/records/duplicate';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../database/connect';
+import { isUniqueViolation } from '../database/errors';
 import { ProblemError } from '../http/problems';
 import type { ChangeSet } from './change-set';
 import type { Author, ContentColumns, RecordRow } from './record-rows';
-import { createNextRevision, type Revision } from './revision-log';
+import {
+  createNextRevision,
+  resolveRevision,
+  selectRevisions,
+  type Revision,
+} from './revision-log';
 
 const COLUMN_TYPES: Record<keyof RecordRow, string> = {
   orgId: 'uuid',
@@ -60,9 +70,12 @@ export async function lockAuthor(
   transaction: Queries,
   { orgId, memberId }: Pick<Author, 'orgId' | 'memberId'>,
 ): Promise<void> {
-  // An admin can choose a member's id, so it is unique only within the organisation.
-  const lockName = orgId + memberId;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await sql`SELECT ${buildAuthorLock(orgId, memberId)}`.execute(transaction);
+}
+
+/** An admin can choose a member's id, so it is unique only within the organisation. */
+function buildAuthorLock(orgId: string, memberId: string) {
+  return sql`pg_advisory_xact_lock(hashtextextended(${orgId + memberId}, 0))`;
 }
 
 /** Returns the rows that have `ids`, and some that `contents` may duplicate. */
@@ -72,24 +85,56 @@ export async function loadRows(
   ids: string[],
   contents: ContentColumns[] = [],
 ): Promise<RecordRow[]> {
+  const { rows } = await selectRows(sql`*`, orgId, ids, contents).execute(queries);
+  return rows;
+}
+
+function selectRows(
+  columns: RawBuilder<unknown>,
+  orgId: string,
+  ids: string[],
+  contents: ContentColumns[],
+) {
   const hashes = contents.map((content) => content.contentHash);
   const instants = contents.map((content) => content.occurredAt);
   const window = sql`${`${DUPLICATE_WINDOW_MS} milliseconds`}::interval`;
   // LATERAL with LIMIT forces one index probe for each value, whatever the table's statistics.
   // One of the two matches by content may be the record itself.
-  const { rows } = await sql<RecordRow>`
+  return sql<RecordRow>`
     SELECT stored.* FROM unnest(${ids}::uuid[]) AS input (id), LATERAL (
-      SELECT * FROM records WHERE org_id = ${orgId} AND id = input.id LIMIT 1
+      SELECT ${columns} FROM records WHERE org_id = ${orgId} AND id = input.id LIMIT 1
     ) AS stored
     UNION ALL
     SELECT stored.*
     FROM unnest(${hashes}::bigint[], ${instants}::timestamptz[]) AS input (hash, instant), LATERAL (
-      SELECT * FROM records
+      SELECT ${columns} FROM records
       WHERE org_id = ${orgId} AND content_hash = input.hash AND NOT withdrawn
         AND occurred_at BETWEEN input.instant - ${window} AND input.instant + ${window}
       LIMIT 2
-    ) AS stored`.execute(queries);
-  return rows;
+    ) AS stored`;
+}
+
+/** As `readRevision`, but undefined if `loadRows` would find a row or one of `ids` is withdrawn. */
+export async function readRevisionIfNew(
+  queries: Queries,
+  author: Author,
+  { ids, contents }: { ids: string[]; contents: ContentColumns[] },
+  claimedRevision: RecordsRevision | undefined,
+): Promise<Revision | undefined> {
+  const { rows } = await sql<{ revisions: Revision[]; isKnown: boolean }>`
+    SELECT
+      (SELECT coalesce(json_agg(log), '[]') FROM (${selectRevisions(author, [claimedRevision])}) AS log)
+        AS revisions,
+      EXISTS (${selectRows(sql`1`, author.orgId, ids, contents)})
+        OR EXISTS (${selectWithdrawals(author, ids)}) AS is_known`.execute(queries);
+  const { revisions, isKnown } = rows[0]!;
+  return isKnown ? undefined : resolveRevision(revisions, [claimedRevision]);
+}
+
+function selectWithdrawals({ orgId, memberId }: Author, ids: string[]) {
+  return sql`
+    SELECT record_id FROM record_withdrawals
+    WHERE org_id = ${orgId} AND member_id = ${memberId} AND record_id = ANY (${ids})`;
 }
 
 /**
@@ -99,21 +144,18 @@ export async function loadRows(
  */
 export async function saveWithdrawals(
   transaction: Queries,
-  { orgId, memberId }: Author,
+  author: Author,
   requestedIds: string[],
   unstoredIds: string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ recordId: string }>`
     WITH added AS (
       INSERT INTO record_withdrawals (org_id, member_id, record_id)
-      SELECT ${orgId}, ${memberId}, unnest(${requestedIds}::uuid[])
+      SELECT ${author.orgId}, ${author.memberId}, unnest(${requestedIds}::uuid[])
       ON CONFLICT DO NOTHING RETURNING record_id
     )
     SELECT record_id FROM added
-    UNION
-    SELECT record_id FROM record_withdrawals
-    WHERE org_id = ${orgId} AND member_id = ${memberId} AND record_id = ANY (${unstoredIds})
-  `.execute(transaction);
+    UNION ${selectWithdrawals(author, unstoredIds)}`.execute(transaction);
   return rows.map((row) => row.recordId);
 }
 
@@ -123,28 +165,56 @@ export async function saveChanges(
   changes: ChangeSet,
   revision: Revision,
 ): Promise<Revision> {
-  const { orgId, memberId } = changes.context.author;
-  const { sequence, token } = createNextRevision(revision);
-  const rowsJson = JSON.stringify([...changes.changedRows.values()]);
-  // Inserting in order of id prevents a deadlock between two members who upload the same ids.
+  const nextRevision = createNextRevision(revision);
   const { numAffectedRows } = await sql`
-    WITH revision AS (
-      INSERT INTO record_revisions (org_id, member_id, sequence, token)
-      VALUES (${orgId}, ${memberId}, ${sequence}, ${token})
-    ), days AS (
-      INSERT INTO changed_days (org_id, local_date)
-      SELECT ${orgId}, unnest(${[...changes.changedDates]}::date[])
-    )
-    INSERT INTO records (${COLUMN_NAMES}, revision_sequence)
-    SELECT *, ${sequence} FROM jsonb_to_recordset(${rowsJson}) AS input (${JSON_DEFINITIONS})
-    ORDER BY id
+    ${buildInsert(changes, nextRevision)}
     ON CONFLICT (org_id, id) DO UPDATE
-    SET ${ASSIGNMENTS}, revision_sequence = ${sequence}, change_xid = pg_current_xact_id()
+    SET ${ASSIGNMENTS}, revision_sequence = ${nextRevision.sequence}, change_xid = pg_current_xact_id()
     WHERE records.member_id = EXCLUDED.member_id`.execute(transaction);
   if (Number(numAffectedRows) !== changes.changedRows.size) throw new ConcurrentInsertError();
 
   if (changes.historyRows.length > 0) {
     await transaction.insertInto('recordHistory').values(changes.historyRows).execute();
   }
-  return { sequence, token };
+  return nextRevision;
+}
+
+/**
+ * Commits rows that have no history as the revision after `revision`. Returns undefined, having
+ * written nothing, if another writer has since taken that revision or one of the ids.
+ */
+export async function tryInsertRows(
+  queries: Queries,
+  changes: ChangeSet,
+  revision: Revision,
+): Promise<Revision | undefined> {
+  const nextRevision = createNextRevision(revision);
+  try {
+    await buildInsert(changes, nextRevision).execute(queries);
+    return nextRevision;
+  } catch (error) {
+    if (isUniqueViolation(error)) return undefined;
+    throw error;
+  }
+}
+
+/**
+ * The rows select from the revision, and the revision from the lock, so the lock comes first.
+ * Inserting in order of id prevents a deadlock between two members who upload the same ids.
+ */
+function buildInsert(changes: ChangeSet, { sequence, token }: Revision) {
+  const { orgId, memberId } = changes.context.author;
+  const rowsJson = JSON.stringify([...changes.changedRows.values()]);
+  return sql`
+    WITH revision AS (
+      INSERT INTO record_revisions (org_id, member_id, sequence, token)
+      SELECT ${orgId}, ${memberId}, ${sequence}, ${token} FROM ${buildAuthorLock(orgId, memberId)}
+      RETURNING sequence
+    ), days AS (
+      INSERT INTO changed_days (org_id, local_date)
+      SELECT ${orgId}, unnest(${[...changes.changedDates]}::date[])
+    )
+    INSERT INTO records (revision_sequence, ${COLUMN_NAMES})
+    SELECT * FROM revision, jsonb_to_recordset(${rowsJson}) AS input (${JSON_DEFINITIONS})
+    ORDER BY id`;
 }

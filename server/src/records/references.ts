@@ -2,6 +2,7 @@
 import type { RawAnswers, RawUpload } from '@catch/domain/api/catch-record';
 import type { RecordVersion } from '@catch/domain/records/record';
 import type { Rejection } from '@catch/domain/records/rejection';
+import { isStorableText } from '@catch/domain/text';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { adoptSpecies } from '../species/adopt-species';
@@ -24,14 +25,14 @@ export async function loadReferences(
   orgId: string,
   records: ReferringRecord[],
 ): Promise<References> {
-  const { configIds, siteIds } = await findFormsAndSites(queries, orgId, records);
+  const { configIds, siteIds, lineSpeciesIds } = await findExistingIds(queries, orgId, records);
   const forms = new Map<string, CompiledForm>();
   for (const id of configIds) forms.set(id, await formCache.getForm(queries, orgId, id));
 
-  const namedSpeciesIds = records.flatMap((record) =>
-    listSpeciesIds(record, forms.get(record.configId)?.speciesKeys ?? []),
-  );
-  const speciesIds = await adoptSpecies(queries, orgId, namedSpeciesIds);
+  const speciesIds = new Set(lineSpeciesIds);
+  const namedIds = collectSpeciesIds(records, (configId) => forms.get(configId)?.speciesKeys ?? []);
+  const otherIds = namedIds.filter((id) => !speciesIds.has(id));
+  for (const id of await adoptSpecies(queries, orgId, otherIds)) speciesIds.add(id);
 
   function validateAnswers(record: RecordVersion): Rejection | undefined {
     const form = forms.get(record.configId);
@@ -44,26 +45,38 @@ export async function loadReferences(
   return { forms, validateAnswers };
 }
 
-function findFormsAndSites(queries: Queries, orgId: string, records: ReferringRecord[]) {
-  function selectExistingIds(table: string, key: 'configId' | 'landingSiteId') {
-    const ids = [...new Set(records.map((record) => record[key]))];
-    return sql<string[]>`
-      ARRAY(SELECT id FROM ${sql.table(table)} WHERE org_id = ${orgId} AND id = ANY (${ids}))`;
-  }
-  return queries
-    .selectNoFrom([
-      selectExistingIds('formConfigs', 'configId').as('configIds'),
-      selectExistingIds('landingSites', 'landingSiteId').as('siteIds'),
-    ])
-    .executeTakeFirstOrThrow();
+/** It covers the fixed key `species` too, so that the usual batch needs no second query. */
+async function findExistingIds(queries: Queries, orgId: string, records: ReferringRecord[]) {
+  const selectIds = (table: string, ids: string[]) => sql`to_json(ARRAY(
+    SELECT id FROM ${sql.raw(table)} WHERE org_id = ${orgId} AND id = ANY (${[...new Set(ids)]})))`;
+  const configIds = records.map((record) => record.configId);
+  const siteIds = records.map((record) => record.landingSiteId);
+  const speciesIds = collectSpeciesIds(records, () => ['species']).filter(isStorableText);
+  const { rows } = await sql<Record<'configIds' | 'siteIds' | 'lineSpeciesIds', string[]>>`
+    SELECT ${selectIds('form_configs', configIds)} AS config_ids,
+      ${selectIds('landing_sites', siteIds)} AS site_ids,
+      ${selectIds('species', speciesIds)} AS line_species_ids`.execute(queries);
+  return rows[0]!;
 }
 
-function listSpeciesIds(record: ReferringRecord, speciesKeys: string[]): string[] {
-  return listAnswerSets(record).flatMap((answers) =>
-    speciesKeys.map((key) => answers[key]).filter((answer) => typeof answer === 'string'),
-  );
+function collectSpeciesIds(
+  records: ReferringRecord[],
+  getSpeciesKeys: (configId: string) => string[],
+): string[] {
+  const ids = new Set<unknown>();
+  for (const record of records) {
+    for (const key of getSpeciesKeys(record.configId)) {
+      for (const answers of listAnswerSets(record)) ids.add(answers[key]);
+    }
+  }
+  return [...ids].filter((id) => typeof id === 'string');
 }
 
 export function listAnswerSets({ values, lines }: ReferringRecord): RawAnswers[] {
-  return [values, ...(lines ?? []).flatMap((line) => [line.values, ...(line.individuals ?? [])])];
+  const answerSets = [values];
+  for (const line of lines ?? []) {
+    answerSets.push(line.values);
+    for (const individual of line.individuals ?? []) answerSets.push(individual);
+  }
+  return answerSets;
 }

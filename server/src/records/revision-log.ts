@@ -14,6 +14,8 @@ export interface Revision {
   token: string;
 }
 
+type ClaimedRevisions = (RecordsRevision | undefined)[];
+
 const INITIAL_REVISION: Revision = { sequence: 0, token: '0' };
 
 export function formatRevision({ sequence, token }: Revision): RecordsRevision {
@@ -32,19 +34,30 @@ export function createNextRevision({ sequence }: Revision): Revision {
 /** Returns the newest revision. Throws `revision_unknown` if the log lacks a claimed one. */
 export async function readRevision(
   queries: Queries,
-  { orgId, memberId }: MemberKey,
-  claimedRevisions: (RecordsRevision | undefined)[] = [],
+  member: MemberKey,
+  claimedRevisions: ClaimedRevisions = [],
 ): Promise<Revision> {
-  const claims = claimedRevisions.filter((claim): claim is string => Boolean(claim));
+  const { rows } = await selectRevisions(member, claimedRevisions).execute(queries);
+  return resolveRevision(rows, claimedRevisions);
+}
+
+/** The query whose rows `resolveRevision` takes: the newest revision, then the claimed ones. */
+export function selectRevisions(
+  { orgId, memberId }: MemberKey,
+  claimedRevisions: ClaimedRevisions,
+) {
+  const sequences = claimedRevisions.map((claim = '') => parseSequence(claim));
   const selectLog = sql`
     SELECT sequence, token FROM record_revisions WHERE org_id = ${orgId} AND member_id = ${memberId}`;
-  const { rows } = await sql<Revision>`
+  return sql<Revision>`
     (${selectLog} ORDER BY sequence DESC LIMIT 1)
-    UNION ALL (${selectLog} AND sequence = ANY (${claims.map(parseSequence)}))
-    ORDER BY sequence DESC`.execute(queries);
+    UNION ALL (${selectLog} AND sequence = ANY (${sequences}))
+    ORDER BY sequence DESC`;
+}
 
+export function resolveRevision(rows: Revision[], claimedRevisions: ClaimedRevisions): Revision {
   const knownRevisions = [INITIAL_REVISION, ...rows].map(formatRevision);
-  if (claims.some((claim) => !knownRevisions.includes(claim))) {
+  if (claimedRevisions.some((claim) => claim && !knownRevisions.includes(claim))) {
     throw new ProblemError('revision_unknown');
   }
   return rows[0] ?? INITIAL_REVISION;

@@ -145,9 +145,9 @@ describe('changed days', () => {
   test('misses no upload that commits while the job runs', async ({ server, survey }) => {
     await runDailyJob(server, DATE);
     await survey.uploadLandings([buildLanding(DATE, 5)]);
-    // The job reads this table after it has summed the day, and an empty trip's upload does not.
+    // The job locks this row after it has summed the day, and an upload does not.
     const blocker = await server.database.pool.connect();
-    await blocker.query('BEGIN; LOCK TABLE species');
+    await blocker.query('BEGIN; SELECT FROM organisations FOR NO KEY UPDATE');
     const job = runDailyJob(server, DATE);
     const waitingLocks = `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
     await expect
