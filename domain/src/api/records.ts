@@ -1,6 +1,6 @@
 /** Reading and reviewing the records that the server holds. */
 import { Type, type Static } from 'typebox';
-import { MAX_RECORDS_PER_DECISION, RECORD_FLAGS } from '../records/record';
+import { MAX_QUEUE_COUNT, MAX_RECORDS_PER_DECISION, RECORD_FLAGS } from '../records/record';
 import {
   CatchRecordSchema,
   Message,
@@ -117,7 +117,10 @@ export const ReviewRequest = Type.Object({
 });
 export type ReviewRequest = Static<typeof ReviewRequest>;
 
-export const ReviewCounts = Type.Object({ queueCount: Type.Integer(), heldCount: Type.Integer() });
+export const ReviewCounts = Type.Object({
+  queueCount: Type.Integer({ description: `${MAX_QUEUE_COUNT} means that many or more.` }),
+  heldCount: Type.Integer(),
+});
 export type ReviewCounts = Static<typeof ReviewCounts>;
 
 export const ReportAnswer = Type.Object({ answer: Message });

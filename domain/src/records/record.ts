@@ -13,6 +13,8 @@ export const MAX_REPORTS_PER_RECORD = 50;
 
 /** Limits the records that an admin keeps, excludes or restores in one request. */
 export const MAX_RECORDS_PER_DECISION = 250;
+/** The review queue is counted up to this length, so that a neglected one costs no more. */
+export const MAX_QUEUE_COUNT = 1000;
 
 export const GPS_STATUSES = ['ok', 'low', 'unavailable'] as const;
 export type GpsStatus = (typeof GPS_STATUSES)[number];

@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { CamelCaseColumnsPlugin } from './camel-case-columns';
 import type { Tables } from './tables';
 
 const DEFAULT_POOL_SIZE = 10;
@@ -35,7 +36,8 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    options: '-c jit=off -c timezone=UTC',
+    // JIT compilation and memoising a lateral subquery on jsonb both cost more than they save.
+    options: '-c jit=off -c enable_memoize=off -c timezone=UTC',
     types: createTypeParsers(),
   });
   // A lost connection emits 'error', which would end the process if unhandled. Its running query
@@ -45,8 +47,7 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
 
   const queries = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    // Keys inside jsonb are users' field keys and must not be renamed.
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumnsPlugin()],
   });
   return { queries, pool, close: () => pool.end() };
 }
@@ -54,11 +55,21 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
 /** Rows come back in the API's own types: dates and instants as text, numerics as numbers. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
   const parsers = new pg.TypeOverrides();
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
   parsers.setTypeParser(NUMERIC, Number);
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, formatTimestamp);
   return parsers;
+}
+
+const UTC_TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+);
+
+/** Gives what `toISOString` does. Rearranging the usual text is several times faster. */
+function formatTimestamp(text: string): string {
+  const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
+  return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : parseTimestamp(text).toISOString();
 }

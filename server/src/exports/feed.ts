@@ -8,7 +8,7 @@ import type { FeedPage, FeedQuery } from '@catch/domain/api/exports';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
-import { toCatchRecord } from '../records/record-rows';
+import { REPLY_COLUMNS, toCatchRecord } from '../records/record-rows';
 import { decodeCursor, encodeCursor, type FeedCursor } from './feed-cursor';
 
 const DEFAULT_PAGE_SIZE = 500;
@@ -39,12 +39,13 @@ export async function readFeedPage(
 
   const speciesIds = new Set(pageRows.flatMap((row) => row.speciesIds));
   return {
-    records: pageRows.map((row) => ({
-      ...toCatchRecord(row),
-      date: row.localDate,
-      landingSiteName: row.landingSiteName ?? '',
-      withdrawn: row.withdrawn,
-    })),
+    records: pageRows.map((row) =>
+      Object.assign(toCatchRecord(row), {
+        date: row.localDate,
+        landingSiteName: row.landingSiteName ?? '',
+        withdrawn: row.withdrawn,
+      }),
+    ),
     species: await listSpecies(queries, orgId, [...speciesIds]),
     nextCursor: encodeCursor(nextCursor),
     // A pass that began in an earlier request lacks the changes made since.
@@ -90,7 +91,7 @@ function selectChangedRows(queries: Queries, orgId: string, cursor: FeedCursor, 
   const { since, pass } = cursor;
   let query = queries
     .selectFrom('records')
-    .selectAll()
+    .select([...REPLY_COLUMNS, 'changeXid', 'localDate', 'speciesIds', 'withdrawn'])
     .select((builder) =>
       builder
         .selectFrom('landingSites')

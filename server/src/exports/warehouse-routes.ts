@@ -9,6 +9,7 @@ import {
 import { Type } from 'typebox';
 import { getCallerOrganisation } from '../auth/access';
 import type { Api } from '../http/api';
+import { LARGE_REPLY_OPTIONS } from '../http/large-replies';
 import type { ServerServices } from '../services';
 import { readFeedPage } from './feed';
 import { createReadKey, listReadKeys, revokeReadKey } from './read-keys';
@@ -19,6 +20,7 @@ export function registerWarehouseRoutes(api: Api, services: ServerServices): voi
   api.get(
     '/feed',
     {
+      ...LARGE_REPLY_OPTIONS,
       config: { access: 'reader' },
       schema: {
         summary: 'Lists the records that were added, corrected or withdrawn since a cursor',

@@ -6,6 +6,7 @@ import type {
   RecordQuery,
   ReviewCounts,
 } from '@catch/domain/api/records';
+import { MAX_QUEUE_COUNT } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
 import { sql } from 'kysely';
 import type { CallerMember } from '../auth/identify-caller';
@@ -22,19 +23,52 @@ export async function listRecords(
   caller: CallerMember,
   { limit = DEFAULT_PAGE_SIZE, cursor, ...filters }: RecordQuery,
 ): Promise<RecordPage> {
-  let query = selectFilteredRecords(queries, caller, filters).select(REPLY_COLUMNS);
-  if (cursor) {
-    const { sortKey, id } = parseCursor(cursor);
-    query = query.where(sql<boolean>`(occurred_at, id) < (${formatInstant(sortKey)}, ${id})`);
-  }
-  const rows = await query
-    .orderBy('occurredAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const selectPage = (pageFilters: RecordFilters) =>
+    selectNewestRecords(queries, caller, pageFilters, cursor).limit(limit + 1);
+  const recentRows = filters.speciesId ? await readTwoNewestYears(selectPage, filters) : [];
+  const rows = recentRows.length > limit ? recentRows : await selectPage(filters).execute();
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => Date.parse(row.occurredAt));
   const twins = await loadTwins(queries, caller.orgId, pageRows);
   return { records: pageRows.map((row) => toListedRecord(row, twins)), nextCursor };
+}
+
+function selectNewestRecords(
+  queries: Queries,
+  caller: CallerMember,
+  filters: RecordFilters,
+  cursor?: string,
+) {
+  const query = selectFilteredRecords(queries, caller, filters)
+    .select(REPLY_COLUMNS)
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc');
+  if (!cursor) return query;
+  const { sortKey, id } = parseCursor(cursor);
+  return query.where(sql<boolean>`(occurred_at, id) < (${formatInstant(sortKey)}, ${id})`);
+}
+
+/**
+ * `records_by_species` has no order, so a search reads every match. It is divided by year, and two
+ * years fill a page unless the species is so rare that all its matches are few.
+ */
+async function readTwoNewestYears(
+  selectPage: (filters: RecordFilters) => ReturnType<typeof selectNewestRecords>,
+  filters: RecordFilters,
+): Promise<ReplyRow[]> {
+  const year = sql<number>`date_part('year', local_date)::integer`;
+  const newest = await selectPage({ to: filters.to })
+    .clearSelect()
+    .select(year.as('year'))
+    .limit(1)
+    .executeTakeFirst();
+  if (!newest) return [];
+  const years = [newest.year - 1, newest.year];
+  // The date bounds the other indexes that the planner combines with this one.
+  const firstDate = `${years[0]}-01-01`;
+  const from = filters.from && filters.from > firstDate ? filters.from : firstDate;
+  return selectPage({ ...filters, from })
+    .where(sql<boolean>`ARRAY[${year}] && ${years}`)
+    .execute();
 }
 
 export async function readRecordDetail(
@@ -86,12 +120,11 @@ async function loadTwins(queries: Queries, orgId: string, rows: ReplyRow[]) {
 
 function toListedRecord(row: ReplyRow, twins: Map<string, ReplyRow>): ListedRecord {
   const twin = row.duplicateOf === null ? undefined : twins.get(row.duplicateOf);
-  return {
+  return Object.assign(toCatchRecord(row), {
     needsReview: row.needsReview,
     changeCount: row.changeCount,
     twin: twin && toCatchRecord(twin),
-    ...toCatchRecord(row),
-  };
+  });
 }
 
 async function readHistory(queries: Queries, row: ReplyRow): Promise<RecordDetail['history']> {
@@ -110,12 +143,12 @@ async function readHistory(queries: Queries, row: ReplyRow): Promise<RecordDetai
 }
 
 export function readReviewCounts(queries: Queries, orgId: string): Promise<ReviewCounts> {
-  const countRows = (table: string, condition = sql`true`) =>
-    sql<number>`(SELECT count(*) FROM ${sql.table(table)} WHERE org_id = ${orgId} AND ${condition})`;
+  // The order selects an index scan, which stops at the limit.
+  const queueCount = sql<number>`(SELECT count(*) FROM (
+    SELECT FROM records WHERE org_id = ${orgId} AND needs_review
+    ORDER BY occurred_at DESC LIMIT ${MAX_QUEUE_COUNT}) AS queue)`;
+  const heldCount = sql<number>`(SELECT count(*) FROM held_records WHERE org_id = ${orgId})`;
   return queries
-    .selectNoFrom([
-      countRows('records', sql`needs_review`).as('queueCount'),
-      countRows('heldRecords').as('heldCount'),
-    ])
+    .selectNoFrom([queueCount.as('queueCount'), heldCount.as('heldCount')])
     .executeTakeFirstOrThrow();
 }

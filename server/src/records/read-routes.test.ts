@@ -110,3 +110,19 @@ describe('GET /team', () => {
     ]);
   });
 });
+
+it("pages through a species' records across many years, newest first", async () => {
+  const expectedIds: string[] = [];
+  for (const year of [2026, 2025, 2025, 2022, 2019, 2018, 2018]) {
+    const occurredAt = `${year}-06-${20 - expectedIds.length}T09:00:00Z`;
+    expectedIds.push((await fixture.storeRecord({ occurredAt })).id);
+  }
+  const ids: string[] = [];
+  const query = new URLSearchParams({ speciesId: fixture.species.id, limit: '2' });
+  while (ids.length < expectedIds.length) {
+    const page = await fixture.admin.fetchBody<RecordPage>('GET', `/records?${query}`);
+    ids.push(...page.records.map(({ id }) => id));
+    query.set('cursor', String(page.nextCursor));
+  }
+  expect(ids).toEqual(expectedIds);
+});

@@ -3,6 +3,7 @@ import { RecordDetail, RecordPage, RecordQuery } from '@catch/domain/api/records
 import { TeamActivity, TeamQuery } from '@catch/domain/api/team';
 import { getCallerMember } from '../auth/access';
 import type { Api } from '../http/api';
+import { LARGE_REPLY_OPTIONS } from '../http/large-replies';
 import { listRecords, readRecordDetail } from './read-records';
 import type { RecordServices } from './record-services';
 import { readTeamActivity } from './team';
@@ -13,6 +14,7 @@ export function registerReadRoutes(api: Api, services: RecordServices): void {
   api.get(
     '/records',
     {
+      ...LARGE_REPLY_OPTIONS,
       config: { access: 'member' },
       schema: {
         summary: "Lists records, newest first: a monitor's own, or all for an admin",

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordChanges } from '@catch/domain/api/sync';
+import { MAX_QUEUE_COUNT } from '@catch/domain/records/record';
 import { registerOrganisation } from '@catch/dev/testing/api-session';
 import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
@@ -116,6 +117,15 @@ describe('a correction', () => {
     const correction = { reason: 'Checked', excluded: true };
     expect((await otherAdmin.sendRequest('PATCH', `/records/${id}`, correction)).status).toBe(404);
   });
+});
+
+it('counts the queue up to a limit', async () => {
+  for (const length of [MAX_QUEUE_COUNT / 2, MAX_QUEUE_COUNT / 2, 1]) {
+    const records = Array.from({ length }, () => fixture.buildUpload({ unusual: true }));
+    await fixture.sendBatch({ records });
+  }
+  const counts = await fixture.admin.fetchBody('GET', '/review');
+  expect(counts).toEqual({ queueCount: MAX_QUEUE_COUNT, heldCount: 0 });
 });
 
 describe('a bulk decision', () => {

@@ -56,7 +56,19 @@ async function aggregateOrganisation(
     await storeDayTotals(transaction, organisation, batch);
   }
   await updateBounds(transaction, orgId, asOf);
-  await renewRevision(transaction, orgId, 'resultsRevision');
+  await renewSharedResults(transaction, orgId);
+}
+
+/** Unshared results are always empty, so a new revision would cost every phone a request. */
+async function renewSharedResults(transaction: Queries, orgId: string): Promise<void> {
+  // With the lock, an admin who starts sharing now renews the revision after these totals commit.
+  const { sharesResults } = await transaction
+    .selectFrom('organisations')
+    .select('sharesResults')
+    .where('id', '=', orgId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (sharesResults) await renewRevision(transaction, orgId, 'resultsRevision');
 }
 
 /** Markers go before the records are read, so an upload that commits later keeps its marker. */

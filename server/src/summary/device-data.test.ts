@@ -12,7 +12,9 @@ import type { TestServer } from '@catch/dev/testing/test-server';
 import type { SiteResults } from '@catch/domain/api/summary';
 import type { SyncManifest } from '@catch/domain/api/sync';
 import { createEmptyBounds } from '@catch/domain/plausibility/learn-bounds';
+import { addDays } from '@catch/domain/time';
 import { describe, expect } from 'vitest';
+import { STABLE_BOUNDS_LIFETIME_DAYS, STABLE_HISTORY_COUNT } from './bounds';
 
 const DATE = '2024-03-10';
 const TEN_LANDINGS = repeatLanding(10, buildLanding(DATE, 2));
@@ -68,9 +70,30 @@ describe('bounds', () => {
     expect(revisions[1]).not.toBe(revisions[0]);
     expect(revisions[2]).toBe(revisions[1]);
   });
+
+  test('those of a long history change only once they expire', async ({ server, survey }) => {
+    async function readRevisionAfter(dayCount: number, landings: Landing[]) {
+      await survey.uploadLandings(landings);
+      await runDailyJob(server, addDays(DATE, dayCount));
+      return (await readRevisions(survey.admin)).bounds;
+    }
+    const history = repeatLanding(STABLE_HISTORY_COUNT, buildLanding(DATE, 2));
+    const heavyLandings = repeatLanding(STABLE_HISTORY_COUNT, buildLanding(DATE, 50));
+
+    const revision = await readRevisionAfter(0, history);
+    expect(await readRevisionAfter(STABLE_BOUNDS_LIFETIME_DAYS - 1, heavyLandings)).toBe(revision);
+    expect(await readRevisionAfter(STABLE_BOUNDS_LIFETIME_DAYS, TEN_LANDINGS)).not.toBe(revision);
+  });
 });
 
 describe('results', () => {
+  test('the revision ignores the totals while they are not shared', async ({ server, survey }) => {
+    await survey.uploadLandings(TEN_LANDINGS);
+    const before = await readRevisions(survey.admin);
+    await runDailyJob(server, DATE);
+    expect((await readRevisions(survey.admin)).results).toBe(before.results);
+  });
+
   test('are empty until the admin shares them', async ({ server, survey }) => {
     await survey.uploadLandings(TEN_LANDINGS);
     await runDailyJob(server, DATE);

@@ -35,13 +35,18 @@ const readDecimal = (answers: string, key: string) =>
   `round((${answers} ->> '${key}')::numeric, 4)`;
 
 const LINE_SPECIES = `coalesce(line -> 'values' ->> 'species', '') COLLATE "C" AS species_id`;
-const LINE_WEIGHT = readDecimal("line -> 'values'", 'weight');
-const LINE_PRICE = readDecimal("line -> 'values'", 'price');
+/** OFFSET 0 makes PostgreSQL read each answer once, rather than once for each sum. */
+const LINES = `(
+  SELECT ${LINE_SPECIES},
+    ${readDecimal("line -> 'values'", 'weight')} AS weight,
+    ${readDecimal("line -> 'values'", 'price')} AS price
+  FROM (SELECT jsonb_array_elements(trip.lines) AS line) elements OFFSET 0
+) lines`;
 /** A price is `value` / `priced_kg`: both come from the lines that have a weight and a price. */
 const LINE_SUMS = `
-  sum(${LINE_WEIGHT}) AS weight_kg,
-  sum(${LINE_WEIGHT}) FILTER (WHERE line -> 'values' ->> 'price' IS NOT NULL) AS priced_kg,
-  sum(${LINE_WEIGHT} * ${LINE_PRICE}) AS value`;
+  sum(weight) AS weight_kg,
+  sum(weight) FILTER (WHERE price IS NOT NULL) AS priced_kg,
+  sum(weight * price) AS value`;
 
 // A trip with an unknown weight, or with unknown or zero effort, leaves both sums of a rate. So
 // each rate stores a numerator and a denominator that have the same filter:
@@ -76,15 +81,14 @@ export const EFFORT_MEASURES = {
 export const TRIP_ROLLUP: Rollup = {
   table: 'trip_totals',
   dimensions: [],
-  source: `SELECT count(*) AS line_count, ${LINE_SUMS} FROM jsonb_array_elements(trip.lines) line`,
+  source: `SELECT count(*) AS line_count, ${LINE_SUMS} FROM ${LINES}`,
   measures: { ...EFFORT_MEASURES, ...CATCH_MEASURES },
 };
 
 export const SPECIES_ROLLUP: Rollup = {
   table: 'species_totals',
   dimensions: ['species_id'],
-  source: `
-    SELECT ${LINE_SPECIES}, ${LINE_SUMS} FROM jsonb_array_elements(trip.lines) line GROUP BY 1`,
+  source: `SELECT species_id, ${LINE_SUMS} FROM ${LINES} GROUP BY species_id`,
   measures: { trip_count: 'count(*)', ...CATCH_MEASURES },
 };
 

@@ -8,6 +8,8 @@ export interface SummaryTables {
     orgId: string;
     asOf: string;
     bounds: JSONColumnType<PlausibilityBounds | null, string | undefined>;
+    /** The bounds are not learned again before `asOf` reaches this date. */
+    boundsExpireOn: string | null;
   };
   reportShares: {
     orgId: string;

@@ -1,4 +1,5 @@
 import type { ReviewCounts } from '@catch/domain/api/records';
+import { MAX_QUEUE_COUNT } from '@catch/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
@@ -96,7 +97,11 @@ function QueueHeader({
       )}
       {queueCount > 0 && (
         <Row wrap justify="space-between">
-          <Text variant="heading">{t('review.queue.count', { number: queueCount })}</Text>
+          <Text variant="heading">
+            {t('review.queue.count', {
+              number: queueCount < MAX_QUEUE_COUNT ? queueCount : `${queueCount}+`,
+            })}
+          </Text>
           <Button
             label={hasSelection ? t('review.queue.selectNone') : t('review.queue.selectAll')}
             onPress={onToggleAll}

@@ -36,13 +36,15 @@ CREATE TABLE records (
   PRIMARY KEY (org_id, id)
 );
 CREATE INDEX records_by_time ON records (org_id, occurred_at, id);
-CREATE INDEX records_by_member ON records (org_id, member_id, occurred_at);
+-- With the site, a filter on both reads no row of the member's other sites.
+CREATE INDEX records_by_member ON records (org_id, member_id, occurred_at, landing_site_id);
 CREATE INDEX records_by_change ON records (org_id, change_xid);
 CREATE INDEX records_by_revision ON records (org_id, member_id, revision_sequence);
 CREATE INDEX records_by_site ON records (org_id, landing_site_id, occurred_at);
 CREATE INDEX records_by_content ON records (org_id, content_hash, occurred_at);
 -- Every search reads the whole pending list, so it is kept short (kB).
-CREATE INDEX records_by_species ON records USING gin (species_ids)
+CREATE INDEX records_by_species ON records
+  USING gin (species_ids, (ARRAY[date_part('year', local_date)::integer]))
   WITH (gin_pending_list_limit = 256);
 
 -- Partial indexes take no space for an ordinary record, and find a rare one without a scan.

@@ -22,7 +22,8 @@ export const SUMMARY_SQL = `
 CREATE TABLE aggregation_runs (
   org_id uuid PRIMARY KEY REFERENCES organisations,
   as_of date NOT NULL,
-  bounds jsonb
+  bounds jsonb,
+  bounds_expire_on date
 );
 
 CREATE TABLE trip_totals (
