@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { getTransform, VIEW_BOX, type Drawing } from './drawing';
 
@@ -9,19 +9,23 @@ interface DrawingViewProps {
 
 /** Hidden from screen readers, because a caption always accompanies a drawing. */
 export function DrawingView({ drawing, size }: DrawingViewProps) {
+  const paths = drawing.layers.map((layer, index) => <Path key={index} {...layer} />);
+  const transform = getTransform(drawing);
   return (
-    <View aria-hidden style={styles.container}>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
-        <G transform={getTransform(drawing)} strokeLinecap="round" strokeLinejoin="round">
-          {drawing.layers.map((layer, index) => (
-            <Path key={index} {...layer} />
-          ))}
-        </G>
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={VIEW_BOX}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      style={styles.drawing}
+    >
+      {transform ? <G transform={transform}>{paths}</G> : paths}
+    </Svg>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'none' },
+  drawing: { flexShrink: 0, pointerEvents: 'none' },
 });

@@ -10,36 +10,19 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { colours, PRESSED_STYLE, sizes, spacing, tones } from './theme';
 
-const PALETTES = {
-  primary: {
-    backgroundColor: colours.accent,
-    borderColor: colours.accentEdge,
-    colour: colours.ink,
-  },
-  secondary: {
-    backgroundColor: colours.surface,
-    borderColor: colours.outline,
-    colour: colours.sea,
-  },
-  quiet: { backgroundColor: 'transparent', borderColor: 'transparent', colour: colours.sea },
-  danger: {
-    backgroundColor: colours.surface,
-    borderColor: tones.danger.foreground,
-    colour: tones.danger.foreground,
-  },
-  header: { backgroundColor: 'transparent', borderColor: 'transparent', colour: colours.surface },
-};
-const DISABLED_PALETTE = {
-  backgroundColor: tones.neutral.background,
-  borderColor: colours.dune,
-  colour: colours.outline,
+const CONTENT_COLOURS = {
+  primary: colours.ink,
+  secondary: colours.sea,
+  quiet: colours.sea,
+  danger: tones.danger.foreground,
+  header: colours.surface,
 };
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
   /** `primary` is for the one main action of a screen. */
-  variant?: keyof typeof PALETTES;
+  variant?: keyof typeof CONTENT_COLOURS;
   icon?: LucideIcon;
   /** `only` draws no text, and leaves `label` to screen readers. */
   iconPosition?: 'start' | 'end' | 'only';
@@ -63,7 +46,7 @@ export function Button({
   busy,
   style,
 }: ButtonProps) {
-  const { colour, ...surface } = disabled ? DISABLED_PALETTE : PALETTES[variant];
+  const colour = disabled ? colours.outline : CONTENT_COLOURS[variant];
   return (
     <Pressable
       role="button"
@@ -74,7 +57,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         styles[iconPosition],
-        surface,
+        disabled ? styles.disabled : styles[variant],
         large && styles.large,
         pressed && PRESSED_STYLE,
         style,
@@ -107,6 +90,12 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     borderWidth: sizes.border,
   },
+  primary: { backgroundColor: colours.accent, borderColor: colours.accentEdge },
+  secondary: { backgroundColor: colours.surface, borderColor: colours.outline },
+  quiet: { borderColor: 'transparent' },
+  danger: { backgroundColor: colours.surface, borderColor: tones.danger.foreground },
+  header: { borderColor: 'transparent' },
+  disabled: { backgroundColor: tones.neutral.background, borderColor: colours.dune },
   start: { flexDirection: 'row' },
   end: { flexDirection: 'row-reverse' },
   only: { paddingHorizontal: 0 },

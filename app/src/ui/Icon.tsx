@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colours, sizes, tones, type Tone } from './theme';
 
 interface IconProps {
@@ -15,11 +15,7 @@ export const Icon = memo(function Icon({
   colour = colours.sea,
   size = sizes.icon,
 }: IconProps) {
-  return (
-    <View aria-hidden>
-      <Glyph color={colour} size={size} />
-    </View>
-  );
+  return <Glyph aria-hidden color={colour} size={size} style={styles.icon} />;
 });
 
 export function IconDisc({
@@ -43,3 +39,7 @@ export function IconDisc({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0, pointerEvents: 'none' },
+});

@@ -9,104 +9,144 @@ import { Column, Row } from './layout';
 import { Heading } from './Text';
 import { colours, contentWidths, sizes, spacing } from './theme';
 
-interface ScreenProps {
-  title: string;
+interface ScreenPartProps {
   /** `tab` sits above the tab bar. Only `stacked` has a Back button. */
   kind?: 'stacked' | 'tab' | 'root';
   width?: keyof typeof contentWidths;
+  children: ReactNode;
+}
+
+interface ScreenFrameProps extends ScreenPartProps {
+  title: string;
   /** Replaces the Back button's default action. */
   onBack?: () => void;
   /** Shown at the end of the header. */
   headerAccessory?: ReactNode;
   /** Fixed below the header, at full width. */
   banner?: ReactNode;
+}
+
+interface ScreenBodyProps extends ScreenPartProps {
   /** Fixed at the bottom, within reach of a thumb. */
   footer?: ReactNode;
   /** False when the content scrolls itself, as a `List` does. */
   scrolls?: boolean;
-  children: ReactNode;
 }
 
-/** The frame of every screen: header, safe areas, keyboard avoidance and scrolling. */
+/** The layout of every screen. One with several pages uses its two parts separately. */
 export function Screen({
+  footer,
+  scrolls,
+  children,
+  ...frameProps
+}: ScreenFrameProps & ScreenBodyProps) {
+  const { kind, width } = frameProps;
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScreenBody kind={kind} width={width} footer={footer} scrolls={scrolls}>
+        {children}
+      </ScreenBody>
+    </ScreenFrame>
+  );
+}
+
+/** The header, safe areas and keyboard avoidance around a `ScreenBody`. */
+export function ScreenFrame({
   title,
   kind = 'stacked',
   width = 'narrow',
   onBack,
   headerAccessory,
   banner,
-  footer,
-  scrolls = true,
   children,
-}: ScreenProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const centred = [styles.centred, { maxWidth: contentWidths[width] }];
-  const bottomInset = kind === 'tab' ? 0 : insets.bottom;
-  const safeArea = {
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: footer ? 0 : bottomInset,
-  };
-
+}: ScreenFrameProps) {
+  const insets = useScreenInsets(kind);
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View role="main" style={[styles.screen, safeArea]}>
-        <View style={[styles.header, { paddingTop: insets.top }]}>
-          <Row gap="none" style={[centred, styles.headerRow]}>
-            {kind === 'stacked' && (
-              <Button
-                label={t('common.goBack')}
-                variant="header"
-                icon={ArrowLeft}
-                iconPosition="only"
-                onPress={onBack ?? (() => navigation.goBack())}
-              />
-            )}
-            <Heading
-              colour={colours.surface}
-              style={[styles.title, kind !== 'stacked' && styles.leadingTitle]}
-            >
-              {title}
-            </Heading>
-            {headerAccessory}
-          </Row>
-        </View>
-        {banner}
-        {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[centred, styles.content]}
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <Row gap="none" style={[styles[width], styles.headerRow]}>
+          {kind === 'stacked' && <BackButton onBack={onBack} />}
+          <Heading
+            colour={colours.surface}
+            style={[styles.title, kind !== 'stacked' && styles.leadingTitle]}
           >
-            {children}
-          </ScrollView>
-        ) : (
-          <Column fill gap="none" style={centred}>
-            {children}
-          </Column>
-        )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-            <Column gap="sm" style={[centred, styles.footerContent]}>
-              {footer}
-            </Column>
-          </View>
-        ) : null}
+            {title}
+          </Heading>
+          {headerAccessory}
+        </Row>
       </View>
+      {banner}
+      {children}
     </KeyboardAvoidingView>
   );
 }
 
+export function ScreenBody({
+  kind,
+  width = 'narrow',
+  footer,
+  scrolls = true,
+  children,
+}: ScreenBodyProps) {
+  const bottomPadding = { paddingBottom: useScreenInsets(kind).bottom };
+  return (
+    <>
+      {scrolls ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles[width], styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column fill gap="none" style={styles[width]}>
+          {children}
+        </Column>
+      )}
+      {footer ? (
+        <View style={[styles.footer, bottomPadding]}>
+          <Column gap="sm" style={[styles[width], styles.footerContent]}>
+            {footer}
+          </Column>
+        </View>
+      ) : (
+        <View style={bottomPadding} />
+      )}
+    </>
+  );
+}
+
+function BackButton({ onBack }: Pick<ScreenFrameProps, 'onBack'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('common.goBack')}
+      variant="header"
+      icon={ArrowLeft}
+      iconPosition="only"
+      onPress={onBack ?? (() => navigation.goBack())}
+    />
+  );
+}
+
+/** The tab bar takes the bottom inset of a `tab` screen. */
+function useScreenInsets(kind: ScreenPartProps['kind']) {
+  const insets = useSafeAreaInsets();
+  return kind === 'tab' ? { ...insets, bottom: 0 } : insets;
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.sand },
-  centred: { width: '100%', alignSelf: 'center' },
+  narrow: { width: '100%', maxWidth: contentWidths.narrow, alignSelf: 'center' },
+  wide: { width: '100%', maxWidth: contentWidths.wide, alignSelf: 'center' },
   header: { backgroundColor: colours.sea },
   headerRow: { minHeight: sizes.target, paddingRight: spacing.sm },
   title: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },

@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useServices } from '../state/app-context';
 import { colours, typography, type TextVariant } from './theme';
 
@@ -8,20 +13,36 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** A registered style is compiled once, and a style literal on every render. */
+const textStyleCache = new Map<string, TextStyle>();
+
 export function Text({ variant = 'body', colour, align, style, ...props }: TextProps) {
   const { textScale } = useServices();
-  const { fontSize, lineHeight, fontWeight } = typography[variant];
-  const textStyle = {
-    fontSize: fontSize * textScale,
-    lineHeight: lineHeight * textScale,
-    fontWeight,
-    color: colour ?? (variant === 'caption' ? colours.inkMuted : colours.ink),
-    textAlign: align,
-    flexShrink: 1,
-    minWidth: 0,
-    maxWidth: '100%',
-  } as const;
+  const key = `${variant} ${colour} ${align} ${textScale}`;
+  const textStyle = textStyleCache.get(key) ?? createTextStyle(variant, colour, align, textScale);
+  textStyleCache.set(key, textStyle);
   return <NativeText style={[textStyle, style]} {...props} />;
+}
+
+function createTextStyle(
+  variant: TextVariant,
+  colour: TextProps['colour'],
+  align: TextProps['align'],
+  textScale: number,
+): TextStyle {
+  const { fontSize, lineHeight, fontWeight } = typography[variant];
+  return StyleSheet.create({
+    text: {
+      fontSize: fontSize * textScale,
+      lineHeight: lineHeight * textScale,
+      fontWeight,
+      color: colour ?? (variant === 'caption' ? colours.inkMuted : colours.ink),
+      textAlign: align,
+      flexShrink: 1,
+      minWidth: 0,
+      maxWidth: '100%',
+    },
+  }).text;
 }
 
 export function Heading(props: TextProps) {

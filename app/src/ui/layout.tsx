@@ -10,12 +10,12 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps) {
-  const arrangement = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[arrangement, fill && styles.fill, style]} {...props} />;
+  const alignment = [align && { alignItems: align }, justify && { justifyContent: justify }];
+  return <View style={[gapStyles[gap], fill && styles.fill, style, alignment]} {...props} />;
 }
 
 export function Row({ wrap, style, ...props }: LayoutProps & { wrap?: boolean }) {
-  return <Column align="center" style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+  return <Column style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 export function Card({ style, ...props }: LayoutProps) {
@@ -26,9 +26,13 @@ export function Divider() {
   return <View style={styles.divider} />;
 }
 
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', maxWidth: '100%' },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   card: {
     backgroundColor: colours.surface,
