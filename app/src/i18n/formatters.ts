@@ -5,9 +5,8 @@
 import { DECIMAL_PLACES } from '@catch/domain/records/decimal';
 import { getLocalDate, getLocalTime } from '@catch/domain/time';
 import type { TFunction } from 'i18next';
-import { use, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ProfileContext } from '../state/app-context';
+import { createContext } from 'react';
+import { useRequiredContext } from '../state/app-context';
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
@@ -50,9 +49,7 @@ export function createFormatters(t: TFunction, utcOffsetMinutes: number) {
   };
 }
 
+export const FormattersContext = createContext<Formatters | undefined>(undefined);
+
 /** Instants are shown in the organisation's time zone, wherever the device is. */
-export function useFormatters(): Formatters {
-  const { t } = useTranslation();
-  const utcOffsetMinutes = use(ProfileContext)?.organisation.utcOffsetMinutes ?? 0;
-  return useMemo(() => createFormatters(t, utcOffsetMinutes), [t, utcOffsetMinutes]);
-}
+export const useFormatters = () => useRequiredContext(FormattersContext, 'FormattersContext');

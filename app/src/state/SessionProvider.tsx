@@ -1,22 +1,28 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { loadLanguage, resolveLanguage } from '../i18n/create-i18n';
+import { createFormatters, FormattersContext } from '../i18n/formatters';
 import { CatalogueContext, ProfileContext, useClient, useServices, useView } from './app-context';
 
 /** Provides the active member's profile, catalogue, language and query cache. */
 export function SessionProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
   const profile = useView('activeProfile');
   const catalogue = useView('catalogue');
   const queryClient = useProfileQueryClient(profile?.id);
+  const utcOffsetMinutes = profile?.organisation.utcOffsetMinutes ?? 0;
+  const formatters = useMemo(() => createFormatters(t, utcOffsetMinutes), [t, utcOffsetMinutes]);
   useChosenLanguage();
   useForegroundSync();
 
   return (
     <QueryClientProvider client={queryClient}>
       <ProfileContext value={profile}>
-        <CatalogueContext value={catalogue}>{children}</CatalogueContext>
+        <CatalogueContext value={catalogue}>
+          <FormattersContext value={formatters}>{children}</FormattersContext>
+        </CatalogueContext>
       </ProfileContext>
     </QueryClientProvider>
   );

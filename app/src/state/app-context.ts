@@ -8,7 +8,10 @@ export const ClientContext = createContext<Client | undefined>(undefined);
 export const ProfileContext = createContext<Profile | undefined>(undefined);
 export const CatalogueContext = createContext<Catalogue | undefined>(undefined);
 
-function useRequiredContext<Value>(context: Context<Value | undefined>, name: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | undefined>,
+  name: string,
+): Value {
   const value = use(context);
   if (value === undefined) throw new Error(`${name} has no value above this component.`);
   return value;
