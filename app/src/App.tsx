@@ -1,7 +1,7 @@
 import type { Client } from '@catch/client/client';
 import { openClient } from '@catch/client/open-client';
 import type { i18n as I18n } from 'i18next';
-import { Suspense, use, useState } from 'react';
+import { Suspense, use, useDeferredValue, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -63,6 +63,9 @@ export function App({ services }: { services: AppServices }) {
 }
 
 function LaunchedApp({ launch }: { launch: Promise<Client> }) {
+  // React keeps a Suspense fallback for at least 300 ms, but shows none for a deferred render.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return <LaunchScreen />;
   return (
     <ClientContext value={use(launch)}>
       <SessionProvider>
