@@ -11,6 +11,10 @@ const MAX_SEARCH_RESULTS = 50;
 const SPECIES_TABLES = ['activeProfile', 'config', 'species', 'taxon'] as const;
 
 export function createCatalogueCommands({ store, sessions }: ClientContext): CatalogueCommands {
+  const getOwnSpeciesById = memoiseByTables(store, SPECIES_TABLES, () => {
+    const list = store.getRow('species', { profileId: findActiveProfile(store)?.id });
+    return new Map(list?.content.map((species) => [species.id, species]));
+  });
   const getSpeciesById = memoiseByTables(store, SPECIES_TABLES, () => {
     const profile = findActiveProfile(store);
     const knownSpecies = profile ? listKnownSpecies(store, profile) : [];
@@ -23,7 +27,8 @@ export function createCatalogueCommands({ store, sessions }: ClientContext): Cat
 
   return {
     getConfig: (id) => store.getRow('config', { profileId: findActiveProfile(store)?.id, id }),
-    getSpecies: (speciesId) => getSpeciesById().get(speciesId),
+    // The organisation's own list comes first, so that a tap on a tile never parses the bundled one.
+    getSpecies: (id) => getOwnSpeciesById().get(id) ?? getSpeciesById().get(id),
     searchSpecies: (query) => getSearchIndex()(query, MAX_SEARCH_RESULTS),
 
     async cacheTaxon(taxon) {

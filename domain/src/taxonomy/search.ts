@@ -15,13 +15,21 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getNames: (item: Item) => readonly (string | undefined)[],
 ): SearchIndex<Item> {
-  const entries = items.map((item) => ({ item, names: getNames(item).flatMap(getSpellings) }));
+  const entries = items.map((item) => {
+    const names = getNames(item).flatMap(getSpellings);
+    return { item, names, joinedNames: names.join('') };
+  });
 
   return (query, limit) => {
     if (query.trim() === '') return items.slice(0, limit);
+    const [text] = getSpellings(query);
+    if (!text) return [];
+    // Every kind of match contains the query's first word, so one scan rules out most entries.
+    const [, firstWord = ''] = text.split(' ');
+    const candidates = entries.filter(({ joinedNames }) => joinedNames.includes(firstWord));
     const matches = new Set<Item>();
-    for (const isMatch of createMatchers(query)) {
-      for (const { item, names } of entries) {
+    for (const isMatch of createMatchers(text)) {
+      for (const { item, names } of candidates) {
         if (matches.size >= limit) return [...matches];
         if (names.some(isMatch)) matches.add(item);
       }
@@ -31,9 +39,7 @@ export function createSearchIndex<Item>(
 }
 
 /** Ordered from best to worst: whole name, start of name, start of each word, anywhere. */
-function createMatchers(query: string): NameMatcher[] {
-  const [text] = getSpellings(query);
-  if (!text) return [];
+function createMatchers(text: string): NameMatcher[] {
   const fragment = text.trimStart();
   const wordStarts = fragment.split(' ').map((word) => ` ${word}`);
   return [
