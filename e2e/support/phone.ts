@@ -11,6 +11,14 @@ export const VIEWPORTS = {
 
 export const BEACH_POSITION = { latitude: -4.4286, longitude: 39.51157, accuracy: 8 };
 
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: VIEWPORTS.phone,
+  locale: 'en-GB',
+  timezoneId: 'Africa/Nairobi',
+  geolocation: BEACH_POSITION,
+  permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+};
+
 const DEFAULT_FONT_SIZE_PX = 16;
 
 export interface PhoneOptions extends BrowserContextOptions {
@@ -75,11 +83,7 @@ export async function launchPhone(
   { textScale, path = '', ...contextOptions }: PhoneOptions = {},
 ): Promise<Phone> {
   const context = await browser.newContext({
-    viewport: VIEWPORTS.phone,
-    locale: 'en-GB',
-    timezoneId: 'Africa/Nairobi',
-    geolocation: BEACH_POSITION,
-    permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+    ...PHONE_CONTEXT_OPTIONS,
     // A service worker would hide requests from `page.route`.
     serviceWorkers: 'block',
     ...contextOptions,
