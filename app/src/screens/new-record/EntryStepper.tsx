@@ -31,7 +31,11 @@ export function EntryStepper({ entry, onNextBoat }: EntryStepperProps) {
   const isEdit = isEditDraft(draft);
 
   // With the draft's id in the address, a reloaded page resumes it.
-  useEffect(() => navigation.setParams({ draftId: draft.id }), [navigation, draft.id]);
+  useEffect(() => {
+    // It renders every navigator again, so it waits until the first page is drawn.
+    const timer = setTimeout(() => navigation.setParams({ draftId: draft.id }), 0);
+    return () => clearTimeout(timer);
+  }, [navigation, draft.id]);
   // Covers the browser's Back button and the swipe on iOS.
   useEffect(
     () => navigation.addListener('beforeRemove', () => void session.parkDraft()),

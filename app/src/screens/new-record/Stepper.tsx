@@ -25,6 +25,7 @@ import {
   type SaveAction,
   type StepperData,
 } from './stepper-context';
+import { StepperFrame } from './StepperFrame';
 import { CurrentStep } from './steps/CurrentStep';
 import { UnusualValueDialog } from './UnusualValueDialog';
 import { useHardwareBack } from './use-hardware-back';
@@ -110,7 +111,9 @@ export function Stepper({ onChange, onSave, onExit, ...data }: StepperProps) {
       value={{ ...data, resolved, changeDraft, goNext, goBack, openStep, requestSave }}
     >
       <DoubleTapGuard pageKey={stepKey}>
-        <CurrentStep key={stepKey} />
+        <StepperFrame>
+          <CurrentStep key={stepKey} />
+        </StepperFrame>
         {confirmation && (
           <UnusualValueDialog
             findings={confirmation.findings}

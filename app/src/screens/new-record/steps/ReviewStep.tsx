@@ -80,8 +80,10 @@ export function ReviewStep() {
 
 function TripSection() {
   const { t } = useTranslation();
-  const { questions } = useStepper().resolved;
-  const { visibleItems, moreButton } = usePagedItems(questions, FIRST_RENDER_ROW_COUNT);
+  const { questions, asksCatch } = useStepper().resolved;
+  // Below a catch, this section starts out of view.
+  const firstRenderCount = asksCatch ? 0 : FIRST_RENDER_ROW_COUNT;
+  const { visibleItems, moreButton } = usePagedItems(questions, firstRenderCount);
   return (
     <>
       <Heading aria-level={2}>{t('entry.review.trip')}</Heading>

@@ -1,5 +1,4 @@
 import { findLine } from '@catch/client/entry/questions';
-import { getProgress } from '@catch/client/entry/steps';
 import { ClientError } from '@catch/client/errors';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -10,8 +9,7 @@ import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
-import { ProgressBar } from '../../../ui/ProgressBar';
-import { Screen } from '../../../ui/Screen';
+import { ScreenBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useStepper } from '../stepper-context';
@@ -41,23 +39,17 @@ export function useCurrentLine() {
 
 export function StepFrame({ action, footer, keypad, children }: StepFrameProps) {
   const { t } = useTranslation();
-  const { title, form, draft, resolved, successMessage, headerAccessory, goBack } = useStepper();
+  const { successMessage, goBack } = useStepper();
   const currentLine = useCurrentLine();
   const isCompact = useIsCompact();
   const isKeypadFixed = useSafeHeight() >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
-  const { stepNumber, stepCount } = getProgress(form, draft, resolved);
   const successNotice = successMessage !== undefined && (
     <Notice tone="success" message={successMessage} />
   );
   const isFooterFull = isCompact || keypad !== undefined;
 
   return (
-    <Screen
-      kind="root"
-      // In large text, a title beside the header's buttons would take a third of the screen.
-      title={isCompact ? `${stepNumber}/${stepCount}` : (currentLine?.title ?? title)}
-      headerAccessory={headerAccessory}
-      banner={<ProgressBar label={t('entry.progress')} fraction={stepNumber / stepCount} />}
+    <ScreenBody
       footer={
         <>
           <WriteError />
@@ -81,7 +73,7 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
       {children}
       {isFooterFull && successNotice}
       {!isKeypadFixed && keypad}
-    </Screen>
+    </ScreenBody>
   );
 }
 

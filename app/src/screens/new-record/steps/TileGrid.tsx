@@ -41,7 +41,8 @@ export function TileGrid({
 }: SelectionProps & { tiles: TileContent[] }) {
   const pictureSize = useIsWideLayout() ? TABLET_PICTURE_SIZE : sizes.picture;
 
-  function renderTile({ value, label, caption, picture }: TileContent) {
+  /** Keyed by index, so that a keystroke in a search updates the tiles instead of remounting them. */
+  function renderTile({ value, label, caption, picture }: TileContent, index: number) {
     const props = {
       label,
       selected: selectedValues.includes(value),
@@ -49,14 +50,14 @@ export function TileGrid({
     };
     if (picture === undefined) {
       return role === 'button' ? (
-        <Button key={value} {...props} />
+        <Button key={index} {...props} />
       ) : (
-        <Option key={value} {...props} role={role} />
+        <Option key={index} {...props} role={role} />
       );
     }
     return (
       <Tile
-        key={value}
+        key={index}
         {...props}
         role={role}
         caption={caption === label ? undefined : caption}

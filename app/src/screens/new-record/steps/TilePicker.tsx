@@ -1,7 +1,7 @@
 import { normaliseText } from '@catch/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
@@ -44,6 +44,15 @@ export function TilePicker<Item>({
   );
   const tiles = visibleItems.map((item) => describeItem(item, query !== ''));
   const isSearchable = searchItems !== undefined || items.length > PAGE_SIZE;
+
+  const isSearchOpen = searchText !== undefined;
+  const buildSearchIndex = useEffectEvent(() => searchItems?.(''));
+  useEffect(() => {
+    if (!isSearchOpen) return undefined;
+    // The first search builds the index. This one does so while the keyboard is still opening.
+    const timer = setTimeout(() => buildSearchIndex(), 0);
+    return () => clearTimeout(timer);
+  }, [isSearchOpen]);
 
   function searchLabels(text: string): Item[] {
     const normalisedText = normaliseText(text);
