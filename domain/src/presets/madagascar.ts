@@ -7,7 +7,7 @@ const currency = 'MGA';
 
 // prettier-ignore
 const gears: ChoiceRow[] = [
-  ['spear', 'hook-stick', { en: 'Octopus spear', mg: 'Voloso', fr: 'Harpon à poulpe' }, '10.1'],
+  ['spear', 'hook-stick', { en: 'Octopus spear', mg: 'Voloso', fr: 'Harpon à poulpe' }, '10.2'],
   ['gleaning', 'gleaning', { en: 'Gleaning by hand', mg: 'Mihaka', fr: 'Ramassage à la main' }, '10.9'],
   ['diving', 'diving', { en: 'Free diving', mg: 'Manirike', fr: 'Plongée en apnée' }, '10.8'],
   ['handline', 'handline', { en: 'Handline', mg: 'Fintana', fr: 'Ligne à main' }, '09.1'],

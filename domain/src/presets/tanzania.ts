@@ -13,7 +13,7 @@ const gears: ChoiceRow[] = [
   ['ring_net', 'ring-net', { en: 'Ring net', sw: 'Mtando' }, '01.1'],
   ['driftnet', 'driftnet', { en: 'Shark net', sw: 'Jarife' }, '07.2'],
   ['longline', 'longline', { en: 'Longline', sw: 'Kaputi' }, '09.39'],
-  ['spear', 'spear', { en: 'Spear or stick', sw: 'Mkuki au mchokoo' }, '10.1'],
+  ['spear', 'spear', { en: 'Spear or stick', sw: 'Mkuki au mchokoo' }, '10.2'],
   ['troll_line', 'troll-line', { en: 'Trolling line', sw: 'Mshipi wa kurambaza' }, '09.5'],
   ['beach_seine', 'beach-seine', { en: 'Beach seine', sw: 'Juya' }, '02.1'],
   ['cast_net', 'cast-net', { en: 'Cast net', sw: 'Kimia' }, '06.1'],
