@@ -35,6 +35,9 @@ export function SettingsScreen() {
         <Text variant="caption">{t('settings.version', { version: appVersion })}</Text>
         <Text variant="caption">{serverUrl}</Text>
       </Column>
+      <Text variant="caption" align="center">
+        {t('settings.credits')}
+      </Text>
     </Screen>
   );
 }
