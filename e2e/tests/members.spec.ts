@@ -11,7 +11,6 @@ import type { LandingSite } from '@catch/domain/api/sites';
 import { HomePage } from '../pages/home-page';
 import { MembersPage } from '../pages/members-page';
 import { MyRecordsPage } from '../pages/my-records-page';
-import { SyncStatusPage } from '../pages/sync-status-page';
 import { WelcomePage } from '../pages/welcome-page';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS, type Phone } from '../support/phone';
