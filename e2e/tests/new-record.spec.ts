@@ -37,6 +37,7 @@ test('all seven field types are recorded, at three levels', async ({ admin, open
     createField('grounds', { type: 'multiChoice', choices: createChoices('reef', 'lagoon') }),
     createField('tide', { type: 'decimal', min: -5, max: 5 }),
     ...CATCH_FIELDS,
+    createField('price'),
     createField('length'),
     createField('female', { type: 'photoless-boolean', level: 'individual' }),
     createField('note'),
@@ -53,13 +54,14 @@ test('all seven field types are recorded, at three levels', async ({ admin, open
   await newRecord.pressButton('Minus');
   await newRecord.tapNumbers(0.5);
   await newRecord.pressButton('Octopus');
-  await newRecord.typeNumbers(2, 3.25);
+  await newRecord.typeNumbers(2, 3.25, 240);
   await newRecord.pressButton('Measure');
   await newRecord.typeNumbers(15);
   await newRecord.chooseTiles('No');
   await newRecord.pressEnterOn(newRecord.nextButton, newRecord.getButton('Done'));
   await newRecord.fillField('Note', 'Rough sea');
   await newRecord.pressEnterOn(newRecord.nextButton);
+  await expect(newRecord.getAnswerRow('Octopus')).toContainText('3.25 kg · 240 KES/kg');
   await newRecord.saveRecord();
 
   await expect
@@ -69,7 +71,7 @@ test('all seven field types are recorded, at three levels', async ({ admin, open
         values: { gear: 'gillnet', grounds: ['reef', 'lagoon'], tide: -0.5, note: 'Rough sea' },
         lines: [
           {
-            values: { species: OCTOPUS_ID, count: 2, weight: 3.25 },
+            values: { species: OCTOPUS_ID, count: 2, weight: 3.25, price: 240 },
             individuals: [{ length: 15, female: false }],
           },
         ],

@@ -1,6 +1,7 @@
 import { findSpeciesQualifier } from '@catch/client/entry/species-qualifier';
 import type { LocalRecord } from '@catch/client/model';
 import { getAnswer, isAnswered, type Answer, type Answers } from '@catch/domain/forms/answers';
+import { FIXED_FIELDS } from '@catch/domain/forms/fixed-fields';
 import { getChoiceLabel, getFieldLabel, hasChoices, type FieldDef } from '@catch/domain/forms/form';
 import type { CatchLine } from '@catch/domain/records/record';
 import { sumLineWeights } from '@catch/domain/records/weight';
@@ -68,6 +69,8 @@ export function useRecordText() {
       .filter(({ key }) => isAnswered(getAnswer(answers, key)))
       .map((field) => {
         const value = formatAnswer(field, getAnswer(answers, field.key));
+        // Beside a weight, a bare price would read as the line's total.
+        if (field.key === 'price') return `${value}/${FIXED_FIELDS.weight.unit}`;
         return getUnit(field)
           ? value
           : t('records.answers.labelled', { label: getLabel(field), value });
