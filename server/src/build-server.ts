@@ -13,7 +13,7 @@ import { registerOpenApi } from './http/openapi';
 import { ProblemError } from './http/problems';
 import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/request-bodies';
 import {
-  createValidatorCompiler,
+  compileValidator,
   ignoreEmptyQueryParameters,
   ignoreNullBodyProperties,
 } from './http/validation';
@@ -45,7 +45,7 @@ export async function buildServer(
     return503OnClosing: false,
     frameworkErrors: handleError,
   });
-  server.setValidatorCompiler(createValidatorCompiler());
+  server.setValidatorCompiler(compileValidator);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new ProblemError('not_found');

@@ -7,7 +7,7 @@ import {
   type ApiSession,
   type MemberSession,
 } from './api-session';
-import { takeDatabaseSnapshot, type DatabaseSnapshot } from './database-snapshot';
+import { createServerReset } from './server-reset';
 import { openTestClient, type TestClient, type TestClientOptions } from './test-client';
 import { startTestServer, type TestServer } from './test-server';
 import { buildLanding, publishWeightForm } from './weight-form';
@@ -17,19 +17,16 @@ const START_TIME = '2027-03-10T08:00:00Z';
 export function createClientFixture() {
   let server: TestServer;
   let admin: MemberSession;
-  let initialState: DatabaseSnapshot;
+  let resetServer: () => Promise<void>;
 
   beforeAll(async () => {
     server = await startTestServer();
     server.clock.setTime(START_TIME);
     admin = await registerOrganisation(server.url);
     await publishWeightForm(admin);
-    initialState = await takeDatabaseSnapshot(server.database.pool);
+    resetServer = await createServerReset(server);
   });
-  beforeEach(async () => {
-    server.clock.setTime(START_TIME);
-    await initialState.restore();
-  });
+  beforeEach(() => resetServer());
   afterAll(() => server.stop());
 
   async function openPhone(options?: TestClientOptions): Promise<TestClient> {

@@ -1,8 +1,5 @@
-import {
-  enrolMonitor,
-  registerOrganisation,
-  type MemberSession,
-} from '@catch/dev/testing/api-session';
+import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-session';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import type { LandingSite } from '@catch/domain/api/sites';
 import { SITE_FIELD } from '@catch/domain/forms/condition';
@@ -15,10 +12,8 @@ const NOTE = { key: 'note', type: 'text' };
 const server = await startTestServer();
 afterAll(server.stop);
 
-let admin: MemberSession;
-beforeEach(async () => {
-  admin = await registerOrganisation(server.url);
-});
+const admin = await registerOrganisation(server.url);
+beforeEach(await createServerReset(server));
 
 function publishFields(fields: object[], basedOn?: number | string) {
   return admin.sendRequest<FormConfig>('POST', '/config', { fields, basedOn });

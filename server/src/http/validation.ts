@@ -11,12 +11,12 @@ export function createAjv(options: Options = {}): Ajv {
   return ajv.addFormat('uuid', UUID_PATTERN);
 }
 
+const bodyAjv = createAjv();
+const urlAjv = createAjv({ coerceTypes: 'array' });
+
 /** Coerces the URL's strings to their schema's types, but never a body: null is not 0. */
-export function createValidatorCompiler(): FastifySchemaCompiler<object> {
-  const bodyAjv = createAjv();
-  const urlAjv = createAjv({ coerceTypes: 'array' });
-  return ({ schema, httpPart }) => (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema);
-}
+export const compileValidator: FastifySchemaCompiler<object> = ({ schema, httpPart }) =>
+  (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema);
 
 /** Reads `?from=&to=` as no filter, which is how forms and URL templates send an unset one. */
 export function ignoreEmptyQueryParameters(server: FastifyInstance): void {
@@ -28,13 +28,12 @@ export function ignoreEmptyQueryParameters(server: FastifyInstance): void {
 
 /** Reads a body's null property as left out, unless its schema gives null a meaning. */
 export function ignoreNullBodyProperties(server: FastifyInstance): void {
-  const ajv = createAjv();
   server.addHook<{ Body: Record<string, unknown> | null | undefined }>(
     'preValidation',
     async ({ body, routeOptions }) => {
       const bodySchema = routeOptions.schema?.body as SchemaObject | undefined;
       for (const [name, schema] of Object.entries<SchemaObject>(bodySchema?.properties ?? {})) {
-        if (body?.[name] === null && !ajv.validate(schema, null)) delete body[name];
+        if (body?.[name] === null && !bodyAjv.validate(schema, null)) delete body[name];
       }
     },
   );

@@ -7,6 +7,7 @@ import {
   TEST_PASSWORD,
   type MemberSession,
 } from '@catch/dev/testing/api-session';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import type { Tokens } from '@catch/domain/api/auth';
 import type {
@@ -24,10 +25,8 @@ const server = await startTestServer();
 afterAll(server.stop);
 const anonymous = createApiSession(server.url);
 
-let admin: MemberSession;
-beforeEach(async () => {
-  admin = await registerOrganisation(server.url);
-});
+const admin = await registerOrganisation(server.url);
+beforeEach(await createServerReset(server));
 
 function changeMember({ id }: Member, change: MemberChange, caller = admin) {
   return caller.sendRequest<Member>('PATCH', `/members/${id}`, change);

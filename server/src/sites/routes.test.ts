@@ -1,4 +1,5 @@
-import { registerOrganisation, type MemberSession } from '@catch/dev/testing/api-session';
+import { registerOrganisation } from '@catch/dev/testing/api-session';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import type { LandingSite, NewSite } from '@catch/domain/api/sites';
 import type { SyncManifest } from '@catch/domain/api/sync';
@@ -10,10 +11,8 @@ const ILHA = { name: 'Ilha de Moçambique', lat: -15.0364, lon: 40.7323 };
 const server = await startTestServer();
 afterAll(server.stop);
 
-let admin: MemberSession;
-beforeEach(async () => {
-  admin = await registerOrganisation(server.url);
-});
+const admin = await registerOrganisation(server.url);
+beforeEach(await createServerReset(server));
 
 const listSites = () => admin.fetchBody<LandingSite[]>('GET', '/sites');
 const addSite = (site: NewSite) => admin.fetchBody<LandingSite>('POST', '/sites', site);

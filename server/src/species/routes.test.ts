@@ -1,4 +1,5 @@
-import { registerOrganisation, type MemberSession } from '@catch/dev/testing/api-session';
+import { registerOrganisation } from '@catch/dev/testing/api-session';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import { COUNTRY_PRESETS } from '@catch/domain/accounts';
 import type { NewSpecies, Species, Taxon } from '@catch/domain/api/species';
@@ -14,10 +15,8 @@ const SKIPJACK_ID = '127018';
 const server = await startTestServer();
 afterAll(server.stop);
 
-let admin: MemberSession;
-beforeEach(async () => {
-  admin = await registerOrganisation(server.url);
-});
+const admin = await registerOrganisation(server.url);
+beforeEach(await createServerReset(server));
 
 const listSpecies = () => admin.fetchBody<Species[]>('GET', '/species');
 const listIds = async () => (await listSpecies()).map((entry) => entry.id);
