@@ -87,18 +87,21 @@ export function ScreenFrame({
   );
 }
 
+/** A new `contentKey` remounts the scrolling content, at its top, and keeps the footer. */
 export function ScreenBody({
   kind,
   width = 'narrow',
   footer,
   scrolls = true,
+  contentKey,
   children,
-}: ScreenBodyProps) {
+}: ScreenBodyProps & { contentKey?: string }) {
   const bottomPadding = { paddingBottom: useScreenInsets(kind).bottom };
   return (
     <>
       {scrolls ? (
         <ScrollView
+          key={contentKey}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles[width], styles.content]}

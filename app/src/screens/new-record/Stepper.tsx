@@ -108,11 +108,12 @@ export function Stepper({ onChange, onSave, onExit, ...data }: StepperProps) {
 
   return (
     <StepperContext
-      value={{ ...data, resolved, changeDraft, goNext, goBack, openStep, requestSave }}
+      value={{ ...data, stepKey, resolved, changeDraft, goNext, goBack, openStep, requestSave }}
     >
       <DoubleTapGuard pageKey={stepKey}>
         <StepperFrame>
-          <CurrentStep key={stepKey} />
+          {/* Consecutive questions keep their footer and keypad mounted. */}
+          <CurrentStep key={draft.step.kind === 'field' ? draft.id : stepKey} />
         </StepperFrame>
         {confirmation && (
           <UnusualValueDialog

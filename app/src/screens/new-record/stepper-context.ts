@@ -27,6 +27,8 @@ export interface StepperData {
 }
 
 interface StepperContextValue extends StepperData {
+  /** Differs for each step of each draft. */
+  stepKey: string;
   resolved: ResolvedDraft;
   changeDraft: (update: DraftUpdate) => void;
   /** Applies `update`, asks about any unusual value, then opens the next step. */

@@ -6,6 +6,7 @@ import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { colours, sizes, spacing, tones, typography } from '../../../ui/theme';
+import { useStepper } from '../stepper-context';
 import { Keys } from './Keys';
 
 interface KeypadProps {
@@ -35,6 +36,7 @@ export function Keypad({
   onChangeText,
   onSubmit,
 }: KeypadProps) {
+  const { stepKey } = useStepper();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const latestRef = useRef({ text, onChangeText });
 
@@ -52,6 +54,8 @@ export function Keypad({
       <Row gap="sm" style={[styles.display, isInvalid && styles.invalidDisplay]}>
         {picture !== undefined && <Picture name={picture} size={SMALL_PICTURE_SIZE} />}
         <TextInput
+          // Each question's input takes the focus anew.
+          key={stepKey}
           ref={inputRef}
           autoFocus
           aria-label={label}

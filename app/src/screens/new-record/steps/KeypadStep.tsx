@@ -4,7 +4,6 @@ import { formatNumberEntry, parseNumberEntry } from '@catch/domain/forms/number-
 import type { RejectionCode } from '@catch/domain/records/rejection';
 import { getNumberRange } from '@catch/domain/records/validate-answer';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n/formatters';
@@ -19,6 +18,7 @@ import { Keypad } from './Keypad';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame, useCurrentLine } from './StepFrame';
 import { useQuestion } from './use-question';
+import { useStepState } from './use-step-state';
 
 type NumberFault = RejectionCode | 'not_a_number';
 
@@ -30,7 +30,7 @@ export function KeypadStep({ question }: { question: Question }) {
   const currentLine = useCurrentLine();
   const isCompact = useIsCompact();
   const { field, answer } = question;
-  const [text, setText] = useState(
+  const [text, setText] = useStepState(
     typeof answer === 'number' ? formatNumberEntry(answer, decimalMark) : '',
   );
   const isBlank = text.trim() === '';

@@ -1,7 +1,6 @@
 import { getNumberTiles } from '@catch/client/entry/number-tiles';
 import type { Question } from '@catch/client/entry/questions';
 import Calculator from 'lucide-react-native/icons/calculator';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordText } from '../../../records/use-record-text';
 import { Grid } from '../../../ui/Grid';
@@ -13,6 +12,7 @@ import { KeypadStep } from './KeypadStep';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
 import { useQuestion } from './use-question';
+import { useStepState } from './use-step-state';
 
 const MIN_NUMBER_TILE_WIDTH = 64;
 
@@ -23,7 +23,7 @@ export function NumberStep({ question }: { question: Question }) {
   const { prompt, rejection, canSkip, submitAnswer } = useQuestion(question);
   const { field, answer } = question;
   const tiles = getNumberTiles(field);
-  const [isKeypadOpen, setIsKeypadOpen] = useState(
+  const [isKeypadOpen, setIsKeypadOpen] = useStepState(
     answer !== undefined && !tiles?.values.includes(Number(answer)),
   );
   const openKeypad = useGuardedAction(() => setIsKeypadOpen(true));

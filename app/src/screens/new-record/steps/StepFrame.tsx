@@ -39,7 +39,7 @@ export function useCurrentLine() {
 
 export function StepFrame({ action, footer, keypad, children }: StepFrameProps) {
   const { t } = useTranslation();
-  const { successMessage, goBack } = useStepper();
+  const { stepKey, successMessage, goBack } = useStepper();
   const currentLine = useCurrentLine();
   const isCompact = useIsCompact();
   const isKeypadFixed = useSafeHeight() >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
@@ -50,13 +50,15 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
 
   return (
     <ScreenBody
+      contentKey={stepKey}
       footer={
         <>
           <WriteError />
           {!isFooterFull && successNotice}
           {isKeypadFixed && keypad}
           {footer}
-          <Row gap="sm" align="stretch">
+          {/* Remounted, so that a tap queued for the previous step finds no target. */}
+          <Row key={stepKey} gap="sm" align="stretch">
             <Button
               large
               icon={ArrowLeft}

@@ -1,0 +1,11 @@
+import { useState } from 'react';
+import { useStepper } from '../stepper-context';
+
+/** Like `useState`, but each step starts again from its own `initialValue`. */
+export function useStepState<Value>(initialValue: Value) {
+  const { stepKey } = useStepper();
+  const [state, setState] = useState({ stepKey, value: initialValue });
+  const setValue = (value: Value) => setState({ stepKey, value });
+  if (state.stepKey !== stepKey) setValue(initialValue);
+  return [state.value, setValue] as const;
+}
