@@ -1,31 +1,66 @@
+/** Processes of the production build: started, stopped, killed and disconnected under load. */
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { startMailInbox } from '@catch/dev/mail-inbox';
-import { createTemporaryDatabase } from '@catch/dev/postgres';
-import { spawnServer } from '@catch/dev/testing/server-process';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import {
+  createApiSession,
+  registerOrganisation,
+  type ApiSession,
+} from '@catch/dev/testing/api-session';
+import { listWeights } from '@catch/dev/testing/client-fixture';
+import { createDeployment, WAIT_OPTIONS } from '@catch/dev/testing/deployment';
+import { buildServerBundle } from '@catch/dev/testing/server-process';
+import { PHONE_COUNT, startUploadLoad } from '@catch/dev/testing/upload-load';
+import {
+  listServerRecords,
+  publishWeightForm,
+  readTotals,
+  sumWeights,
+} from '@catch/dev/testing/weight-form';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
-const database = await createTemporaryDatabase();
-const inbox = await startMailInbox();
-afterAll(() => database.drop());
-afterAll(inbox.stop);
+// A test starts up to three processes in turn.
+vi.setConfig({ testTimeout: 180_000 });
 
-function startServer(settings = {}) {
-  const server = spawnServer({ DATABASE_URL: database.url, SMTP_URL: inbox.smtpUrl, ...settings });
-  onTestFinished(() => server.killProcess());
-  return server;
+const BLOCK_UPLOADS_SQL = 'LOCK records IN SHARE MODE';
+/** The job first uses this table after it has claimed the changed days. */
+const BLOCK_JOB_SQL = 'LOCK length_totals IN SHARE MODE';
+/** A migration creates this table after others have run in the same transaction. */
+const BLOCK_MIGRATION_SQL = 'CREATE TABLE records ()';
+
+beforeAll(buildServerBundle);
+
+async function startLoadedServer() {
+  const deployment = await createDeployment();
+  const server = await deployment.startServer();
+  const admin = await registerOrganisation(server.url);
+  await publishWeightForm(admin);
+  const load = await startUploadLoad(deployment, admin);
+  await load.waitForAcknowledgements(20);
+
+  /** Returns the admin's session on the new server. */
+  async function addServer(): Promise<ApiSession> {
+    return createApiSession((await deployment.startServer()).url, admin.tokens.accessToken);
+  }
+  return { deployment, server, admin, load, addServer };
+}
+
+async function expectStoredOnce(admin: ApiSession, expectedWeights: number[]) {
+  const records = await listServerRecords(admin);
+  expect(listWeights(records)).toEqual(expectedWeights);
+  expect(records.flatMap(({ flags }) => flags)).toEqual([]);
 }
 
 test('a weak setting stops the server with one line that names it', async () => {
-  const { errorOutput, exitCode } = startServer({ AUTH_SECRET: 'short' });
+  const { spawnProcess } = await createDeployment();
+  const { errorOutput, exitCode } = spawnProcess({ AUTH_SECRET: 'short' });
   expect(await errorOutput).toMatch(/^AUTH_SECRET must be .*\n$/);
   expect(await exitCode).toBe(1);
 });
 
 test('SIGTERM lets an open request finish, and then the server exits', async () => {
-  const { waitForUrl, waitForLog, killProcess, exitCode } = startServer();
-  const serverUrl = await waitForUrl();
-  const registration = request(`${serverUrl}/auth/register`, {
+  const { startServer } = await createDeployment();
+  const { url, waitForLog, killProcess, exitCode } = await startServer();
+  const registration = request(`${url}/auth/register`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
   });
@@ -39,4 +74,104 @@ test('SIGTERM lets an open request finish, and then the server exits', async () 
   const [response] = await once(registration, 'response');
   expect(response.statusCode).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+describe('SIGKILL', () => {
+  test('under load loses no acknowledged record, and the rest arrive after a restart', async () => {
+    const { deployment, server, load, addServer } = await startLoadedServer();
+    await server.killProcess();
+    await load.stopSaving();
+    // Checked before the restart, after which phones would send a lost record again.
+    expect(await deployment.listStoredIds()).toEqual(
+      expect.arrayContaining(load.listAcknowledgedIds()),
+    );
+
+    const admin = await addServer();
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+  });
+
+  test('during a migration leaves a database that the next start migrates', async () => {
+    const deployment = await createDeployment();
+    const releaseLocks = await deployment.holdLocks(BLOCK_MIGRATION_SQL);
+    const killedServer = deployment.spawnProcess();
+    await deployment.waitForBlockedConnections(1);
+    await killedServer.killProcess();
+    await releaseLocks();
+
+    const { url } = await deployment.startServer();
+    expect((await registerOrganisation(url)).member.role).toBe('admin');
+  });
+
+  test('during the daily job leaves its days for the next start', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    await load.drainOutboxes();
+    const releaseLocks = await deployment.holdLocks(BLOCK_JOB_SQL);
+    const killedServer = await deployment.startServer();
+    await deployment.waitForBlockedConnections(1);
+    await killedServer.killProcess();
+    await releaseLocks();
+
+    await deployment.startServer();
+    await expect.poll(() => readTotals(admin), WAIT_OPTIONS).toEqual(sumWeights(load.savedWeights));
+  });
+});
+
+describe('terminated database connections', () => {
+  test('lose no record under load, and the same process recovers', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    for (let round = 0; round < 10; round += 1) {
+      await deployment.terminateConnections();
+      await load.waitForAcknowledgements(5);
+    }
+    const releaseLocks = await deployment.holdLocks(BLOCK_UPLOADS_SQL);
+    await deployment.waitForBlockedConnections(PHONE_COUNT);
+    await deployment.terminateConnections();
+    await releaseLocks();
+
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+    // A lost acknowledged record would show as 409, with which a phone learns of a rollback.
+    expect(deployment.proxy.statuses).toEqual(new Set([200, 503]));
+  });
+});
+
+describe('two servers at once', () => {
+  test('both start on an empty database', async () => {
+    const deployment = await createDeployment();
+    const releaseLocks = await deployment.holdLocks(BLOCK_MIGRATION_SQL);
+    const starts = Promise.all([deployment.startServer(), deployment.startServer()]);
+    await deployment.waitForBlockedConnections(2);
+    await releaseLocks();
+
+    const [first, second] = await starts;
+    const { tokens, member } = await registerOrganisation(first.url);
+    const secondSession = createApiSession(second.url, tokens.accessToken);
+    expect(await secondSession.fetchBody('GET', '/me')).toMatchObject({ member });
+  });
+
+  test('share the uploads, and one carries on when the other is killed', async () => {
+    const { deployment, server, load, addServer } = await startLoadedServer();
+    const admin = await addServer();
+    await load.waitForAcknowledgements(40);
+    await server.killProcess();
+    await load.waitForAcknowledgements(20);
+
+    await load.drainOutboxes();
+    await expectStoredOnce(admin, load.savedWeights);
+    expect(deployment.proxy.statuses).toEqual(new Set([200]));
+  });
+
+  test('count each landing once when their daily jobs overlap', async () => {
+    const { deployment, admin, load } = await startLoadedServer();
+    await load.drainOutboxes();
+    const releaseLocks = await deployment.holdLocks(BLOCK_JOB_SQL);
+    const servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
+    await deployment.waitForBlockedConnections(2);
+    await releaseLocks();
+    // SIGTERM waits for the job's transaction.
+    await Promise.all(servers.map((server) => server.killProcess('SIGTERM')));
+
+    expect(await readTotals(admin)).toEqual(sumWeights(load.savedWeights));
+  });
 });

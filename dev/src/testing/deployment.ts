@@ -4,7 +4,7 @@ import { connectDatabase } from '@catch/server/database/connect';
 import { onTestFinished, vi } from 'vitest';
 import { startMailInbox } from '../mail-inbox';
 import { createTemporaryDatabase } from '../postgres';
-import { BUNDLE_ARGUMENTS, spawnServer } from './server-process';
+import { spawnServer } from './server-process';
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
@@ -27,8 +27,8 @@ export async function createDeployment() {
     PGAPPNAME: APPLICATION_NAME,
   };
 
-  function spawnProcess() {
-    const server = spawnServer(settings, BUNDLE_ARGUMENTS);
+  function spawnProcess(settingOverrides: Record<string, string> = {}) {
+    const server = spawnServer({ ...settings, ...settingOverrides });
     onTestFinished(() => server.killProcess());
     return server;
   }

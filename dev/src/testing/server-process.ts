@@ -7,7 +7,6 @@ import { fileURLToPath } from 'node:url';
 import { TEST_SETTINGS } from './test-server';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../../server', import.meta.url));
-const SOURCE_ARGUMENTS = ['--import', 'tsx', join(SERVER_DIRECTORY, 'src/main.ts')];
 export const BUNDLE_ARGUMENTS = [join(SERVER_DIRECTORY, 'dist/main.js')];
 
 const DEFAULT_SETTINGS = {
@@ -25,8 +24,8 @@ export function buildServerBundle(): void {
   execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
 }
 
-/** The caller must call `killProcess`. By default `nodeArguments` run the TypeScript source. */
-export function spawnServer(settings: ProcessSettings, nodeArguments = SOURCE_ARGUMENTS) {
+/** The caller must call `killProcess`. By default `nodeArguments` run this checkout's build. */
+export function spawnServer(settings: ProcessSettings, nodeArguments = BUNDLE_ARGUMENTS) {
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...DEFAULT_SETTINGS, ...settings },
   });
