@@ -112,10 +112,13 @@ export function selectFilteredRecords(
   return query;
 }
 
+/** A twin is within two minutes of its record, so it is usually among `rows` already. */
 async function loadTwins(queries: Queries, orgId: string, rows: ReplyRow[]) {
-  const twinIds = rows.flatMap((row) => row.duplicateOf ?? []);
-  const twins = twinIds.length > 0 ? await loadRows(queries, orgId, twinIds) : [];
-  return new Map(twins.map((twin) => [twin.id, twin]));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const missingIds = rows.flatMap((row) => row.duplicateOf ?? []).filter((id) => !rowsById.has(id));
+  const missingRows = missingIds.length > 0 ? await loadRows(queries, orgId, missingIds) : [];
+  for (const row of missingRows) rowsById.set(row.id, row);
+  return rowsById;
 }
 
 function toListedRecord(row: ReplyRow, twins: Map<string, ReplyRow>): ListedRecord {
