@@ -1,5 +1,5 @@
 /** Two records of one member are possible duplicates if their content and time both match. */
-import type { Answers } from '../forms/answers';
+import type { Answer, Answers } from '../forms/answers';
 import { MINUTE_MS } from '../time';
 import type { CatchLine, RecordAnswers } from './record';
 
@@ -14,16 +14,18 @@ export function getContentKey({ landingSiteId, values, lines }: RecordAnswers): 
   return landingSiteId + serialiseAnswers(values) + lines.map(serialiseLine).sort().join('');
 }
 
-export function serialiseLine({ values, individuals = [] }: CatchLine): string {
-  return `(${serialiseAnswers(values)}${individuals.map(serialiseAnswers).sort().join('')})`;
+export function serialiseLine({ values, individuals }: CatchLine): string {
+  return `(${serialiseAnswers(values)}${individuals?.map(serialiseAnswers).sort().join('') ?? ''})`;
 }
 
 function serialiseAnswers(answers: Answers): string {
-  const entries = Object.keys(answers)
-    .sort()
-    .map((key) => {
-      const answer = answers[key];
-      return [key, Array.isArray(answer) ? [...answer].sort() : answer];
-    });
-  return JSON.stringify(entries);
+  let text = '';
+  for (const key of Object.keys(answers).sort()) text += `${key}=${serialiseAnswer(answers[key])},`;
+  return `{${text}}`;
+}
+
+/** Text starts with its length, so nothing in it can pass for a separator. */
+function serialiseAnswer(answer: Answer | undefined): string {
+  if (Array.isArray(answer)) return JSON.stringify([...answer].sort());
+  return typeof answer === 'string' ? `${answer.length}:${answer}` : String(answer);
 }

@@ -71,5 +71,7 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
 /** Gives what `toISOString` does. Rearranging the usual text is several times faster. */
 function formatTimestamp(text: string): string {
   const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
-  return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : parseTimestamp(text).toISOString();
+  if (!date) return parseTimestamp(text).toISOString();
+  // Unlike a template, `join` gives a flat string, which JSON.stringify need not copy first.
+  return [date, 'T', time, '.', fraction.padEnd(3, '0'), 'Z'].join('');
 }

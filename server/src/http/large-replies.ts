@@ -7,6 +7,7 @@ import type { RouteShorthandOptions } from 'fastify';
 export const LARGE_REPLY_OPTIONS = {
   // A compiled serialiser is three times slower on answers, whose keys it cannot know.
   serializerCompiler: () => JSON.stringify,
-  // Half the time of the default level, for 15% more bytes.
-  compress: { zlibOptions: { level: 3, chunkSize: 64 * 1024 } },
+  // Level 2 takes under half the default's time, for 18% more bytes. Up to the threshold, gzip
+  // blocks for less time than the serialiser does.
+  compress: { zlibOptions: { level: 2, chunkSize: 64 * 1024 }, syncThreshold: 512 * 1024 },
 } satisfies RouteShorthandOptions;

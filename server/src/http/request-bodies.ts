@@ -65,5 +65,10 @@ function parseJson(body: Buffer): unknown {
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
-  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+  if (maxDepth === 0) return true;
+  if (Array.isArray(value)) return value.some((child) => exceedsDepth(child, maxDepth - 1));
+  for (const key in value) {
+    if (exceedsDepth(value[key as keyof object], maxDepth - 1)) return true;
+  }
+  return false;
 }

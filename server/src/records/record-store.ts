@@ -95,13 +95,13 @@ function selectRows(
   ids: string[],
   contents: ContentColumns[],
 ) {
-  const hashes = contents.map((content) => content.contentHash);
-  const instants = contents.map((content) => content.occurredAt);
+  const hashes = formatArray(contents.map((content) => content.contentHash));
+  const instants = formatArray(contents.map((content) => content.occurredAt));
   const window = sql`${`${DUPLICATE_WINDOW_MS} milliseconds`}::interval`;
   // LATERAL with LIMIT forces one index probe for each value, whatever the table's statistics.
   // One of the two matches by content may be the record itself.
   return sql<RecordRow>`
-    SELECT stored.* FROM unnest(${ids}::uuid[]) AS input (id), LATERAL (
+    SELECT stored.* FROM unnest(${formatArray(ids)}::uuid[]) AS input (id), LATERAL (
       SELECT ${columns} FROM records WHERE org_id = ${orgId} AND id = input.id LIMIT 1
     ) AS stored
     UNION ALL
@@ -112,6 +112,11 @@ function selectRows(
         AND occurred_at BETWEEN input.instant - ${window} AND input.instant + ${window}
       LIMIT 2
     ) AS stored`;
+}
+
+/** For UUIDs, numbers and instants, which need none of the quoting that pg gives each element. */
+function formatArray(elements: (string | number)[]): string {
+  return `{${elements.join()}}`;
 }
 
 /** As `readRevision`, but undefined if `loadRows` would find a row or one of `ids` is withdrawn. */
@@ -134,7 +139,7 @@ export async function readRevisionIfNew(
 function selectWithdrawals({ orgId, memberId }: Author, ids: string[]) {
   return sql`
     SELECT record_id FROM record_withdrawals
-    WHERE org_id = ${orgId} AND member_id = ${memberId} AND record_id = ANY (${ids})`;
+    WHERE org_id = ${orgId} AND member_id = ${memberId} AND record_id = ANY (${formatArray(ids)})`;
 }
 
 /**
