@@ -2,7 +2,8 @@
 import type { BatchReply, RawBatch, RecordsRevision } from '@catch/domain/api/sync';
 import type { MistakeReport } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
-import type { Queries } from '../database/connect';
+import type { Database, Queries } from '../database/connect';
+import { reserveConnection } from '../database/reserve-connection';
 import { applyReport, applyUpload, applyWithdrawal } from './author-changes';
 import { ChangeSet, type ChangeContext } from './change-set';
 import { checkUploads, type CheckedUpload } from './check-uploads';
@@ -44,7 +45,7 @@ export async function ingestBatch(
     claimedRevision,
   };
   const outcome =
-    (await tryStoreNewRecords(services.queries, context, batch)) ??
+    (await tryStoreNewRecords(services.database, context, batch)) ??
     (await commitBatch(services.queries, context, batch));
   return {
     ...outcome,
@@ -59,7 +60,7 @@ export async function ingestBatch(
  * Returns undefined, having written nothing, for any other batch.
  */
 async function tryStoreNewRecords(
-  queries: Queries,
+  database: Database,
   context: ChangeContext,
   batch: CheckedBatch,
 ): Promise<BatchOutcome | undefined> {
@@ -70,14 +71,14 @@ async function tryStoreNewRecords(
 
   const keys = { ids: listRecordIds(batch), contents: listContents(batch) };
   // On one connection, no failover or restore can come between the read and the write.
-  return queries.connection().execute(async (connection) => {
+  return reserveConnection(database, async (runStatement) => {
     const previous = await readRevisionIfNew(
-      connection,
+      runStatement,
       context.author,
       keys,
       batch.claimedRevision,
     );
-    const next = previous && (await tryInsertRows(connection, changes, previous));
+    const next = previous && (await tryInsertRows(runStatement, changes, previous));
     if (!next) return undefined;
     return {
       results,

@@ -7,6 +7,7 @@ import { DUPLICATE_WINDOW_MS } from '@catch/domain/records/duplicate';
 import { sql, type RawBuilder } from 'kysely';
 import type { Queries } from '../database/connect';
 import { isUniqueViolation } from '../database/errors';
+import type { RunStatement } from '../database/reserve-connection';
 import { ProblemError } from '../http/problems';
 import type { ChangeSet } from './change-set';
 import type { Author, ContentColumns, RecordRow } from './record-rows';
@@ -121,17 +122,17 @@ function formatArray(elements: (string | number)[]): string {
 
 /** As `readRevision`, but undefined if `loadRows` would find a row or one of `ids` is withdrawn. */
 export async function readRevisionIfNew(
-  queries: Queries,
+  runStatement: RunStatement,
   author: Author,
   { ids, contents }: { ids: string[]; contents: ContentColumns[] },
   claimedRevision: RecordsRevision | undefined,
 ): Promise<Revision | undefined> {
-  const { rows } = await sql<{ revisions: Revision[]; isKnown: boolean }>`
+  const rows = await runStatement(sql<{ revisions: Revision[]; isKnown: boolean }>`
     SELECT
       (SELECT coalesce(json_agg(log), '[]') FROM (${selectRevisions(author, [claimedRevision])}) AS log)
         AS revisions,
       EXISTS (${selectRows(sql`1`, author.orgId, ids, contents)})
-        OR EXISTS (${selectWithdrawals(author, ids)}) AS is_known`.execute(queries);
+        OR EXISTS (${selectWithdrawals(author, ids)}) AS "isKnown"`);
   const { revisions, isKnown } = rows[0]!;
   return isKnown ? undefined : resolveRevision(revisions, [claimedRevision]);
 }
@@ -189,13 +190,14 @@ export async function saveChanges(
  * written nothing, if another writer has since taken that revision or one of the ids.
  */
 export async function tryInsertRows(
-  queries: Queries,
+  runStatement: RunStatement,
   changes: ChangeSet,
   revision: Revision,
 ): Promise<Revision | undefined> {
   const nextRevision = createNextRevision(revision);
   try {
-    await buildInsert(changes, nextRevision).execute(queries);
+    // It reads no table, so a cached plan stays good as they grow.
+    await runStatement(buildInsert(changes, nextRevision), 'insert-records');
     return nextRevision;
   } catch (error) {
     if (isUniqueViolation(error)) return undefined;

@@ -41,7 +41,8 @@ CREATE INDEX records_by_member ON records (org_id, member_id, occurred_at, landi
 CREATE INDEX records_by_change ON records (org_id, change_xid);
 CREATE INDEX records_by_revision ON records (org_id, member_id, revision_sequence);
 CREATE INDEX records_by_site ON records (org_id, landing_site_id, occurred_at);
-CREATE INDEX records_by_content ON records (org_id, content_hash, occurred_at);
+-- The hash covers the author, so org_id would add 23 bytes a record and no selectivity.
+CREATE INDEX records_by_content ON records (content_hash, occurred_at);
 -- Every search reads the whole pending list, so it is kept short (kB).
 CREATE INDEX records_by_species ON records
   USING gin (species_ids, (ARRAY[date_part('year', local_date)::integer]))
