@@ -118,7 +118,7 @@ export interface Device {
   readClock(): { nowMs: number; deviceMs: number; isSuspect: boolean };
 }
 
-export interface Sync {
+interface Sync {
   /** Syncs every profile, skipping any backoff. Never rejects: failures go to `syncStatus`. */
   syncNow(): Promise<void>;
   /** Periodic sync runs only in the foreground. */

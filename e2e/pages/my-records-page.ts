@@ -23,7 +23,7 @@ export class MyRecordsPage extends AppPage {
   }
 }
 
-export class RecordDetailPage extends AppPage {
+class RecordDetailPage extends AppPage {
   readonly lines = this.page.getByTestId('catch-line');
 
   async deleteRecord() {

@@ -17,7 +17,7 @@ const BAR_SHARE_OF_SLOT = 0.72;
 /** A generous estimate for the `small` text variant. */
 const CHARACTER_WIDTH = 8.5;
 
-export interface ChartColumn {
+interface ChartColumn {
   /** Each word gets a line of its own. Unique within the chart. */
   label: string;
   /** Undefined where the value is unknown, which is not 0. */

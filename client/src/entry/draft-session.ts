@@ -6,7 +6,7 @@ import { hasAnswers, isEditDraft, type Draft } from './draft';
 import { improvePosition, type LocationFix } from './gps';
 import { createObservable } from './observable';
 
-export interface DraftSessionState {
+interface DraftSessionState {
   draft: Draft;
   /** The draft has changed since it was created, or was resumed from the store. */
   isChanged: boolean;

@@ -10,7 +10,7 @@ export interface AnswerGroup {
   skippedKeys: string[];
 }
 
-export interface DraftIndividual extends AnswerGroup {
+interface DraftIndividual extends AnswerGroup {
   id: number;
 }
 

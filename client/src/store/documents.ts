@@ -42,7 +42,7 @@ export interface SyncState {
   isReconciling?: boolean;
 }
 
-export interface CachedResource<Content> {
+interface CachedResource<Content> {
   revision: string;
   content: Content;
 }

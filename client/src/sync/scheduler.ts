@@ -10,8 +10,6 @@ const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 const MIN_BACKOFF_MS = 30 * SECOND_MS;
 const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 
-export type Scheduler = ReturnType<typeof createScheduler>;
-
 export function createScheduler(context: ClientContext) {
   const runners = new Map<string, ReturnType<typeof createRunner>>();
   const lifecycle = { isForeground: true, isClosed: false };

@@ -18,7 +18,6 @@ const DEFAULT_SETTINGS = {
 };
 
 export type ProcessSettings = { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>;
-export type ServerProcess = ReturnType<typeof spawnServer>;
 
 export function buildServerBundle(): void {
   execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });

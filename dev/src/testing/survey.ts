@@ -16,7 +16,7 @@ import type { TestServer } from './test-server';
 
 const BATCH_SIZE = 250;
 
-export interface SurveyDefinition {
+interface SurveyDefinition {
   sites: string[];
   gears: string[];
   /** By the name that landings use. */

@@ -16,7 +16,6 @@ export interface TestClientOptions {
   settings?: Partial<ClientServices['settings']>;
 }
 
-export type TestDevice = ReturnType<typeof createTestDevice>;
 export type TestClient = Awaited<ReturnType<typeof openTestClient>>;
 
 /** `server` is usually a `TestServer`. Its clock is the true time, which the device's follows. */

@@ -14,8 +14,6 @@ export type Interceptor = (
   forward: () => Promise<Response>,
 ) => Promise<Response>;
 
-export type TestLink = ReturnType<typeof createTestLink>;
-
 export const ANY_ROUTE = '*';
 export const UPLOAD_ROUTE = 'POST /records:batch';
 

@@ -3,7 +3,7 @@ import { Type, type Static, type TSchema } from 'typebox';
 import { MAX_ROW_COUNT } from '../imports/limits';
 
 /** Any file that can be previewed can be applied in one request. */
-export const MAX_BATCH_ROWS = MAX_ROW_COUNT;
+const MAX_BATCH_ROWS = MAX_ROW_COUNT;
 export const MAX_BATCH_BYTES = 8 * 1024 * 1024;
 
 /** The most sites, or species, that an admin can give an organisation. Every phone caches them all. */

@@ -10,7 +10,7 @@ import {
 } from './catch-record';
 import { allowNull, Instant, LocalDate, Uuid } from './common';
 
-export const MAX_PAGE_SIZE = 250;
+const MAX_PAGE_SIZE = 250;
 
 export const RecordFilters = Type.Object({
   from: Type.Optional(LocalDate),

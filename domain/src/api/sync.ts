@@ -35,7 +35,7 @@ export type SyncManifest = Static<typeof SyncManifest>;
 
 /** Limits each of a batch's three lists. */
 export const MAX_BATCH_SIZE = 500;
-export const MAX_CHECK_SIZE = 5000;
+const MAX_CHECK_SIZE = 5000;
 
 const Revision = Type.String({ maxLength: 64 });
 export const RevisionQuery = Type.Object({ revision: Type.Optional(Revision) });

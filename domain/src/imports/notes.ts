@@ -97,7 +97,7 @@ const FORM_MESSAGES = {
   mapping_refused: '"{{name}}" cannot be "{{key}}": no free question of that name, type and level.',
 };
 
-export const NOTE_MESSAGES = { ...FILE_MESSAGES, ...LIST_MESSAGES, ...FORM_MESSAGES };
+const NOTE_MESSAGES = { ...FILE_MESSAGES, ...LIST_MESSAGES, ...FORM_MESSAGES };
 
 export type NoteCode = keyof typeof NOTE_MESSAGES;
 export type NoteParams = Record<string, string | number>;

@@ -12,7 +12,7 @@ export interface SpeciesBounds {
   length?: UsualRange;
 }
 
-export interface ScopeBounds {
+interface ScopeBounds {
   /** Kilograms for one fisher on one trip. */
   catchPerFisher?: UsualRange;
   /** By species id. */

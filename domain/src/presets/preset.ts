@@ -2,7 +2,7 @@ import type { FieldDef } from '../forms/form';
 import type { Language, Translations } from '../languages';
 import type { PictureName } from '../pictures';
 
-export interface PresetSite {
+interface PresetSite {
   name: string;
   lat: number;
   lon: number;

@@ -2,7 +2,7 @@ import type { GpsStatus, RecordPosition } from './record';
 import { createMalformedRejection, type Rejection } from './rejection';
 
 /** A fix whose accuracy in metres is above this has the status `low`. */
-export const MAX_OK_ACCURACY_M = 100;
+const MAX_OK_ACCURACY_M = 100;
 
 export function getFixStatus(gpsAccuracyM: number): GpsStatus {
   return gpsAccuracyM > MAX_OK_ACCURACY_M ? 'low' : 'ok';

@@ -3,7 +3,7 @@ import type { RecordUpload } from './record';
 import type { Rejection } from './rejection';
 
 export const MAX_FUTURE_MS = 10 * MINUTE_MS;
-export const MAX_PAST_MS = 30 * DAY_MS;
+const MAX_PAST_MS = 30 * DAY_MS;
 const MAX_PLAUSIBLE_UPLOAD_DELAY_MS = 365 * DAY_MS;
 
 /**

@@ -6,7 +6,7 @@ import { ProblemError } from './problems';
 
 /** Applies both before and after decompression. A route may set its own `bodyLimit`. */
 export const BODY_LIMIT_BYTES = 1024 * 1024;
-export const MAX_NESTING_DEPTH = 64;
+const MAX_NESTING_DEPTH = 64;
 
 type ParserScope = Pick<FastifyInstance, 'addContentTypeParser' | 'removeAllContentTypeParsers'>;
 

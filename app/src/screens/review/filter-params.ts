@@ -3,7 +3,7 @@ import { RECORD_FLAGS } from '@catch/domain/records/record';
 import { isCalendarDate } from '@catch/domain/time';
 
 export const RECORD_STATES = ['needsReview', ...RECORD_FLAGS, 'excluded'] as const;
-export type RecordState = (typeof RECORD_STATES)[number];
+type RecordState = (typeof RECORD_STATES)[number];
 
 /** The filters in the screen's address, where every value is text. */
 export type FilterParams = Omit<RecordFilters, 'flag' | 'excluded' | 'needsReview'> & {

@@ -15,7 +15,7 @@ import {
   type FormDraft,
 } from './form-draft';
 
-export interface EditorState {
+interface EditorState {
   draft: FormDraft;
   isSaving: boolean;
   /** The failure of the latest write. `draft` keeps every edit, so a retry loses nothing. */
