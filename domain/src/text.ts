@@ -15,3 +15,8 @@ export function normaliseText(text: string): string {
 export function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 }
+
+/** Replaces each `{name}` in `template` with `params[name]`. */
+export function fillTemplate(template: string, params: Record<string, string | number>): string {
+  return template.replace(/\{(\w+)\}/g, (_placeholder, name: string) => String(params[name]));
+}

@@ -2,9 +2,9 @@
 import isEqual from 'fast-deep-equal';
 import type { Records, View } from '../client';
 import type { RecordInput } from '../model';
+import { createObservable } from '../observable';
 import { hasAnswers, isEditDraft, type Draft } from './draft';
 import { improvePosition, type LocationFix } from './gps';
-import { createObservable } from './observable';
 
 interface DraftSessionState {
   draft: Draft;

@@ -1,5 +1,6 @@
 /** Watches the device's location for up to 30 seconds, and gives fresh fixes to a draft. */
 import type { Device, View } from '../client';
+import { createObservable } from '../observable';
 import type { DeviceClock, Unsubscribe } from '../services';
 import type { DraftSession } from './draft-session';
 import {
@@ -9,7 +10,6 @@ import {
   TARGET_ACCURACY_M,
   type LocationFix,
 } from './gps';
-import { createObservable } from './observable';
 
 export interface GpsSearchState {
   /** Present while the countdown runs. */

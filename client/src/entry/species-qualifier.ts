@@ -1,5 +1,6 @@
 /** Distinguishes species that share a local name. */
 import type { Species } from '@catch/domain/api/species';
+import { groupByKey } from '@catch/domain/arrays';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
 
 type NameIndex = Map<string, Species[]>;
@@ -26,16 +27,7 @@ export function findSpeciesQualifier(
 function getNameIndex(speciesList: Species[], language: string): NameIndex {
   const indexes = nameIndexCache.get(speciesList) ?? {};
   nameIndexCache.set(speciesList, indexes);
-  return (indexes[language] ??= createNameIndex(speciesList, language));
-}
-
-function createNameIndex(speciesList: Species[], language: string): NameIndex {
-  const index: NameIndex = new Map();
-  for (const species of speciesList) {
-    const key = getSpeciesName(species, language).toLowerCase();
-    const matches = index.get(key);
-    if (matches) matches.push(species);
-    else index.set(key, [species]);
-  }
-  return index;
+  return (indexes[language] ??= groupByKey(speciesList, (species) =>
+    getSpeciesName(species, language).toLowerCase(),
+  ));
 }

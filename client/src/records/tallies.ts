@@ -1,4 +1,5 @@
-import { DAY_MS, getLocalDate, MINUTE_MS } from '@catch/domain/time';
+import { getMonth } from '@catch/domain/calendar';
+import { DAY_MS, getLocalDate, parseLocalTime } from '@catch/domain/time';
 import type { ClientContext } from '../context';
 import type { Profile, Tally } from '../model';
 
@@ -7,9 +8,9 @@ export function readTallies(
   { store, clock }: ClientContext,
   { id: profileId, organisation: { utcOffsetMinutes } }: Profile,
 ): Promise<{ today: Tally; month: Tally }> {
-  const getStartMs = (date: string) => Date.parse(date) - utcOffsetMinutes * MINUTE_MS;
+  const getStartMs = (date: string) => parseLocalTime(date, '00:00', utcOffsetMinutes);
   const today = getLocalDate(clock.readClock().nowMs, utcOffsetMinutes);
-  const firstOfMonth = today.replace(/\d\d$/, '01');
+  const firstOfMonth = `${getMonth(today)}-01`;
   const endMs = getStartMs(today) + DAY_MS;
   return store.query(async (reader) => ({
     today: await reader.readTally(profileId, getStartMs(today), endMs),

@@ -1,5 +1,6 @@
 /** Hands a restored server the records whose form, site, species or author it lacks. */
 import type { HeldRecordsReply, HeldRecordsRequest } from '@catch/domain/api/sync';
+import { splitIntoChunks } from '@catch/domain/arrays';
 import type { RecordUpload } from '@catch/domain/records/record';
 import type { RejectionCode } from '@catch/domain/records/rejection';
 import { listKnownSpecies } from '../catalogue/known-species';
@@ -44,9 +45,7 @@ export async function holdRecordsOfUnknownAuthor(context: SyncContext): Promise<
 
 async function holdRecords(context: SyncContext, records: StoredRecord[]): Promise<void> {
   const ids = records.filter((record) => !record.refusal?.isHeld).map(({ upload }) => upload.id);
-  for (let start = 0; start < ids.length; start += HELD_BATCH_SIZE) {
-    await holdBatch(context, ids.slice(start, start + HELD_BATCH_SIZE));
-  }
+  for (const batchIds of splitIntoChunks(ids, HELD_BATCH_SIZE)) await holdBatch(context, batchIds);
 }
 
 async function holdBatch(context: SyncContext, ids: string[]): Promise<void> {

@@ -1,4 +1,5 @@
 /** The reasons for which a form is refused. The editor translates the codes. */
+import { fillTemplate } from '../text';
 
 const MESSAGE_TEMPLATES = {
   no_fields: 'The form has no fields.',
@@ -54,8 +55,6 @@ export function createFormProblem(
   code: FormProblemCode,
   params: FormProblem['params'] = {},
 ): FormProblem {
-  const message = MESSAGE_TEMPLATES[code].replace(/\{(\w+)\}/g, (_, name: string) =>
-    name === 'field' ? field : String(params[name]),
-  );
+  const message = fillTemplate(MESSAGE_TEMPLATES[code], { ...params, field });
   return { field, code, params, message };
 }

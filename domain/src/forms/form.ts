@@ -67,6 +67,10 @@ export function getChoiceLabel(choice: Choice, language: string): string {
   return getTranslation(choice.labels, language, choice.value);
 }
 
+export function isNumberType(type: FieldType): boolean {
+  return type === 'integer' || type === 'decimal';
+}
+
 export function hasChoices(field: Pick<FieldDef, 'type'>): boolean {
   return field.type === 'choice' || field.type === 'multiChoice';
 }

@@ -1,7 +1,7 @@
 /** Decides whether a form can be published. The editor and the server both run this. */
 import { getNumberRange, MAX_NUMBER_MAGNITUDE } from '../records/validate-answer';
 import { getFixedField, type FixedField } from './fixed-fields';
-import { hasChoices, type FieldDef } from './form';
+import { hasChoices, isNumberType, type FieldDef } from './form';
 import { createFormProblem, type FormProblem } from './form-problem';
 import { createConditionValidator } from './validate-condition';
 
@@ -101,7 +101,7 @@ function validateMeaning(
 }
 
 function validateRange(field: FieldDef, fixedField: FixedField | undefined): FormProblem[] {
-  if (field.type !== 'integer' && field.type !== 'decimal') return [];
+  if (!isNumberType(field.type)) return [];
   const fixedMin = fixedField?.min;
   // Totals multiply and sum the fixed fields, and would overflow a double without a bound.
   const fixedMax = fixedField && (fixedField.max ?? MAX_NUMBER_MAGNITUDE);

@@ -1,3 +1,5 @@
+import { fillTemplate } from '../text';
+
 /** Every reason to reject a record, with its English sentence. The app translates by code. */
 const REJECTION_TEMPLATES = {
   required: '"{field}" is required.',
@@ -32,10 +34,7 @@ export interface Rejection {
 }
 
 export function describeRejection({ code, field = '', params, lineIndex }: Rejection): string {
-  const substitutions: Rejection['params'] = { field, ...params };
-  const sentence = REJECTION_TEMPLATES[code].replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
-    String(substitutions[name]),
-  );
+  const sentence = fillTemplate(REJECTION_TEMPLATES[code], { field, ...params });
   return lineIndex === undefined ? sentence : `Line ${lineIndex + 1}: ${sentence}`;
 }
 

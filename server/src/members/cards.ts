@@ -4,9 +4,10 @@ import type { Member, MemberWithCard, NewMonitors } from '@catch/domain/api/memb
 import { DAY_MS, formatInstant } from '@catch/domain/time';
 import { buildJoinLink, generateCode } from '../auth/codes';
 import type { Queries } from '../database/connect';
+import { runWithOrganisationLock } from '../database/organisation-lock';
 import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
-import { deleteMemberCodes, lockOrganisation, readMember, type MemberKey } from './member-queries';
+import { deleteMemberCodes, readMember, type MemberKey } from './member-queries';
 
 const CARD_LIFETIME_MS = 90 * DAY_MS;
 
@@ -26,8 +27,7 @@ export function addMonitors(
     language,
     createdAt,
   }));
-  return services.database.queries.transaction().execute(async (transaction) => {
-    await lockOrganisation(transaction, orgId);
+  return runWithOrganisationLock(services.database.queries, orgId, async (transaction) => {
     await transaction
       .insertInto('members')
       .values(rows)
@@ -54,10 +54,9 @@ export async function createMonitorName(queries: Queries, orgId: string): Promis
 
 /** Voids the member's unused card. Their signed-in devices stay signed in. */
 export function issueNewCard(services: ServerServices, key: MemberKey): Promise<MemberWithCard> {
-  return services.database.queries.transaction().execute(async (transaction) => {
-    await lockOrganisation(transaction, key.orgId);
-    return replaceCard(services, transaction, await readMember(transaction, key));
-  });
+  return runWithOrganisationLock(services.database.queries, key.orgId, async (transaction) =>
+    replaceCard(services, transaction, await readMember(transaction, key)),
+  );
 }
 
 async function replaceCard(

@@ -1,21 +1,15 @@
 import type { Member, MemberChange } from '@catch/domain/api/members';
 import type { Queries } from '../database/connect';
+import { runWithOrganisationLock } from '../database/organisation-lock';
 import { ProblemError } from '../http/problems';
-import {
-  lockMember,
-  lockOrganisation,
-  selectMembers,
-  updateMember,
-  type MemberKey,
-} from './member-queries';
+import { lockMember, selectMembers, updateMember, type MemberKey } from './member-queries';
 
 export function changeMember(
   queries: Queries,
   key: MemberKey,
   change: MemberChange,
 ): Promise<Member> {
-  return queries.transaction().execute(async (transaction) => {
-    await lockOrganisation(transaction, key.orgId);
+  return runWithOrganisationLock(queries, key.orgId, async (transaction) => {
     const member = await lockMember(transaction, key);
     if (change.role === 'admin' && member.email === null) throw new ProblemError('email_required');
 

@@ -52,16 +52,6 @@ export function deleteMemberCodes(queries: Queries, { orgId, memberId }: MemberK
   return queries.deleteFrom('codes').where('orgId', '=', orgId).where('memberId', '=', memberId);
 }
 
-/** Serialises admins' changes to the organisation's members until the transaction ends. */
-export async function lockOrganisation(transaction: Queries, orgId: string): Promise<void> {
-  await transaction
-    .selectFrom('organisations')
-    .select('id')
-    .where('id', '=', orgId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Like `readMember`, and holds the row until the transaction ends. */
 export function lockMember(transaction: Queries, key: MemberKey): Promise<Member> {
   return selectMember(transaction, key)

@@ -1,6 +1,7 @@
 /** Matches submitted rows to an organisation's sites, so that adding a list twice doubles nothing. */
 import { randomUUID } from 'node:crypto';
 import type { LandingSite, NewSite } from '@catch/domain/api/sites';
+import { groupByKey } from '@catch/domain/arrays';
 import { normaliseText } from '@catch/domain/text';
 import { ProblemError } from '../http/problems';
 
@@ -58,14 +59,7 @@ function mergeSitesOfOneName(submitted: LandingSite[], listed: LandingSite[]): L
 }
 
 function groupByName(sites: LandingSite[]): Map<string, LandingSite[]> {
-  const groups = new Map<string, LandingSite[]>();
-  for (const site of sites) {
-    const name = normaliseText(site.name);
-    const group = groups.get(name) ?? [];
-    group.push(site);
-    groups.set(name, group);
-  }
-  return groups;
+  return groupByKey(sites, (site) => normaliseText(site.name));
 }
 
 function indexByPosition(sites: LandingSite[]): Map<string, LandingSite> {

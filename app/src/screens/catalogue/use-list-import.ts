@@ -2,6 +2,7 @@
 import type { ServerApi } from '@catch/client/client';
 import type { BatchCounts } from '@catch/domain/api/batch';
 import type { ListImportQuery, ListLayout } from '@catch/domain/api/imports';
+import { splitIntoChunks } from '@catch/domain/arrays';
 import { MAX_IMPORT_BYTES } from '@catch/domain/imports/limits';
 import type { ImportNote } from '@catch/domain/imports/notes';
 import { useMutation } from '@tanstack/react-query';
@@ -60,9 +61,8 @@ export function useListImport<Row>(listPath: ListPath) {
 
 async function sendBatches(api: ServerApi, path: string, rows: unknown[]): Promise<BatchCounts> {
   const totals = { added: 0, updated: 0, unchanged: 0 };
-  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    const batch = { rows: rows.slice(offset, offset + BATCH_ROW_COUNT) };
-    const counts = await api.sendRequest<BatchCounts>('POST', path, batch);
+  for (const batchRows of splitIntoChunks(rows, BATCH_ROW_COUNT)) {
+    const counts = await api.sendRequest<BatchCounts>('POST', path, { rows: batchRows });
     totals.added += counts.added;
     totals.updated += counts.updated;
     totals.unchanged += counts.unchanged;

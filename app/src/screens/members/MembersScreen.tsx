@@ -1,5 +1,6 @@
 import { MAX_MONITORS_PER_REQUEST } from '@catch/domain/accounts';
 import type { Member, MemberWithCard } from '@catch/domain/api/members';
+import { splitIntoChunks } from '@catch/domain/arrays';
 import { normaliseText } from '@catch/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
@@ -77,7 +78,7 @@ function MemberList({ members }: { members: Member[] }) {
 
   return (
     <List
-      items={splitIntoRows(matches, columnCount)}
+      items={splitIntoChunks(matches, columnCount)}
       getKey={(row) => row[0]!.id}
       renderItem={(row) => (
         <Row gap="sm" align="flex-start">
@@ -133,11 +134,5 @@ function searchMembers(members: Member[], searchText: string): Member[] {
   const query = normaliseText(searchText);
   return members.filter(({ displayName, email }) =>
     normaliseText(`${displayName} ${email ?? ''}`).includes(query),
-  );
-}
-
-function splitIntoRows(members: Member[], columnCount: number): Member[][] {
-  return Array.from({ length: Math.ceil(members.length / columnCount) }, (_, rowIndex) =>
-    members.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 }

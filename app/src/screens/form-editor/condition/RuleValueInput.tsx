@@ -1,4 +1,5 @@
 import { SITE_FIELD } from '@catch/domain/forms/condition';
+import { isNumberType } from '@catch/domain/forms/form';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
 import { MAX_LABEL_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import { useCatalogue } from '../../../state/app-context';
 import { Option } from '../../../ui/Option';
 import { Select, type SelectOption } from '../../../ui/Select';
 import { TextField } from '../../../ui/TextField';
-import { findField, isNumberType } from '../draft/edit-fields';
+import { findField } from '../draft/edit-fields';
 import { hasValueList, type Rule, type RuleValue } from '../draft/rules';
 import { getItemName } from '../draft/translations';
 import { useEditor } from '../editor-context';

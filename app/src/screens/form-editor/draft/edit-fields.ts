@@ -1,7 +1,13 @@
 /** The edits that need more than a list operation. */
 import { listPublishedChoices, type PublishedField } from '@catch/domain/forms/field-history';
 import { isFixedKey } from '@catch/domain/forms/fixed-fields';
-import type { Choice, FieldDef, FieldLevel, FieldType } from '@catch/domain/forms/form';
+import {
+  isNumberType,
+  type Choice,
+  type FieldDef,
+  type FieldLevel,
+  type FieldType,
+} from '@catch/domain/forms/form';
 import type { PictureName } from '@catch/domain/pictures';
 import type { FormDraft } from './form-draft';
 import { createChoiceValue, createFieldKey } from './identifiers';
@@ -28,10 +34,6 @@ const DEFAULT_ICONS: Record<FieldType, PictureName> = {
 export interface ItemName {
   name: string;
   language: string;
-}
-
-export function isNumberType(type: FieldType): boolean {
-  return type === 'integer' || type === 'decimal';
 }
 
 export function findField<Field extends FieldDef>(

@@ -1,8 +1,8 @@
 /** Holds the draft that the editor's screens share, stores each change, and publishes it. */
 import type { ServerApi, View } from '@catch/client/client';
-import { createObservable } from '@catch/client/entry/observable';
 import { hasProblemCode } from '@catch/client/errors';
 import type { Profile } from '@catch/client/model';
+import { createObservable } from '@catch/client/observable';
 import { createSerialQueue } from '@catch/client/serial-queue';
 import type { PublishedField } from '@catch/domain/forms/field-history';
 import type { FormConfig } from '@catch/domain/forms/form';

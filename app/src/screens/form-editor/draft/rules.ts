@@ -6,8 +6,8 @@ import {
   type Condition,
   type Operator,
 } from '@catch/domain/forms/condition';
-import { FIELD_LEVELS, hasChoices, type FieldDef } from '@catch/domain/forms/form';
-import { findField, isNumberType } from './edit-fields';
+import { FIELD_LEVELS, hasChoices, isNumberType, type FieldDef } from '@catch/domain/forms/form';
+import { findField } from './edit-fields';
 
 export type RuleValue = NonNullable<Comparison['value']>;
 export type Junction = 'all' | 'any';

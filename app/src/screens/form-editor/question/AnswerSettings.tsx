@@ -1,5 +1,5 @@
 import { getFixedField, isFixedKey } from '@catch/domain/forms/fixed-fields';
-import type { FieldDef } from '@catch/domain/forms/form';
+import { isNumberType, type FieldDef } from '@catch/domain/forms/form';
 import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { Option } from '../../../ui/Option';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { changeFieldLevel, changeFieldType, findField, isNumberType } from '../draft/edit-fields';
+import { changeFieldLevel, changeFieldType, findField } from '../draft/edit-fields';
 import { useEditor } from '../editor-context';
 import { NumberField } from '../NumberField';
 import { LevelSelect, TypeSelect } from './meaning-selects';

@@ -1,4 +1,4 @@
-import type { View } from '../client';
+import type { View } from './client';
 
 /** A `View` of a value that lives in memory rather than in the store. */
 export function createObservable<Value>(
