@@ -1,11 +1,9 @@
-import { ClientError } from '@catch/client/errors';
+import { ClientError, hasErrorCode } from '@catch/client/errors';
 import type { TFunction } from 'i18next';
 import { DatabaseInUseError, InsecurePageError } from '../services';
 
 export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof ClientError && ['network', 'timeout', 'foreign_reply'].includes(error.code)
-  );
+  return hasErrorCode(error, 'network', 'timeout', 'foreign_reply');
 }
 
 /** Says in the user's language what went wrong and what to do. */

@@ -8,6 +8,7 @@ import { Card, Column, Divider, Row } from '../ui/layout';
 import { Heading, Text } from '../ui/Text';
 import { AnswerList, AnswerRow } from './AnswerRow';
 import { useRecordText } from './use-record-text';
+import { ValueRow } from './ValueRow';
 
 interface RecordAnswersViewProps {
   record: RecordAnswers & { occurredAt: string };
@@ -93,15 +94,6 @@ function LineCard({ line: { values, individuals = [] }, lineIndex, fields }: Lin
         />
       ))}
     </Card>
-  );
-}
-
-function ValueRow({ label, value }: { label: string; value: string }) {
-  return (
-    <Row wrap gap="xs" justify="space-between">
-      <Text variant="caption">{label}</Text>
-      <Text variant="strong">{value}</Text>
-    </Row>
   );
 }
 

@@ -1,4 +1,4 @@
-import { ClientError } from '@catch/client/errors';
+import { hasProblemCode } from '@catch/client/errors';
 import { hasLengthWithin, PASSWORD_LENGTH } from '@catch/domain/accounts';
 import { isLanguage } from '@catch/domain/languages';
 import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
@@ -61,8 +61,7 @@ function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
         serverUrl: linkedServerUrl,
       });
     } catch (error) {
-      if (!(error instanceof ClientError && error.problem?.code === 'password_required'))
-        throw error;
+      if (!hasProblemCode(error, 'password_required')) throw error;
       setNeedsPassword(true);
       return;
     }

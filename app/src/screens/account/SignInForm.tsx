@@ -1,4 +1,4 @@
-import { ClientError } from '@catch/client/errors';
+import { hasErrorCode } from '@catch/client/errors';
 import { isEmailAddress } from '@catch/domain/accounts';
 import { useNavigation } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -28,7 +28,7 @@ export function SignInForm({ fixedEmail, onSignedIn }: SignInFormProps) {
     isEmailAddress(email.trim()) && password !== '',
     () => accounts.signIn({ email: email.trim(), password }).then(onSignedIn),
   );
-  const needsConnection = !fixedEmail && error instanceof ClientError && error.code === 'network';
+  const needsConnection = !fixedEmail && hasErrorCode(error, 'network');
 
   return (
     <Column>

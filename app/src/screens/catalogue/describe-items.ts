@@ -1,9 +1,7 @@
+import { COORDINATE_DECIMAL_PLACES } from '@catch/client/entry/gps';
 import type { ImportedSite, ImportedSpecies } from '@catch/domain/api/imports';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
 import type { TFunction } from 'i18next';
-
-/** About one metre. */
-const COORDINATE_DECIMAL_PLACES = 5;
 
 export interface ItemText {
   title: string;

@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useFormatters } from '../../i18n/formatters';
 import { useClient } from '../../state/app-context';
-import { useServerMutation, useServerQuery } from '../../state/server-data';
+import { useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
 import { Card, Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
@@ -43,8 +43,6 @@ function ReadKeyCard({ readKey: { id, name, createdAt, lastUsedAt } }: { readKey
   const { t } = useTranslation();
   const { api } = useClient();
   const { formatDateTime } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const revocation = useServerMutation(() => api.sendRequest('DELETE', `/read-keys/${id}`));
   const revokeLabel = t('dataOut.keys.revokeNamed', { name });
   return (
     <Card>
@@ -60,25 +58,15 @@ function ReadKeyCard({ readKey: { id, name, createdAt, lastUsedAt } }: { readKey
               : t('dataOut.keys.lastUsedAt', { time: formatDateTime(lastUsedAt) })}
           </Text>
         </Column>
-        <Button
+        <ConfirmedAction
+          destructive
           label={t('dataOut.keys.revoke')}
           accessibilityLabel={revokeLabel}
-          variant="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      </Row>
-      {isConfirming && (
-        <ConfirmDialog
           title={revokeLabel}
           message={t('dataOut.keys.revokeMessage')}
-          confirmLabel={t('dataOut.keys.revoke')}
-          destructive
-          busy={revocation.isPending}
-          error={revocation.error}
-          onConfirm={() => revocation.mutate()}
-          onClose={() => setIsConfirming(false)}
+          sendChange={() => api.sendRequest('DELETE', `/read-keys/${id}`)}
         />
-      )}
+      </Row>
     </Card>
   );
 }

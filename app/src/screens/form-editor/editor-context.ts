@@ -1,6 +1,7 @@
 import type { FieldDef } from '@catch/domain/forms/form';
 import type { FormProblem } from '@catch/domain/forms/form-problem';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../state/app-context';
 import type { ListDiff } from './draft/diff';
 import type { EditorSession } from './draft/editor-session';
 import type { FormDraft } from './draft/form-draft';
@@ -21,8 +22,4 @@ interface Editor {
 
 export const EditorContext = createContext<Editor | undefined>(undefined);
 
-export function useEditor(): Editor {
-  const editor = use(EditorContext);
-  if (!editor) throw new Error('EditorContext has no value above this component.');
-  return editor;
-}
+export const useEditor = () => useRequiredContext(EditorContext, 'EditorContext');

@@ -10,6 +10,7 @@ import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useClient } from '../../state/app-context';
 import { useServerMutation } from '../../state/server-data';
 import { Button } from '../../ui/Button';
@@ -17,7 +18,6 @@ import { Dialog } from '../../ui/Dialog';
 import { Column } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { TextField } from '../../ui/TextField';
-import { ConfirmedAction } from './ConfirmedAction';
 import { useStoreIssuedCards } from './issued-cards';
 
 const CHANGES = {

@@ -2,6 +2,7 @@ import type { DeviceSession, Member } from '@catch/domain/api/members';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useFormatters } from '../../i18n/formatters';
 import { useClient } from '../../state/app-context';
 import { useServerQuery } from '../../state/server-data';
@@ -9,7 +10,6 @@ import { Icon } from '../../ui/Icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { QueryState } from '../../ui/QueryState';
 import { Heading, Text } from '../../ui/Text';
-import { ConfirmedAction } from './ConfirmedAction';
 
 export function MemberPhones({ member }: { member: Member }) {
   const { t } = useTranslation();

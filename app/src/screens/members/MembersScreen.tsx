@@ -8,6 +8,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useClient } from '../../state/app-context';
 import { useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
@@ -21,7 +22,6 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useIsWideLayout } from '../../ui/text-scale';
 import { TextField } from '../../ui/TextField';
-import { ConfirmedAction } from './ConfirmedAction';
 import { useStoreIssuedCards } from './issued-cards';
 import { MemberTags } from './MemberTags';
 

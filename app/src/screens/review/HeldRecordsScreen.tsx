@@ -1,13 +1,12 @@
 import type { AcceptanceCounts, HeldGroup } from '@catch/domain/api/held-records';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useFormatters } from '../../i18n/formatters';
 import { PART_SEPARATOR } from '../../records/use-record-text';
 import { useClient } from '../../state/app-context';
 import { useServerMutation, useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { Card, Column, Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
@@ -84,11 +83,9 @@ function HeldGroupCard({ group }: { group: HeldGroup }) {
 function HeldGroupActions({ path }: { path: string }) {
   const { t } = useTranslation();
   const { api } = useClient();
-  const [isDismissing, setIsDismissing] = useState(false);
   const acceptance = useServerMutation(() =>
     api.sendRequest<AcceptanceCounts>('POST', `${path}/accept`),
   );
-  const dismissal = useServerMutation(() => api.sendRequest('DELETE', path));
   return (
     <>
       <ErrorNotice error={acceptance.error} />
@@ -99,24 +96,14 @@ function HeldGroupActions({ path }: { path: string }) {
           busy={acceptance.isPending}
           onPress={acceptance.mutate}
         />
-        <Button
-          label={t('review.held.dismiss')}
-          variant="danger"
-          onPress={() => setIsDismissing(true)}
-        />
-      </Row>
-      {isDismissing && (
-        <ConfirmDialog
+        <ConfirmedAction
           destructive
+          label={t('review.held.dismiss')}
           title={t('review.held.dismissTitle')}
           message={t('review.held.dismissMessage')}
-          confirmLabel={t('review.held.dismiss')}
-          busy={dismissal.isPending}
-          error={dismissal.error}
-          onConfirm={dismissal.mutate}
-          onClose={() => setIsDismissing(false)}
+          sendChange={() => api.sendRequest('DELETE', path)}
         />
-      )}
+      </Row>
     </>
   );
 }

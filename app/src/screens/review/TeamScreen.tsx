@@ -1,4 +1,5 @@
 import type { MemberActivity, TeamActivity } from '@catch/domain/api/team';
+import { addMonths, getMonth } from '@catch/domain/calendar';
 import { getLocalDate, isCalendarDate } from '@catch/domain/time';
 import {
   useNavigation,
@@ -6,7 +7,6 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
@@ -28,8 +28,6 @@ import { Heading, Text } from '../../ui/Text';
 import type { ReviewParams } from './routes';
 import { SideBySide } from './SideBySide';
 
-const MONTH_FORMAT = 'YYYY-MM';
-
 export function TeamScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<ReviewParams, 'Team'>>();
@@ -37,10 +35,7 @@ export function TeamScreen() {
   const { nowMs } = useClient().device.readClock();
   const today = getLocalDate(nowMs, useProfile().organisation.utcOffsetMinutes);
   const requestedDate = `${params?.month}-01`;
-  const month = (isCalendarDate(requestedDate) ? requestedDate : today).slice(
-    0,
-    MONTH_FORMAT.length,
-  );
+  const month = getMonth(isCalendarDate(requestedDate) ? requestedDate : today);
   const query = useServerQuery<TeamActivity>(buildPath('/team', { month }));
 
   return (
@@ -64,15 +59,14 @@ export function TeamScreen() {
 function MonthStepper({ month, onChange }: { month: string; onChange: (month: string) => void }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
-  const addMonths = (count: number) =>
-    onChange(dayjs(month).add(count, 'month').format(MONTH_FORMAT));
+
   return (
     <Row justify="space-between">
       <Button
         label={t('common.previousMonth')}
         icon={ChevronLeft}
         iconPosition="only"
-        onPress={() => addMonths(-1)}
+        onPress={() => onChange(addMonths(month, -1))}
       />
       <Heading aria-level={2} align="center">
         {formatMonth(month)}
@@ -81,7 +75,7 @@ function MonthStepper({ month, onChange }: { month: string; onChange: (month: st
         label={t('common.nextMonth')}
         icon={ChevronRight}
         iconPosition="only"
-        onPress={() => addMonths(1)}
+        onPress={() => onChange(addMonths(month, 1))}
       />
     </Row>
   );

@@ -4,11 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useFormatters } from '../../i18n/formatters';
 import { useClient, useServices } from '../../state/app-context';
 import { useServerMutation, useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog, Dialog } from '../../ui/Dialog';
+import { Dialog } from '../../ui/Dialog';
 import { Card, Column } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
@@ -100,10 +101,6 @@ function ActiveShare({ share, text }: { share: ReportShare; text: ReportText }) 
   const { t } = useTranslation();
   const { api } = useClient();
   const { formatDateTime } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const revocation = useServerMutation(() =>
-    api.sendRequest('DELETE', `${SHARES_PATH}/${share.id}`),
-  );
   const revokeLabel = t('reports.share.revokeNamed', { name: share.name });
   return (
     <Card>
@@ -112,24 +109,14 @@ function ActiveShare({ share, text }: { share: ReportShare; text: ReportText }) 
         <Text variant="caption">{text.describeFilters(share.filters)}</Text>
         <Text variant="caption">{formatDateTime(share.createdAt)}</Text>
       </Column>
-      <Button
+      <ConfirmedAction
+        destructive
         label={t('reports.share.revoke')}
         accessibilityLabel={revokeLabel}
-        variant="danger"
-        onPress={() => setIsConfirming(true)}
+        title={revokeLabel}
+        message={t('reports.share.revokeMessage')}
+        sendChange={() => api.sendRequest('DELETE', `${SHARES_PATH}/${share.id}`)}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          title={revokeLabel}
-          message={t('reports.share.revokeMessage')}
-          confirmLabel={t('reports.share.revoke')}
-          destructive
-          busy={revocation.isPending}
-          error={revocation.error}
-          onConfirm={() => revocation.mutate()}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { ClientError } from '@catch/client/errors';
+import { hasProblemCode } from '@catch/client/errors';
 import type { Report } from '@catch/domain/api/reports';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -22,7 +22,7 @@ export function SharedReportScreen() {
     queryKey: ['/shared-report', token],
     queryFn: () => api.sendPublicRequest<Report>('POST', '/shared-report', { token }),
   });
-  const isRevoked = query.error instanceof ClientError && query.error.problem?.code === 'not_found';
+  const isRevoked = hasProblemCode(query.error, 'not_found');
 
   return (
     <Screen title={t('reports.shared.title')} kind={isSignedIn ? 'stacked' : 'root'} width="wide">

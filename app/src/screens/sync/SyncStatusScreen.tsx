@@ -7,6 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { useRecordText } from '../../records/use-record-text';
+import { ValueRow } from '../../records/ValueRow';
 import { useCatalogue, useClient, useProfile, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/Icon';
@@ -14,7 +15,7 @@ import { Card, Column, Divider, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Heading, Text } from '../../ui/Text';
+import { Heading } from '../../ui/Text';
 import { ConnectivityTag } from './ConnectivityTag';
 import { SessionNotice } from './SessionNotice';
 
@@ -48,12 +49,12 @@ export function SyncStatusScreen() {
       <Card>
         <Headline status={status} />
         <Divider />
-        <Fact label={t('sync.pending')} value={formatNumber(status.pendingCount)} />
-        <Fact
+        <ValueRow label={t('sync.pending')} value={formatNumber(status.pendingCount)} />
+        <ValueRow
           label={t('sync.lastSync')}
           value={status.lastSyncAt ? formatDateTime(status.lastSyncAt) : t('sync.never')}
         />
-        <Fact
+        <ValueRow
           label={t('sync.formVersion')}
           value={t('sync.version', { version: config.version })}
         />
@@ -95,15 +96,6 @@ function Headline({
         <Heading>{text}</Heading>
         <ConnectivityTag />
       </Column>
-    </Row>
-  );
-}
-
-function Fact({ label, value }: { label: string; value: string }) {
-  return (
-    <Row wrap justify="space-between" gap="xs">
-      <Text variant="caption">{label}</Text>
-      <Text variant="strong">{value}</Text>
     </Row>
   );
 }

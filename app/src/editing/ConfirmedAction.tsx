@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
-import { useServerMutation } from '../../state/server-data';
-import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
+import { useServerMutation } from '../state/server-data';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/Dialog';
 
 interface ConfirmedActionProps {
   label: string;
-  icon: LucideIcon;
+  accessibilityLabel?: string;
+  icon?: LucideIcon;
+  /** Of the dialog. The default is `label`. */
+  title?: string;
   /** Says what will happen. */
   message: string;
   destructive?: boolean;
@@ -17,7 +20,9 @@ interface ConfirmedActionProps {
 /** A button that asks before it changes something on the server. */
 export function ConfirmedAction({
   label,
+  accessibilityLabel,
   icon,
+  title = label,
   message,
   destructive,
   sendChange,
@@ -26,6 +31,7 @@ export function ConfirmedAction({
   // Fixed when the dialog opens, because the props change as soon as the member is fetched again.
   const [question, setQuestion] = useState<{
     title: string;
+    confirmLabel: string;
     message: string;
     destructive?: boolean;
   }>();
@@ -33,7 +39,7 @@ export function ConfirmedAction({
 
   function openDialog() {
     change.reset();
-    setQuestion({ title: label, message, destructive });
+    setQuestion({ title, confirmLabel: label, message, destructive });
   }
 
   function finishChange() {
@@ -45,6 +51,7 @@ export function ConfirmedAction({
     <>
       <Button
         label={label}
+        accessibilityLabel={accessibilityLabel}
         icon={icon}
         variant={destructive ? 'danger' : 'secondary'}
         onPress={openDialog}
@@ -52,7 +59,6 @@ export function ConfirmedAction({
       {question && (
         <ConfirmDialog
           {...question}
-          confirmLabel={question.title}
           busy={change.isPending}
           error={change.error}
           onConfirm={() => change.mutate(undefined, { onSuccess: finishChange })}
