@@ -40,6 +40,20 @@ export class AppPage {
     await this.page.getByRole('radio', { name: option, exact: true }).last().click();
   }
 
+  async choosePicture(name: string) {
+    await this.pressButton(/^Picture/);
+    await this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  async importFile(name: string, buffer: Buffer) {
+    await this.pressButton('Import');
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton('Choose a file'),
+    ]);
+    await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  }
+
   async openTab(name: TabName) {
     await this.page.getByRole('tab', { name }).click();
   }

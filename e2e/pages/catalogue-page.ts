@@ -26,18 +26,8 @@ export class CataloguePage extends AppPage {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
-  async choosePicture(name: string) {
-    await this.pressButton(/^Picture/);
-    await this.page.getByRole('radio', { name, exact: true }).click();
-  }
-
   async previewFile(text: string) {
-    await this.pressButton('Import');
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButton('Choose a file');
-    await (
-      await fileChooser
-    ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+    await this.importFile('list.csv', Buffer.from(text));
   }
 
   async storePreview() {

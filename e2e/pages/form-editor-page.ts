@@ -48,11 +48,6 @@ export class FormEditorPage extends AppPage {
     }
   }
 
-  async choosePicture(name: string) {
-    await this.pressButton(/^Picture/);
-    await this.page.getByRole('radio', { name, exact: true }).click();
-  }
-
   async toggleCheckboxes(...names: string[]) {
     for (const name of names) await this.page.getByRole('checkbox', { name, exact: true }).click();
   }
@@ -86,11 +81,6 @@ export class FormEditorPage extends AppPage {
   }
 
   async pickImportFile(buffer: Buffer) {
-    await this.pressButton('Import');
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButton('Choose a file');
-    await (
-      await fileChooser
-    ).setFiles({ name: 'survey.xlsx', mimeType: 'application/octet-stream', buffer });
+    await this.importFile('survey.xlsx', buffer);
   }
 }

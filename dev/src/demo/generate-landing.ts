@@ -1,11 +1,11 @@
 /** Invents landings that look like a Kenyan reef fishery's. None of the figures is an observation. */
-import { randomUUID } from 'node:crypto';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
 import type { FormConfig } from '@catch/domain/forms/form';
 import type { CatchLine, RecordUpload } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
 import type { Random } from '../random';
+import { createUploadMetadata } from '../testing/uploads';
 
 /** Keyed by picture name. */
 const GROUPS = {
@@ -72,13 +72,7 @@ export function generateLanding(context: LandingContext, occurredMs: number): Re
     Number((degrees + random.pickNumber(-1, 1) * POSITION_SPREAD_DEGREES).toFixed(5));
 
   return {
-    id: randomUUID(),
-    configId: config.id,
-    configVersion: config.version,
-    landingSiteId: site.id,
-    occurredAt: instant,
-    capturedAt: instant,
-    updatedAt: instant,
+    ...createUploadMetadata(config, site.id, instant),
     gpsStatus: 'ok',
     lat: offsetCoordinate(site.lat),
     lon: offsetCoordinate(site.lon),

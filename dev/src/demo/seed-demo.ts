@@ -2,12 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
-import type { BatchReply, BatchRequest } from '@catch/domain/api/sync';
+import type { BatchRequest } from '@catch/domain/api/sync';
+import { splitIntoChunks } from '@catch/domain/arrays';
 import type { FormConfig } from '@catch/domain/forms/form';
 import type { RecordUpload } from '@catch/domain/records/record';
-import { addDays, DAY_MS, getLocalDate, MINUTE_MS } from '@catch/domain/time';
+import { addDays, DAY_MS, getLocalDate, MINUTE_MS, parseLocalTime } from '@catch/domain/time';
 import { createRandom } from '../random';
 import { enrolMonitor, registerOrganisation, type MemberSession } from '../testing/api-session';
+import { storeBatch } from '../testing/uploads';
 import { generateLanding, type LandingContext } from './generate-landing';
 
 const DEMO_ORGANISATION_NAME = 'Demo Fisheries';
@@ -37,10 +39,10 @@ export async function seedDemo(
   for (const [index, site] of sites.slice(0, DEMO_MONITOR_NAMES.length).entries()) {
     const monitor = await enrolMonitor(admin, DEMO_MONITOR_NAMES[index]);
     const context = { random: createRandom(index), config, site, species };
-    const records = generateHistory(context, admin.organisation.utcOffsetMinutes);
-    while (records.length > 0)
-      await uploadBatch(monitor, { records: records.splice(0, BATCH_SIZE) });
-    if (index === 0) await uploadBatch(monitor, generateReviewCases(context));
+    const history = generateHistory(context, admin.organisation.utcOffsetMinutes);
+    for (const records of splitIntoChunks(history, BATCH_SIZE))
+      await storeBatch(monitor, { records });
+    if (index === 0) await storeBatch(monitor, generateReviewCases(context));
   }
   return admin;
 }
@@ -49,7 +51,7 @@ function generateHistory(context: LandingContext, utcOffsetMinutes: number): Rec
   const today = getLocalDate(Date.now(), utcOffsetMinutes);
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index - DAY_COUNT));
   return dates.flatMap((date) => {
-    const dawnMs = Date.parse(`${date}T06:00:00Z`) - utcOffsetMinutes * MINUTE_MS;
+    const dawnMs = parseLocalTime(date, '06:00', utcOffsetMinutes);
     const landingCount = context.random.pickInteger(0, MAX_DAILY_LANDINGS);
     return Array.from({ length: landingCount }, () =>
       generateLanding(context, dawnMs + context.random.pickInteger(0, 480) * MINUTE_MS),
@@ -80,10 +82,4 @@ function generateReviewCases(context: LandingContext): BatchRequest {
       },
     ],
   };
-}
-
-async function uploadBatch(monitor: MemberSession, batch: BatchRequest): Promise<void> {
-  const { results } = await monitor.fetchBody<BatchReply>('POST', '/records:batch', batch);
-  const rejected = results.find(({ status }) => status === 'rejected');
-  if (rejected) throw new Error(`A demo record was rejected: ${rejected.reason}`);
 }

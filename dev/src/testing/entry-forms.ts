@@ -1,6 +1,6 @@
 /** Forms for the tests of record entry, with and without screens. */
 import { FIXED_FIELDS, isFixedKey } from '@catch/domain/forms/fixed-fields';
-import type { Choice, FieldDef } from '@catch/domain/forms/form';
+import type { Choice, FieldDef, FormConfig } from '@catch/domain/forms/form';
 
 function createLabels(name: string) {
   return { en: name.charAt(0).toUpperCase() + name.slice(1).replaceAll(/[-_]/g, ' ') };
@@ -37,3 +37,13 @@ export const TAP_GOAL_FIELDS = [
   createField('sold', { type: 'photoless-boolean' }),
   ...CATCH_FIELDS,
 ];
+
+export function createFormConfig(fields: FieldDef[], version = 1): FormConfig {
+  return {
+    id: `config-${version}`,
+    orgId: 'organisation',
+    version,
+    publishedAt: '2027-03-10T08:00:00Z',
+    fields,
+  };
+}

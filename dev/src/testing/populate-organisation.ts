@@ -2,7 +2,6 @@
 import type { CreatedReadKey } from '@catch/domain/api/exports';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
-import type { BatchReply } from '@catch/domain/api/sync';
 import type { FormConfig } from '@catch/domain/forms/form';
 import { DAY_MS } from '@catch/domain/time';
 import { runAggregation } from '@catch/server/summary/aggregation';
@@ -10,6 +9,7 @@ import { generateLanding } from '../demo/generate-landing';
 import { createRandom } from '../random';
 import { enrolMonitor, registerOrganisation, type MemberSession } from './api-session';
 import type { TestServer } from './test-server';
+import { storeBatch } from './uploads';
 
 /** Every name in the organisation is `name`. */
 export async function populateOrganisation(server: TestServer, name: string) {
@@ -38,10 +38,6 @@ export async function uploadLanding(author: MemberSession, site: LandingSite, oc
   const config = await author.fetchBody<FormConfig>('GET', '/config');
   const species = await author.fetchBody<Species[]>('GET', '/species');
   const record = generateLanding({ random: createRandom(2), config, site, species }, occurredMs);
-  const { results } = await author.fetchBody<BatchReply>('POST', '/records:batch', {
-    records: [record],
-  });
-  if (results[0]?.status !== 'sent')
-    throw new Error(`The upload failed: ${JSON.stringify(results)}`);
+  await storeBatch(author, { records: [record] });
   return record;
 }

@@ -13,6 +13,7 @@ import type { FormConfig } from '@catch/domain/forms/form';
 import type { CatchLine, MistakeReport, RecordUpload } from '@catch/domain/records/record';
 import { DAY_MS, formatInstant, MINUTE_MS, type Clock } from '@catch/domain/time';
 import { enrolMonitor, type ApiSession, type MemberSession } from './api-session';
+import { createUploadMetadata, storeBatch } from './uploads';
 
 const FIELDS = [
   { key: 'fishers', type: 'integer', required: true, labels: { en: 'Fishers' } },
@@ -45,13 +46,7 @@ export async function createRecordFixture(admin: MemberSession, clock: Clock) {
     lastRecordMs += RECORD_INTERVAL_MS;
     const instant = overrides.occurredAt ?? formatInstant(lastRecordMs);
     return {
-      id: randomUUID(),
-      configId: config.id,
-      configVersion: config.version,
-      landingSiteId: site.id,
-      occurredAt: instant,
-      capturedAt: instant,
-      updatedAt: instant,
+      ...createUploadMetadata(config, site.id, instant),
       gpsStatus: 'unavailable',
       values: { fishers: 2 },
       lines: buildLines(12),
@@ -68,17 +63,14 @@ export async function createRecordFixture(admin: MemberSession, clock: Clock) {
     return { id: randomUUID(), recordId, message, reportedAt: formatInstant(clock.now()) };
   }
 
-  const requests = createRecordRequests(admin, monitor);
-
-  async function storeRecord(overrides?: Partial<RecordUpload>, author?: ApiSession) {
+  async function storeRecord(overrides?: Partial<RecordUpload>, author: ApiSession = monitor) {
     const upload = buildUpload(overrides);
-    const receipt = await requests.sendRecord(upload, author);
-    if (receipt?.status !== 'sent') throw new Error(`Upload rejected: ${receipt?.reason}`);
+    await storeBatch(author, { records: [upload] });
     return upload;
   }
 
   return {
-    ...requests,
+    ...createRecordRequests(admin, monitor),
     admin,
     monitor,
     config,

@@ -1,10 +1,10 @@
 /** An organisation whose form has every fixed key, for tests of totals. It uses only the API. */
-import { randomUUID } from 'node:crypto';
 import type { Report, ReportFilters } from '@catch/domain/api/reports';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { NewSpecies, Species } from '@catch/domain/api/species';
 import type { Aggregates } from '@catch/domain/api/summary';
 import type { BatchReply, Receipt } from '@catch/domain/api/sync';
+import { splitIntoChunks } from '@catch/domain/arrays';
 import type { Answers } from '@catch/domain/forms/answers';
 import { FIXED_FIELDS } from '@catch/domain/forms/fixed-fields';
 import type { FormConfig } from '@catch/domain/forms/form';
@@ -13,6 +13,7 @@ import { addDays, formatInstant, MINUTE_MS } from '@catch/domain/time';
 import { runAggregation } from '@catch/server/summary/aggregation';
 import type { ApiSession, MemberSession } from './api-session';
 import type { TestServer } from './test-server';
+import { assertAllSent, createUploadMetadata } from './uploads';
 
 const BATCH_SIZE = 250;
 
@@ -87,13 +88,7 @@ export async function createSurvey(admin: MemberSession, definition = DEFAULT_DE
     const offsetMs = admin.organisation.utcOffsetMinutes * MINUTE_MS;
     const instant = formatInstant(Date.parse(`${date}T${time}Z`) - offsetMs);
     return {
-      id: randomUUID(),
-      configId: config.id,
-      configVersion: config.version,
-      landingSiteId: siteIds[site]!,
-      occurredAt: instant,
-      capturedAt: instant,
-      updatedAt: instant,
+      ...createUploadMetadata(config, siteIds[site]!, instant),
       gpsStatus: position ? 'ok' : 'unavailable',
       ...position,
       values: omitUnanswered({ gear, fishers, hours }),
@@ -104,8 +99,7 @@ export async function createSurvey(admin: MemberSession, definition = DEFAULT_DE
   /** Throws if the server rejects one of `landings`. */
   async function uploadLandings(landings: Landing[], author: ApiSession = admin) {
     const uploads = landings.map(buildUpload);
-    const rejected = (await sendUploads(author, uploads)).find(({ status }) => status !== 'sent');
-    if (rejected) throw new Error(`Upload rejected: ${rejected.reason}`);
+    assertAllSent(await sendUploads(author, uploads));
     return uploads;
   }
 
@@ -140,8 +134,7 @@ function omitUnanswered(answers: Partial<Answers>): Answers {
 
 export async function sendUploads(author: ApiSession, uploads: RecordUpload[]): Promise<Receipt[]> {
   const receipts: Receipt[] = [];
-  for (let index = 0; index < uploads.length; index += BATCH_SIZE) {
-    const records = uploads.slice(index, index + BATCH_SIZE);
+  for (const records of splitIntoChunks(uploads, BATCH_SIZE)) {
     const { results } = await author.fetchBody<BatchReply>('POST', '/records:batch', { records });
     receipts.push(...results);
   }

@@ -2,9 +2,9 @@ import {
   CATCH_FIELDS,
   createChoices,
   createField,
+  createFormConfig,
   GEAR_FIELD,
 } from '@catch/dev/testing/entry-forms';
-import { createFormConfig } from '@catch/dev/testing/form-config';
 import { extendFieldHistory } from '@catch/domain/forms/field-history';
 import { FIXED_FIELDS } from '@catch/domain/forms/fixed-fields';
 import type { FieldDef } from '@catch/domain/forms/form';

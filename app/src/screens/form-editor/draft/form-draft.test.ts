@@ -1,5 +1,9 @@
-import { createChoices, createField, GEAR_FIELD } from '@catch/dev/testing/entry-forms';
-import { createFormConfig } from '@catch/dev/testing/form-config';
+import {
+  createChoices,
+  createField,
+  createFormConfig,
+  GEAR_FIELD,
+} from '@catch/dev/testing/entry-forms';
 import type { FieldDef } from '@catch/domain/forms/form';
 import { expect, test } from 'vitest';
 import { createFormDraft, rebaseDraft } from './form-draft';
