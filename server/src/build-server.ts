@@ -29,7 +29,7 @@ const PREFLIGHT_CACHE_SECONDS = 86_400;
 export interface ServerOptions {
   /** Without it, nothing is logged. */
   logger?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
-  /** Comma-separated addresses or ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or ranges whose X-Forwarded-For header is trusted. */
   trustProxy?: string | false;
 }
 
@@ -70,7 +70,7 @@ export async function buildServer(
   return server;
 }
 
-/** Any origin is safe, since no cookie authenticates. A phone sends none and is spared the headers. */
+/** Any origin is safe, since no cookie authenticates. A phone sends no Origin and gets no CORS headers. */
 async function getCorsOptions(request: FastifyRequest): Promise<FastifyCorsOptions> {
   return {
     origin: request.headers.origin === undefined ? false : '*',

@@ -8,7 +8,7 @@ import type { ServerServices } from './services';
 import { readSettings } from './settings';
 import { startAggregationSchedule } from './summary/schedule';
 
-/** Above the app's 20 s request timeout. Connections still open after it are cut. */
+/** Above the app's 20 s request timeout. Connections still open after it are closed. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 const APP_DIRECTORY = fileURLToPath(new URL('../../app/dist', import.meta.url));
 

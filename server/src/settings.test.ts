@@ -9,7 +9,7 @@ const REQUIRED_SETTINGS = {
   PUBLIC_URL: 'https://catch.example.org/',
 };
 
-test('by default the server listens on loopback and believes only a local proxy', () => {
+test('by default the server listens on loopback and trusts only a local proxy', () => {
   expect(readSettings(REQUIRED_SETTINGS)).toMatchObject({
     host: '127.0.0.1',
     port: 3000,

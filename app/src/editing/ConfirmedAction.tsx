@@ -28,7 +28,7 @@ export function ConfirmedAction({
   sendChange,
   onSuccess,
 }: ConfirmedActionProps) {
-  // Fixed when the dialog opens, because the props change as soon as the member is fetched again.
+  // Fixed when the dialog opens, because the props change as soon as open queries are fetched again.
   const [question, setQuestion] = useState<{
     title: string;
     confirmLabel: string;

@@ -71,7 +71,7 @@ export function createAccountCommands(
 
   async function signOut(): Promise<{ pendingCount: number }> {
     const { id: profileId, member, serverUrl } = getActiveProfile(store);
-    // A card is used up, so its holder could not sign in again.
+    // A card's code is single-use, so its holder could not sign in again.
     const keepsSession = member.email === null;
     const pendingCount = await store.commit((transaction) => {
       const outboxCount = store.countRows('record', { profileId, category: 'outbox' });

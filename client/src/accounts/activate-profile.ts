@@ -13,7 +13,7 @@ export function setActiveProfile(store: Store, profileId: string | undefined): v
   store.setTransient('activeProfile', {}, { profileId });
 }
 
-/** Stores `profile` as the unlocked one, and settles which language it and the device now use. */
+/** Stores `profile` as the unlocked one, and decides which language it and the device now use. */
 export function putUnlockedProfile(
   store: Store,
   transaction: Transaction,

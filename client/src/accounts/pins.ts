@@ -1,4 +1,4 @@
-/** PINs keep the members of one device apart. The delay protects them; no hash of 4 digits could. */
+/** PINs isolate the profiles of one device. The delay limits guessing; no hash of 4 digits could. */
 import { MINUTE_MS, SECOND_MS } from '@catch/domain/time';
 import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';

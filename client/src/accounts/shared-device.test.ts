@@ -5,7 +5,7 @@ import {
   getProfile,
   listRecords,
   listWeights,
-  reconnect,
+  reconnectPhone,
   redeemNewCard,
   saveOffline,
   sendLanding,
@@ -69,7 +69,7 @@ describe('several members', () => {
     await phone.client.accounts.redeemCode({ code, serverUrl: otherServer.url });
     expect(phone.client.views.device.getSnapshot().serverUrl).toBe(getServer().url);
     await phone.client.device.setServerUrl(otherServer.url);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     const uploads = phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE);
     expect(new Set(uploads.map(({ url }) => new URL(url).origin))).toEqual(
       new Set([getServer().url]),

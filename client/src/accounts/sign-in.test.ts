@@ -3,7 +3,7 @@ import {
   getProfile,
   getSyncStatus,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   redeemNewCard,
   saveManyOffline,
   saveOffline,
@@ -156,7 +156,7 @@ describe('a session that ends', () => {
     await expect.poll(() => getServer().sentMail, { timeout: 30_000 }).toHaveLength(1);
     const code = /code=([\w-]+)/.exec(getServer().sentMail[0]!.text)![1]!;
     await accounts.redeemCode({ code, password: 'a new password' });
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(getSyncStatus(phone)).toMatchObject({
       pendingCount: 3,
       failure: { code: 'session_expired' },
@@ -171,7 +171,7 @@ describe('a session that ends', () => {
     await saveOffline(phone, 12);
     phone.secrets.clear();
     await phone.restartApp();
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(getProfile(phone).sessionState).toBe('expired');
     await redeemNewCard(admin, phone, profile);
     expect(listStatuses(phone)).toEqual(['sent']);

@@ -13,7 +13,7 @@ export interface ClockState {
   offsetMs: number;
   /** Sum of all jumps seen. Wall time minus this sum advances steadily across them. */
   jumpTotalMs: number;
-  /** The last time that was believed. It is present only while the clock is suspect. */
+  /** The last trusted time. It is present only while the clock is suspect. */
   lastTrustedMs?: number;
 }
 
@@ -58,7 +58,7 @@ function isJump(state: ClockState, driftMs: number, isContinuous: boolean): bool
   if (Math.abs(driftMs) <= TOLERANCE_MS) return false;
   if (!couldBeIdleTime(driftMs, isContinuous)) return true;
   // Idle time can hide the correction of a slow clock, after which its offset would apply twice.
-  // Every night could hide a few hours, so only an offset of a day or more is given up.
+  // Every night could hide a few hours, so only an offset of a day or more is discarded.
   const couldHideCorrection = state.offsetMs >= DAY_MS && driftMs >= state.offsetMs;
   return couldHideCorrection || matchesOffset(state, driftMs);
 }
@@ -71,7 +71,7 @@ function matchesOffset(state: ClockState, driftMs: number): boolean {
   return Math.abs(driftMs - state.offsetMs) <= TOLERANCE_MS;
 }
 
-/** Whether the jump set the clock right: by its known error, or back from a date years away. */
+/** Whether the jump corrected the clock: by its known error, or back from a date years away. */
 function isCorrection(state: ClockState, driftMs: number, wallMs: number): boolean {
   if (state.lastTrustedMs === undefined) return matchesOffset(state, driftMs);
   const wasYearsAway = Math.abs(state.wallMs - state.lastTrustedMs) > MAX_IDLE_MS;

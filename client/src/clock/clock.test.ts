@@ -1,7 +1,7 @@
 import {
   listRecords,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   saveOffline,
   sendLanding,
   createClientFixture,
@@ -147,7 +147,7 @@ describe('records and the clock', () => {
     await saveOffline(phone, 12);
     sleepPhone(phone, 5 * HOUR_MS);
     phone.clock.shiftWallClock(-3 * DAY_MS);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(getErrorMinutes(listRecords(phone)[0]!.correctedOccurredAt!)).toBe(-300);
   });
 
@@ -157,7 +157,7 @@ describe('records and the clock', () => {
     runInBackground(phone, () => phone.clock.shiftWallClock(DAY_MS));
     await saveOffline(phone, 12);
     sleepPhone(phone, 2 * DAY_MS);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toMatchObject([{ flags: ['clockSuspect'] }]);
   });
 
@@ -165,7 +165,7 @@ describe('records and the clock', () => {
     const { phone } = await setUpMonitor();
     const { id, occurredAt } = await saveOffline(phone, 12);
     sleepPhone(phone, 40 * DAY_MS);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     const record = await phone.client.api.sendRequest('GET', `/records/${id}`);
     expect(record).toMatchObject({ occurredAt, flags: [] });
   });

@@ -23,7 +23,7 @@ export interface DraftSession extends View<DraftSessionState> {
   updateDraft: (update: (draft: Draft) => Draft) => void;
   acceptFix: (fix: LocationFix) => void;
   saveRecord: (input: RecordInput) => Promise<boolean>;
-  /** Keeps the draft for later if it holds anything to come back to. */
+  /** Stores the draft if `hasContent`, and otherwise discards it. */
   parkDraft: () => Promise<boolean>;
   discardDraft: () => Promise<boolean>;
 }

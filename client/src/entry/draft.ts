@@ -41,7 +41,7 @@ export interface Draft extends StoredDraft, AnswerGroup {
   /** Present only in an edit of a saved record. */
   capturedAt?: string;
   step: Step;
-  /** Set while an answer is changed out of order: steps already answered are then passed over. */
+  /** Set while an answer is changed out of order: steps already answered are then skipped. */
   returnTo?: 'catch' | 'review';
   landingSiteId?: string;
   occurredAt?: string;

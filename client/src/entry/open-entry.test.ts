@@ -2,7 +2,7 @@ import {
   getSyncStatus,
   listRecords,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   saveOffline,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
@@ -135,7 +135,7 @@ it('edits a rejected record with its own form after two newer ones, and sends it
   await phone.restartApp();
   for (const key of ['skipper', 'buyer']) {
     await publishWeightForm(admin, [createField(key, { icon: 'note', required: true })]);
-    await reconnect(phone);
+    await reconnectPhone(phone);
   }
   expect(listStatuses(phone)).toEqual(['rejected']);
 
@@ -150,6 +150,6 @@ it('edits a rejected record with its own form after two newer ones, and sends it
 it('refuses to edit a sent record', async () => {
   const { phone } = await setUpMonitor();
   const { id } = await saveOffline(phone, 12);
-  await reconnect(phone);
+  await reconnectPhone(phone);
   await expect(startEditEntry(phone.client, id)).rejects.toMatchObject({ code: 'record_locked' });
 });

@@ -31,7 +31,7 @@ export function isQuestionIncomplete(
   return (answer === undefined && !isSkipped) || form.validateAnswer(field, answer) !== undefined;
 }
 
-/** Returns the first step that still needs the monitor, or undefined if the draft is complete. */
+/** Returns the first step that still needs input, or undefined if the draft is complete. */
 export function findIncompleteStep(
   form: EntryForm,
   draft: Draft,

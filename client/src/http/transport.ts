@@ -1,4 +1,4 @@
-/** One HTTP exchange. A reply is believed only if it is our server's own JSON. */
+/** One HTTP exchange. A reply is accepted only if it is our server's own JSON. */
 import { SECOND_MS } from '@catch/domain/time';
 import { gzipSync, strToU8 } from 'fflate';
 import { ClientError } from '../errors';

@@ -72,9 +72,9 @@ export function reviseRecord(
 
 export function hasSameContent(record: StoredRecord, input: RecordInput): boolean {
   // The round trip drops undefined properties, as storing does.
-  const normalise = (source: RecordInput): unknown =>
+  const normaliseContent = (source: RecordInput): unknown =>
     JSON.parse(JSON.stringify(getEditableContent(source)));
-  return isDeepEqual(normalise(record.upload), normalise(input));
+  return isDeepEqual(normaliseContent(record.upload), normaliseContent(input));
 }
 
 function getEditableContent({ occurredAt, landingSiteId, values, lines, unusual }: RecordInput) {
@@ -92,12 +92,12 @@ function areTimesConsistent(times: RecordTimes): boolean {
 }
 
 function roundPosition({ gpsStatus, lat, lon, gpsAccuracyM }: RecordPosition): RecordPosition {
-  const round = (value: number | undefined, decimalPlaces: number) =>
+  const roundValue = (value: number | undefined, decimalPlaces: number) =>
     value === undefined ? undefined : Number(value.toFixed(decimalPlaces));
   return {
     gpsStatus,
-    lat: round(lat, COORDINATE_DECIMAL_PLACES),
-    lon: round(lon, COORDINATE_DECIMAL_PLACES),
-    gpsAccuracyM: round(gpsAccuracyM, ACCURACY_DECIMAL_PLACES),
+    lat: roundValue(lat, COORDINATE_DECIMAL_PLACES),
+    lon: roundValue(lon, COORDINATE_DECIMAL_PLACES),
+    gpsAccuracyM: roundValue(gpsAccuracyM, ACCURACY_DECIMAL_PLACES),
   };
 }

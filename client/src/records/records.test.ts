@@ -3,7 +3,7 @@ import {
   listRecords,
   listStatuses,
   listWeights,
-  reconnect,
+  reconnectPhone,
   saveOffline,
   sendLanding,
   createClientFixture,
@@ -94,7 +94,7 @@ describe('editing and deleting', () => {
     const { admin, phone } = await setUpMonitor();
     const edit = { ...(await saveOffline(phone, 12)), lines: buildLines(phone.client, 21) };
     await phone.client.records.saveDraft(edit);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     await phone.client.records.saveRecord(edit);
     await phone.client.sync.syncNow();
     expect(listWeights(await listServerRecords(admin))).toEqual([21]);

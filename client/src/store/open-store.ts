@@ -1,5 +1,5 @@
 /**
- * The device's store: SQLite holds the truth, and TinyBase a reactive copy of part of it.
+ * The device's store: SQLite is authoritative, and TinyBase holds a reactive copy of part of it.
  * TinyBase's own persisters are not used, because they report a failed write as a success.
  */
 import { ClientError } from '../errors';

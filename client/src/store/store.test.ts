@@ -2,7 +2,7 @@ import {
   getSyncStatus,
   listRecords,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   saveManyOffline,
   saveOffline,
   sendLanding,
@@ -122,7 +122,7 @@ describe('an unreadable row', () => {
       const { id } = (await saveManyOffline(phone, 50))[6]!;
       await runSql(phone, 'UPDATE records SET body = ? WHERE id = ?', body, id);
       await phone.restartApp();
-      await reconnect(phone);
+      await reconnectPhone(phone);
       expect(await listServerRecords(admin)).toHaveLength(49);
       expect(getSyncStatus(phone)).toMatchObject({ pendingCount: 0, unreadableCount: 1 });
       expect((await readAllRows(phone))[0]).toContainEqual(expect.objectContaining({ id, body }));
@@ -145,7 +145,7 @@ describe('an unreadable row', () => {
     await saveOffline(phone, 12);
     await runSql(phone, "UPDATE documents SET body = '' WHERE kind NOT IN ('profile', 'device')");
     await phone.restartApp();
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(phone.client.views.catalogue.getSnapshot()).toEqual(catalogue);
     expect(listStatuses(phone)).toEqual(['sent']);
     expect(getSyncStatus(phone).unreadableCount).toBe(0);

@@ -6,7 +6,7 @@ const SUCCESSES_BEFORE_GROWTH = 10;
 
 export type BatchSizer = ReturnType<typeof createBatchSizer>;
 
-/** Halves batches that fail, until a record that fails alone can be set behind the rest. */
+/** Halves batches that fail, and moves a record that fails alone to the end of the queue. */
 export function createBatchSizer() {
   let batchSize = MAX_BATCH_SIZE;
   let successCount = 0;

@@ -2,7 +2,7 @@ import {
   getProfile,
   getSyncStatus,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   saveOffline,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
@@ -41,7 +41,7 @@ async function setUpFailedUpload(interceptor = dropRequest) {
   const catalogue = phone.client.views.catalogue.getSnapshot();
   await saveOffline(phone, 12);
   phone.link.intercept(ANY_ROUTE, interceptor);
-  await reconnect(phone);
+  await reconnectPhone(phone);
   return { admin, phone, catalogue };
 }
 
@@ -69,7 +69,7 @@ describe('a partly failed sync', () => {
     await saveOffline(phone, 12);
     const config = await publishWeightForm(admin);
     phone.link.intercept(UPLOAD_ROUTE, replyWithProblem(500, 'internal_error'));
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(phone.client.views.catalogue.getSnapshot()?.config).toEqual(config);
     expect(getSyncStatus(phone)).toMatchObject({
       lastSyncAt,

@@ -6,7 +6,7 @@ import {
   listRecords,
   listStatuses,
   listWeights,
-  reconnect,
+  reconnectPhone,
   redeemNewCard,
   saveManyOffline,
   saveOffline,
@@ -64,7 +64,7 @@ describe('changes on the server', () => {
     const { admin, phone } = await setUpMonitor();
     const input = await saveOffline(phone, 12);
     phone.link.intercept(UPLOAD_ROUTE, dropReply, 1);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     const lines = buildLines(phone.client, 1.2);
     await admin.fetchBody('PATCH', `/records/${input.id}`, { reason: 'Decimal point', lines });
     await sendLanding(phone, 21, { id: input.id });
@@ -87,7 +87,7 @@ describe('changes on the server', () => {
   test("a new phone gets its owner's sent records, with their old form", async () => {
     const { admin, phone, profile } = await setUpMonitor();
     const inputs = await saveManyOffline(phone, 110);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     await publishWeightForm(admin, [CREW_FIELD]);
     const newPhone = await openPhone();
     await redeemNewCard(admin, newPhone, profile);
@@ -104,7 +104,7 @@ describe('a server restored from a backup', () => {
     await sendLanding(phone, 100);
     const backup = await takeBackup();
     await saveManyOffline(phone, 5);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     await backup.restore();
     await phone.client.sync.syncNow();
     expect(listWeights(await listServerRecords(admin))).toEqual([1, 2, 3, 4, 5, 100]);

@@ -1,4 +1,4 @@
-/** Hands a restored server the records whose form, site, species or author it lacks. */
+/** Sends a restored server the records whose form, site, species or author it lacks. */
 import type { HeldRecordsReply, HeldRecordsRequest } from '@catch/domain/api/sync';
 import { splitIntoChunks } from '@catch/domain/arrays';
 import type { RecordUpload } from '@catch/domain/records/record';
@@ -36,10 +36,10 @@ export async function holdRecordsOfUnknownAuthor(context: SyncContext): Promise<
   const { isAuthorKnown } = await postHeldRecords(anonymousContext, []);
   if (isAuthorKnown) return;
   await store.visitRecords(profileId, (records) => {
-    const standing = records.filter(
+    const recordsToHold = records.filter(
       (record) => ['pending', 'sent'].includes(record.state) || lacksServerReference(record),
     );
-    return holdRecords(anonymousContext, standing);
+    return holdRecords(anonymousContext, recordsToHold);
   });
 }
 

@@ -1,4 +1,4 @@
-/** Decides when each profile syncs. Profiles run side by side, and each one run at a time. */
+/** Decides when each profile syncs. Profiles sync concurrently, each with one run at a time. */
 import { MINUTE_MS, SECOND_MS } from '@catch/domain/time';
 import type { ClientContext } from '../context';
 import { listSignedInProfiles } from '../store/profiles';

@@ -1,4 +1,4 @@
-/** One sync of one profile: the outbox goes up first, then whatever differs comes down. */
+/** One sync of one profile: uploads the outbox, then downloads each changed resource. */
 import type { SyncManifest } from '@catch/domain/api/sync';
 import { formatInstant, MINUTE_MS } from '@catch/domain/time';
 import { ClientError, hasErrorCode, hasProblemCode } from '../errors';
@@ -68,7 +68,7 @@ function listSteps(context: SyncContext): SyncStep[] {
   ];
 }
 
-/** A failed step holds up later ones only if they would fail in the same way. */
+/** After a failed step, later ones are skipped only if they would fail in the same way. */
 async function runSteps(context: SyncContext, steps: SyncStep[]): Promise<StepFailure[]> {
   const failures: StepFailure[] = [];
   const finish: SyncStep = {

@@ -5,7 +5,7 @@ import {
   listRecords,
   listStatuses,
   listWeights,
-  reconnect,
+  reconnectPhone,
   saveManyOffline,
   saveOffline,
   createClientFixture,
@@ -50,7 +50,7 @@ describe('a working link', () => {
   test('records go up in batches of 50 on reconnecting', async () => {
     const { admin, phone } = await setUpMonitor();
     const inputs = await saveManyOffline(phone, 120);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(listUploads(phone).map(({ records }) => records.length)).toEqual([50, 50, 20]);
     expect(listWeights(await listServerRecords(admin))).toEqual(listWeights(inputs));
     expect(getSyncStatus(phone)).toMatchObject({ pendingCount: 0, failure: undefined });
@@ -67,7 +67,7 @@ describe('a working link', () => {
     });
     await enrolOnPhone(getAdmin(), phone);
     await saveManyOffline(phone, 3);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(listStatuses(phone)).toEqual(['sent', 'sent', 'sent']);
     expect(phone.link.requests.filter(({ route }) => route === UPLOAD_ROUTE)).toHaveLength(1);
   });
@@ -76,7 +76,7 @@ describe('a working link', () => {
     const { admin, phone } = await setUpMonitor();
     const deletedId = (await saveManyOffline(phone, 60))[54]!.id;
     const heldReply = phone.link.holdNextReply(UPLOAD_ROUTE);
-    const sync = reconnect(phone);
+    const sync = reconnectPhone(phone);
     const { releaseReply } = await heldReply;
     await phone.client.records.deleteRecord(deletedId);
     releaseReply();
@@ -91,7 +91,7 @@ describe('a lost reply', () => {
     const { admin, phone } = await setUpMonitor();
     await saveManyOffline(phone, 50);
     phone.link.intercept(UPLOAD_ROUTE, dropReply, 2);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     await phone.client.sync.syncNow();
     expect(getSyncStatus(phone).pendingCount).toBe(50);
     await phone.client.sync.syncNow();
@@ -103,7 +103,7 @@ describe('a lost reply', () => {
     const { admin, phone } = await setUpMonitor();
     const input = await saveOffline(phone, 12);
     phone.link.intercept(UPLOAD_ROUTE, dropReply, 1);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     const firstUpload = phone.link.requests.at(-1)!;
     await phone.client.records.saveRecord({ ...input, lines: buildLines(phone.client, 21) });
     await phone.client.sync.syncNow();
@@ -124,7 +124,7 @@ describe('a lost reply', () => {
     await phone.restartApp();
     await phone.client.records.deleteRecord(id);
     expect(getSyncStatus(phone).pendingCount).toBe(1);
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toEqual([]);
     expect(await listServerRecords(admin, 'withdrawn')).toMatchObject([{ id }]);
   });
@@ -149,7 +149,7 @@ describe('a lost reply', () => {
       const reply = (await (await forward()).json()) as BatchReply;
       return Response.json({ ...reply, results: reply.results.slice(0, 2) });
     });
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(listRecords(phone).filter(({ status }) => status !== 'sent')).toMatchObject([
       { ...omitted, status: 'pending' },
     ]);
@@ -163,7 +163,7 @@ describe('a batch that fails', () => {
     await saveManyOffline(phone, 120);
     const isLarge = ({ records }: BatchRequest) => records.length > 10;
     phone.link.intercept(UPLOAD_ROUTE, failBatchesThat(isLarge, replyWithPage(413)));
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toHaveLength(120);
   });
 
@@ -173,7 +173,7 @@ describe('a batch that fails', () => {
     const timeOut: Interceptor = () => new Promise(() => phone.clock.advanceTimers(20_000));
     const isLarge = ({ records }: BatchRequest) => records.length > 10;
     phone.link.intercept(UPLOAD_ROUTE, failBatchesThat(isLarge, timeOut));
-    for (let attempt = 0; attempt < 5; attempt += 1) await reconnect(phone);
+    for (let attempt = 0; attempt < 5; attempt += 1) await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toHaveLength(120);
   });
 
@@ -182,7 +182,7 @@ describe('a batch that fails', () => {
     await saveManyOffline(phone, 50);
     const hasRecord7 = ({ records }: BatchRequest) => listWeights(records).includes(7);
     phone.link.intercept(UPLOAD_ROUTE, failBatchesThat(hasRecord7, replyWithPage(413)));
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toHaveLength(49);
     expect(getSyncStatus(phone)).toMatchObject({ pendingCount: 1, failure: { step: 'upload' } });
   });
@@ -193,7 +193,7 @@ describe('a batch that fails', () => {
     const hasRecord7 = ({ records }: BatchRequest) => listWeights(records).includes(7);
     const fail = replyWithProblem(500, 'internal_error');
     phone.link.intercept(UPLOAD_ROUTE, failBatchesThat(hasRecord7, fail));
-    for (let attempt = 0; attempt < 8; attempt += 1) await reconnect(phone);
+    for (let attempt = 0; attempt < 8; attempt += 1) await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toHaveLength(19);
   });
 
@@ -203,7 +203,7 @@ describe('a batch that fails', () => {
     const sql = `UPDATE records SET body = replace(body, '"weight":7', '"weight":-7') WHERE id = ?`;
     await phone.sql.runTransaction([{ sql, params: [id] }]);
     await phone.restartApp();
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(await listServerRecords(admin)).toHaveLength(49);
     expect(await phone.client.records.findRecord(id)).toMatchObject({
       status: 'rejected',

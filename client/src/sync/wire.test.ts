@@ -3,7 +3,7 @@ import { startByteCountingRelay } from '@catch/dev/testing/byte-counting-relay';
 import {
   enrolOnPhone,
   listStatuses,
-  reconnect,
+  reconnectPhone,
   saveOffline,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
@@ -37,7 +37,7 @@ test('50 records take one upload and at most 10 kB of HTTP in all', async () => 
     const landing = generateWorkloadLanding(random, siteIds, speciesIds);
     await saveOffline(phone, 0, { ...landing, occurredAt });
   }
-  const byteCount = await relay.countBytes(() => reconnect(phone));
+  const byteCount = await relay.countBytes(() => reconnectPhone(phone));
   expect(byteCount).toBeLessThanOrEqual(10_000);
   expect(listRoutes()).toEqual(['GET /sync', UPLOAD_ROUTE]);
   expect(listStatuses(phone)).toEqual(Array(50).fill('sent'));

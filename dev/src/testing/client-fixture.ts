@@ -94,7 +94,7 @@ export async function saveManyOffline(phone: TestClient, recordCount: number) {
 }
 
 /** Ends airplane mode, and waits for the one sync that this starts. */
-export function reconnect(phone: TestClient): Promise<void> {
+export function reconnectPhone(phone: TestClient): Promise<void> {
   phone.link.setOnline(true);
   return phone.client.sync.syncNow();
 }
@@ -106,6 +106,6 @@ export async function sendLanding(
   overrides?: Partial<RecordInput>,
 ): Promise<RecordInput> {
   const input = await saveOffline(phone, weight, overrides);
-  await reconnect(phone);
+  await reconnectPhone(phone);
   return input;
 }

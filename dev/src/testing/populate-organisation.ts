@@ -1,4 +1,4 @@
-/** An organisation with one of everything, for tests that try every route. */
+/** An organisation with one resource of each kind, for tests that try every route. */
 import type { CreatedReadKey } from '@catch/domain/api/exports';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';

@@ -8,7 +8,7 @@ export interface LinkRequest extends HttpRequest {
   route: string;
 }
 
-/** Decides the fate of a request. `forward` delivers it to the server, and may be called late or twice. */
+/** Handles a request. `forward` delivers it to the server, and may be called late or twice. */
 export type Interceptor = (
   request: LinkRequest,
   forward: () => Promise<Response>,
@@ -26,7 +26,7 @@ export const dropReply: Interceptor = async (_request, forward) => {
 
 export const neverReply: Interceptor = () => new Promise(() => {});
 
-/** Answers in the server's place, as an operator's out-of-credit page or a proxy does. */
+/** Answers instead of the server, as an operator's out-of-credit page or a proxy does. */
 export function replyWithPage(status: number): Interceptor {
   const headers = { 'content-type': 'text/html' };
   return async () => new Response('<html>Top up your airtime</html>', { status, headers });

@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS } from '@catch/domain/time';
 import type { ServerServices } from '../services';
 import { signToken, verifyToken } from './signed-tokens';
 
-/** Long, to spare 2G links a refresh. Revocation does not wait for it: requests check the session. */
+/** Long, to avoid refreshes over 2G. Revocation is still immediate: requests check the session. */
 const ACCESS_TOKEN_LIFETIME_MS = 7 * DAY_MS;
 
 export interface AccessClaims {

@@ -141,7 +141,7 @@ describe('a password reset', () => {
     expect((await refreshTokens(admin.tokens)).status).toBe(401);
   });
 
-  test("voids the account's other reset codes", async () => {
+  test("revokes the account's other reset codes", async () => {
     const email = createEmailAddress();
     await registerAccount(email);
     const firstCode = await requestResetCode(email);

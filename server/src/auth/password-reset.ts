@@ -9,7 +9,7 @@ import type { ServerServices } from '../services';
 import { findAccountByEmail } from './accounts';
 import { buildJoinLink, generateCode } from './codes';
 
-/** Longer than the window of `resetsByEmail`, so a stranger's requests leave the owner a valid code. */
+/** Longer than the window of `resetsByEmail`, so an attacker's requests leave the owner a valid code. */
 const RESET_LIFETIME_HOURS = 2;
 
 export function registerPasswordResetRoute(api: Api, services: ServerServices): void {

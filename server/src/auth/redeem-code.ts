@@ -87,7 +87,7 @@ function hashRequiredPassword(password: string | undefined): Promise<string> {
   return hashPassword(password);
 }
 
-/** Also ends the account's sessions and voids its other reset codes. */
+/** Also ends the account's sessions and revokes its other reset codes. */
 async function replacePassword(
   transaction: Queries,
   accountId: string,

@@ -75,7 +75,7 @@ test('password guesses stop at the limit, with the time to wait', async () => {
   expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
 });
 
-test("a stranger's guesses do not lock the owner out", async () => {
+test("an attacker's guesses do not lock the owner out", async () => {
   const { email } = admin.member;
   await countStatuses(20, () => postFrom('192.0.2.5', '/auth/login', { email, password: 'wrong' }));
   const { status } = await postFrom('192.0.2.6', '/auth/login', { email, password: TEST_PASSWORD });

@@ -6,12 +6,12 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerSettings } from '../services';
 import { ProblemError, type ProblemCode } from './problems';
 
-/** Limits by address are wide and short, because a whole village can share one address. */
+/** Limits by address have high counts and short windows, because many users can share one IP address. */
 export const RATE_LIMITS = {
   registrationsByAddress: { maxCount: 30, windowSeconds: 60 },
   signInsByAddress: { maxCount: 120, windowSeconds: 60 },
   wrongCodesByAddress: { maxCount: 100, windowSeconds: 60 },
-  // Never by email alone, which would let a stranger lock the owner out.
+  // Never by email alone, which would let an attacker lock the owner out.
   wrongPasswordsByAddressAndEmail: { maxCount: 10, windowSeconds: 300 },
   resetsByAddress: { maxCount: 20, windowSeconds: 60 },
   resetsByEmail: { maxCount: 5, windowSeconds: 3600 },

@@ -52,7 +52,7 @@ export async function createMonitorName(queries: Queries, orgId: string): Promis
   return `Monitor ${memberCount}`;
 }
 
-/** Voids the member's unused card. Their signed-in devices stay signed in. */
+/** Revokes the member's unused card. Their signed-in devices stay signed in. */
 export function issueNewCard(services: ServerServices, key: MemberKey): Promise<MemberWithCard> {
   return runWithOrganisationLock(services.database.queries, key.orgId, async (transaction) =>
     replaceCard(services, transaction, await readMember(transaction, key)),

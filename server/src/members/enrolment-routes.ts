@@ -1,4 +1,4 @@
-/** The ways into an organisation: mailed invitations and cards. */
+/** The routes that enrol members: mailed invitations and cards. */
 import { IdParams } from '@catch/domain/api/common';
 import {
   AddedMember,
@@ -89,7 +89,7 @@ export function registerEnrolmentRoutes(api: Api, services: ServerServices): voi
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Issues a new card and voids the unused one',
+        summary: 'Issues a new card and revokes the unused one',
         params: IdParams,
         response: { 201: MemberWithCard },
       },

@@ -28,7 +28,7 @@ export async function storeTaxa(queries: Queries, taxa: Taxon[]): Promise<void> 
     .execute();
 }
 
-/** A bundled taxon wins over a loaded one, because phones record it under its bundled id. */
+/** A bundled taxon takes precedence over a loaded one, because phones record it under its bundled id. */
 export function extendBundledTaxonomy(loadedTaxa: Taxon[]): Taxonomy {
   const bundledTaxa = getBundledTaxa();
   const bundledIds = new Set(bundledTaxa.map((taxon) => taxon.AphiaID));

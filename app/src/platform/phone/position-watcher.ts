@@ -56,7 +56,7 @@ export function createPositionWatcher(
 
 /**
  * Android stamps a GPS fix with satellite time, which looks stale beside a wrong device clock.
- * Timestamps that keep pace with the device clock are live, so those are replaced by its time.
+ * Timestamps that advance with the device clock are live, so those are replaced by its time.
  */
 function createPositionConverter(clock: Clock): (position: GeolocationResponse) => LocationFix {
   let previous: { timestamp: number; offsetMs: number } | undefined;

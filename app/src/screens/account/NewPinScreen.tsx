@@ -47,7 +47,7 @@ export function NewPinScreen({ kind, onPinSet }: NewPinScreenProps) {
   );
 }
 
-/** Stands before Home for a member without a PIN on a shared device. */
+/** Shown instead of Home for a member without a PIN on a shared device. */
 export function RequiredPinScreen() {
   return <NewPinScreen kind="root" />;
 }

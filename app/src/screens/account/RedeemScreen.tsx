@@ -26,7 +26,7 @@ export function RedeemScreen() {
   const { params } = useRoute<RouteProp<{ Redeem: RedeemParams }>>();
   const activeProfile = useView('activeProfile');
   useLinkedLanguage(params?.lang);
-  // The code may add a second member, so the one in front protects their records first.
+  // The code may add a second member, so the active one sets a PIN first.
   if (activeProfile && !activeProfile.hasPin) return <NewPinScreen />;
   return <RedeemForm key={params?.code} link={params ?? {}} />;
 }

@@ -18,7 +18,7 @@ export function WelcomeScreen() {
   if (useView('profiles').length > 0) return <ProfilesScreen />;
   return (
     <Screen kind="root" title={t('account.appName')} headerAccessory={<Logo size={sizes.key} />}>
-      <WaysToSignIn />
+      <SignInOptions />
     </Screen>
   );
 }
@@ -27,12 +27,12 @@ export function AnotherAccountScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('account.anotherAccount')}>
-      <WaysToSignIn />
+      <SignInOptions />
     </Screen>
   );
 }
 
-function WaysToSignIn() {
+function SignInOptions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasServer = useView('device').serverUrl !== '';

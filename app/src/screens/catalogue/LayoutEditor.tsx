@@ -11,7 +11,7 @@ import { Heading, Text } from '../../ui/Text';
 interface LayoutEditorProps {
   layout: ListLayout;
   roles: readonly ColumnRole[];
-  /** A correction is on its way, so `layout` is out of date. */
+  /** A request with a correction is pending, so `layout` is stale. */
   isReading: boolean;
   onCorrect: (query: ListImportQuery) => void;
 }

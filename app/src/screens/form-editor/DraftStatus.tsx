@@ -17,7 +17,7 @@ import { countChanges } from './draft/diff';
 import { createFormDraft } from './draft/form-draft';
 import { useEditor } from './editor-context';
 
-/** Says how the draft stands against the published form. */
+/** Shows how the draft differs from the published form. */
 export function DraftStatus() {
   const { t } = useTranslation();
   const { draft, diff } = useEditor();

@@ -13,7 +13,7 @@ import { Column, Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 
-/** Says where a record stands, and what the server or an admin did with it. */
+/** Shows a record's status, and what the server or an admin did with it. */
 export function RecordStatus({ record }: { record: LocalRecord }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();

@@ -19,23 +19,27 @@ interface RecordFilterBarProps {
   onChange: (changes: FilterParams) => void;
 }
 
-/** On a narrow screen the filters fold away behind one button. */
+/** On a narrow screen the filters collapse into one button. */
 export function RecordFilterBar({ params, onChange }: RecordFilterBarProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const number = countFilters(params);
+  const filterCount = countFilters(params);
   return (
     <Column gap="sm">
       {!isWide && (
         <Button
-          label={number > 0 ? t('review.filters.active', { number }) : t('review.filters.title')}
+          label={
+            filterCount > 0
+              ? t('review.filters.active', { number: filterCount })
+              : t('review.filters.title')
+          }
           icon={ListFilter}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
       {(isWide || isExpanded) && <FilterFields params={params} onChange={onChange} />}
-      {number > 0 && (
+      {filterCount > 0 && (
         <Row justify="flex-end">
           <Button
             label={t('review.filters.clear')}

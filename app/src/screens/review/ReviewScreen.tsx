@@ -38,7 +38,7 @@ export function ReviewScreen() {
       footer={
         hasSelection && (
           <BulkActions
-            number={selectedRecords.length}
+            selectedCount={selectedRecords.length}
             onDecide={(decision) => setPending({ decision, records: selectedRecords })}
           />
         )
@@ -113,10 +113,10 @@ function QueueHeader({
 }
 
 function BulkActions({
-  number,
+  selectedCount,
   onDecide,
 }: {
-  number: number;
+  selectedCount: number;
   onDecide: (decision: Decision) => void;
 }) {
   const { t } = useTranslation();
@@ -125,7 +125,7 @@ function BulkActions({
       {QUEUE_DECISIONS.map((decision) => (
         <Button
           key={decision}
-          label={t(`review.queue.bulk.${decision}`, { number })}
+          label={t(`review.queue.bulk.${decision}`, { number: selectedCount })}
           variant={decision === 'keep' ? 'primary' : 'danger'}
           onPress={() => onDecide(decision)}
           style={styles.bulkButton}

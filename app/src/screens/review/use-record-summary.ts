@@ -37,8 +37,10 @@ export function useRecordSummariser() {
           : t('records.answers.unknownSpecies', { id });
       });
     const shownNames = names.slice(0, MAX_SPECIES_NAMES).join(', ');
-    const number = names.length - MAX_SPECIES_NAMES;
-    return number > 0 ? t('review.list.moreSpecies', { names: shownNames, number }) : shownNames;
+    const hiddenCount = names.length - MAX_SPECIES_NAMES;
+    return hiddenCount > 0
+      ? t('review.list.moreSpecies', { names: shownNames, number: hiddenCount })
+      : shownNames;
   }
 
   return (record: CatchRecord) => {

@@ -19,7 +19,7 @@ interface ReportFilterFieldsProps {
   onChange: (change: ReportFilters) => void;
 }
 
-/** On a phone the fields start folded away, so that the report is on the first screen. */
+/** On a phone the fields start collapsed, so that the report is on the first screen. */
 export function ReportFilterFields({ filters, names, text, onChange }: ReportFilterFieldsProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
