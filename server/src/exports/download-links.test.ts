@@ -1,21 +1,16 @@
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { DownloadLink, ExportRequest } from '@catch/domain/api/exports';
 import { createApiSession } from '@catch/dev/testing/api-session';
-import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createExportFixture } from '@catch/dev/testing/export-fixture';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { LINK_LIFETIME_MS } from './download-links';
 
-let server: TestServer;
-let fixture: ExportFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2026-03-20T09:00:00Z');
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  fixture = await createExportFixture(server);
-});
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2026-03-20T09:00:00Z');
+const fixture = await createExportFixture(server);
+beforeEach(await createServerReset(server));
 
 async function createLink(request: ExportRequest = { name: 'landings.csv' }): Promise<URL> {
   const { path } = await fixture.admin.fetchBody<DownloadLink>('POST', '/downloads', request);

@@ -1,27 +1,18 @@
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { FeedPage } from '@catch/domain/api/exports';
-import {
-  createExportFixture,
-  drainFeed,
-  type ExportFixture,
-} from '@catch/dev/testing/export-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
+import { createExportFixture, drainFeed } from '@catch/dev/testing/export-fixture';
+import { startTestServer } from '@catch/dev/testing/test-server';
 import { execFileSync } from 'node:child_process';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { decodeCursor, encodeCursor } from './feed-cursor';
 
 const FUTURE_XID = '900000000000';
 
-let server: TestServer;
-let fixture: ExportFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2026-03-20T09:00:00Z');
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  fixture = await createExportFixture(server);
-});
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2026-03-20T09:00:00Z');
+const fixture = await createExportFixture(server);
+beforeEach(await createServerReset(server));
 
 const readPage = (query: string) => fixture.admin.sendRequest<FeedPage>('GET', `/feed?${query}`);
 const readChanges = (cursor?: string, limit?: number) => drainFeed(fixture.admin, cursor, limit);

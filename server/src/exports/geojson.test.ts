@@ -1,18 +1,13 @@
-import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createExportFixture } from '@catch/dev/testing/export-fixture';
+import { createServerReset } from '@catch/dev/testing/server-reset';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 
-let server: TestServer;
-let fixture: ExportFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2026-03-20T09:00:00Z');
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  fixture = await createExportFixture(server);
-});
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2026-03-20T09:00:00Z');
+const fixture = await createExportFixture(server);
+beforeEach(await createServerReset(server));
 
 function readCollection() {
   return fixture.admin.fetchBody<{ features: unknown[] }>('GET', '/exports/landings.geojson');

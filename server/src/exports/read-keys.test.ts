@@ -1,21 +1,16 @@
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { CreatedReadKey, ReadKey } from '@catch/domain/api/exports';
 import { createApiSession } from '@catch/dev/testing/api-session';
-import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createExportFixture } from '@catch/dev/testing/export-fixture';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { MAX_READ_KEYS } from './read-keys';
 
-let server: TestServer;
-let fixture: ExportFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2026-03-20T09:00:00Z');
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  fixture = await createExportFixture(server);
-});
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2026-03-20T09:00:00Z');
+const fixture = await createExportFixture(server);
+beforeEach(await createServerReset(server));
 
 const createKey = (name = 'Power BI') =>
   fixture.admin.fetchBody<CreatedReadKey>('POST', '/read-keys', { name });

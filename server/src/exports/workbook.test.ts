@@ -1,20 +1,15 @@
-import { createExportFixture, type ExportFixture } from '@catch/dev/testing/export-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
+import { createExportFixture } from '@catch/dev/testing/export-fixture';
+import { createServerReset } from '@catch/dev/testing/server-reset';
+import { startTestServer } from '@catch/dev/testing/test-server';
 import { strFromU8, unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 
-let server: TestServer;
-let fixture: ExportFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2026-03-20T09:00:00Z');
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  fixture = await createExportFixture(server);
-});
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2026-03-20T09:00:00Z');
+const fixture = await createExportFixture(server);
+beforeEach(await createServerReset(server));
 
 async function readSheet(name: string) {
   const response = await fixture.fetchExport('workbook.xlsx');

@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { registerOrganisation } from '@catch/dev/testing/api-session';
-import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { createRecordFixture } from '@catch/dev/testing/record-fixture';
+import { createServerReset } from '@catch/dev/testing/server-reset';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
-let server: TestServer;
-let fixture: RecordFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2027-03-20T09:00:00Z');
-});
-beforeEach(async () => {
-  fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
-});
-afterAll(() => server.stop());
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2027-03-20T09:00:00Z');
+const fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
+beforeEach(await createServerReset(server));
 
 describe('an edit after a lost reply', () => {
   it('replaces the record and keeps the earlier version in its history', async () => {

@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { Taxon } from '@catch/domain/api/species';
 import { MAX_BATCH_SIZE } from '@catch/domain/api/sync';
 import { MAX_INDIVIDUALS } from '@catch/domain/records/validate-record';
 import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-session';
-import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { createRecordFixture } from '@catch/dev/testing/record-fixture';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { lockAuthor, saveWithdrawals } from './record-store';
 import { appendRevision } from './revision-log';
 import { MAX_ANSWER_SETS } from './batch-limits';
 
-let server: TestServer;
-let fixture: RecordFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2027-03-20T09:00:00Z');
-});
-beforeEach(async () => {
-  fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
-});
-afterAll(() => server.stop());
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2027-03-20T09:00:00Z');
+const fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
+beforeEach(await createServerReset(server));
 
 describe('a valid upload', () => {
   it('is stored unaltered and answered with a bare receipt', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { Tokens } from '@catch/domain/api/auth';
 import type { HeldRecordsRequest } from '@catch/domain/api/sync';
 import {
@@ -6,23 +7,17 @@ import {
   openMemberSession,
   registerOrganisation,
 } from '@catch/dev/testing/api-session';
-import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
-import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { createRecordFixture } from '@catch/dev/testing/record-fixture';
+import { startTestServer } from '@catch/dev/testing/test-server';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { signAuthorProof } from '../../auth/author-proof';
 import { MAX_HELD_BYTES_PER_AUTHOR } from './hold-records';
 
-let server: TestServer;
-let fixture: RecordFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  server.clock.setTime('2027-03-20T09:00:00Z');
-});
-beforeEach(async () => {
-  fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
-});
-afterAll(() => server.stop());
+const server = await startTestServer();
+afterAll(server.stop);
+server.clock.setTime('2027-03-20T09:00:00Z');
+const fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
+beforeEach(await createServerReset(server));
 
 /** A record whose author, form, site and species are all missing from the server. */
 async function buildOrphan() {
