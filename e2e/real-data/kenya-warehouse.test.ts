@@ -8,7 +8,7 @@ import {
   registerOrganisation,
   type ApiSession,
 } from '@catch/dev/testing/api-session';
-import { drainFeed } from '@catch/dev/testing/export-fixture';
+import { drainFeed } from '@catch/dev/testing/stored-records';
 import type { Landing, Survey } from '@catch/dev/testing/survey';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
 import type { CreatedReadKey } from '@catch/domain/api/exports';

@@ -1,7 +1,7 @@
 /** The specification's acceptance checks, by number. */
 import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '@catch/dev/testing/api-session';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { FormConfig } from '@catch/domain/forms/form';
 import { HomePage } from '../pages/home-page';
 import { MembersPage } from '../pages/members-page';

@@ -1,5 +1,5 @@
 import { createField, GEAR_FIELD } from '@catch/dev/testing/entry-forms';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { NewRecordPage } from '../pages/new-record-page';
 import { expect, test } from '../support/fixtures';
 

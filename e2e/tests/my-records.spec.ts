@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberSession } from '@catch/dev/testing/api-session';
 import { createField, GEAR_FIELD } from '@catch/dev/testing/entry-forms';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
 import { RECORD_PAGE_SIZE } from '@catch/client/store/disk-reader';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { CatchRecord } from '@catch/domain/records/record';
 import { formatInstant, MINUTE_MS } from '@catch/domain/time';

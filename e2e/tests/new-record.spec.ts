@@ -5,7 +5,7 @@ import {
   GEAR_FIELD,
   TAP_GOAL_FIELDS,
 } from '@catch/dev/testing/entry-forms';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { SECOND_MS } from '@catch/domain/time';
 import type { Locator } from '@playwright/test';
 import { NewRecordPage } from '../pages/new-record-page';

@@ -1,5 +1,5 @@
 import { issueCard, type MemberSession } from '@catch/dev/testing/api-session';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { Member } from '@catch/domain/api/members';
 import type { Page } from '@playwright/test';
 import { HomePage } from '../pages/home-page';

@@ -1,5 +1,5 @@
 import { GEAR_FIELD } from '@catch/dev/testing/entry-forms';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { DAY_MS, HOUR_MS } from '@catch/domain/time';
 import { MyRecordsPage } from '../pages/my-records-page';
 import { NewRecordPage } from '../pages/new-record-page';

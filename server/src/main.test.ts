@@ -9,13 +9,9 @@ import {
 import { listWeights } from '@catch/dev/testing/client-fixture';
 import { createDeployment, WAIT_OPTIONS } from '@catch/dev/testing/deployment';
 import { buildServerBundle } from '@catch/dev/testing/server-process';
+import { listServerRecords, readTotals, sumWeights } from '@catch/dev/testing/stored-records';
 import { PHONE_COUNT, startUploadLoad } from '@catch/dev/testing/upload-load';
-import {
-  listServerRecords,
-  publishWeightForm,
-  readTotals,
-  sumWeights,
-} from '@catch/dev/testing/weight-form';
+import { publishWeightForm } from '@catch/dev/testing/weight-form';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 // A test starts up to three processes in turn.

@@ -11,8 +11,8 @@ import {
   sendLanding,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { dropRequest, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
 import type { Membership, MemberWithCard } from '@catch/domain/api/members';
 import { DAY_MS, SECOND_MS } from '@catch/domain/time';
 import { describe, expect, onTestFinished, test } from 'vitest';

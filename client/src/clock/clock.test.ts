@@ -6,9 +6,9 @@ import {
   sendLanding,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
 import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '@catch/domain/time';
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';

@@ -8,8 +8,9 @@ import {
   sendLanding,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { buildLanding, buildLines, listServerRecords } from '@catch/dev/testing/weight-form';
+import { buildLanding, buildLines } from '@catch/dev/testing/weight-form';
 import type { Taxon } from '@catch/domain/api/species';
 import { DAY_MS, formatInstant, HOUR_MS } from '@catch/domain/time';
 import { describe, expect, test } from 'vitest';

@@ -8,9 +8,10 @@ import {
   sendLanding,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { buildLanding, listServerRecords } from '@catch/dev/testing/weight-form';
+import { buildLanding } from '@catch/dev/testing/weight-form';
 import { setImmediate } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { openClient } from '../open-client';

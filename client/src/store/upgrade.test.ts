@@ -2,8 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { enrolMonitor } from '@catch/dev/testing/api-session';
 import { listWeights, createClientFixture } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { createTestDevice } from '@catch/dev/testing/test-client';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { resumeEntry } from '../entry/open-entry';

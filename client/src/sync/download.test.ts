@@ -14,12 +14,12 @@ import {
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { takeDatabaseSnapshot } from '@catch/dev/testing/database-snapshot';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { dropReply, replyWithPage, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import {
   buildLanding,
   buildLines,
   defineField,
-  listServerRecords,
   publishWeightForm,
 } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';

@@ -10,6 +10,7 @@ import {
   saveOffline,
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { TestClient } from '@catch/dev/testing/test-client';
 import {
   dropReply,
@@ -19,7 +20,7 @@ import {
   UPLOAD_ROUTE,
   type Interceptor,
 } from '@catch/dev/testing/test-link';
-import { buildLines, listServerRecords } from '@catch/dev/testing/weight-form';
+import { buildLines } from '@catch/dev/testing/weight-form';
 import type { BatchReply, BatchRequest } from '@catch/domain/api/sync';
 import { describe, expect, test } from 'vitest';
 import type { Fetch } from '../services';

@@ -1,8 +1,7 @@
 /** The record fixture, with ways to read the exports and the feed. */
-import type { FeedPage, FeedRecord } from '@catch/domain/api/exports';
 import type { FormConfig } from '@catch/domain/forms/form';
 import Papa from 'papaparse';
-import { registerOrganisation, type ApiSession, type MemberSession } from './api-session';
+import { registerOrganisation, type MemberSession } from './api-session';
 import { createRecordFixture } from './record-fixture';
 import type { TestServer } from './test-server';
 
@@ -54,15 +53,4 @@ export async function createExportFixture(server: TestServer, existingAdmin?: Me
   }
 
   return { ...fixture, fetchExport, readCsv, publishForm, copyRecord, exceedWorkbookLimit };
-}
-
-/** Reads pages from `cursor` until the feed has no more. */
-export async function drainFeed(reader: ApiSession, cursor = '', limit = 500) {
-  const records: FeedRecord[] = [];
-  for (;;) {
-    const page = await reader.fetchBody<FeedPage>('GET', `/feed?limit=${limit}&cursor=${cursor}`);
-    records.push(...page.records);
-    cursor = page.nextCursor;
-    if (!page.hasMore) return { records, ids: records.map(({ id }) => id), cursor };
-  }
 }

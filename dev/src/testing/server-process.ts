@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { TEST_SETTINGS } from './test-server';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../../server', import.meta.url));
-export const BUNDLE_ARGUMENTS = [join(SERVER_DIRECTORY, 'dist/main.js')];
+const BUNDLE_PATH = join(SERVER_DIRECTORY, 'dist/main.js');
 
 const DEFAULT_SETTINGS = {
   AUTH_SECRET: TEST_SETTINGS.authSecret,
@@ -23,9 +23,9 @@ export function buildServerBundle(): void {
   execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
 }
 
-/** The caller must call `killProcess`. By default `nodeArguments` run this checkout's build. */
-export function spawnServer(settings: ProcessSettings, nodeArguments = BUNDLE_ARGUMENTS) {
-  const child = spawn(process.execPath, nodeArguments, {
+/** The caller must call `killProcess`. */
+export function spawnServer(settings: ProcessSettings) {
+  const child = spawn(process.execPath, [BUNDLE_PATH], {
     env: { ...process.env, ...DEFAULT_SETTINGS, ...settings },
   });
   const errorOutput = text(child.stderr);

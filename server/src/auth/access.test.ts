@@ -16,8 +16,8 @@ import {
   listRoutes,
   type Route,
 } from '@catch/dev/testing/route-requests';
+import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { startTestServer } from '@catch/dev/testing/test-server';
-import { listServerRecords } from '@catch/dev/testing/weight-form';
 import type { Tokens } from '@catch/domain/api/auth';
 import type { Problem } from '@catch/domain/api/common';
 import fc from 'fast-check';

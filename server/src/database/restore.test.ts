@@ -13,17 +13,16 @@ import {
   redeemNewCard,
   sendLanding,
 } from '@catch/dev/testing/client-fixture';
-import { drainFeed } from '@catch/dev/testing/export-fixture';
+import {
+  drainFeed,
+  listServerRecords,
+  readTotals,
+  sumWeights,
+} from '@catch/dev/testing/stored-records';
 import { openTestClient, type TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, readRequestBody, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { startTestServer } from '@catch/dev/testing/test-server';
-import {
-  defineField,
-  listServerRecords,
-  publishWeightForm,
-  readTotals,
-  sumWeights,
-} from '@catch/dev/testing/weight-form';
+import { defineField, publishWeightForm } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
 import type { BatchRequest } from '@catch/domain/api/sync';

@@ -8,8 +8,8 @@ import {
 } from '@catch/dev/release-fixtures/server-database';
 import { createApiSession, TEST_PASSWORD } from '@catch/dev/testing/api-session';
 import { runPostgresTool } from '@catch/dev/testing/backup-tools';
+import { listServerRecords, readTotals, sumWeights } from '@catch/dev/testing/stored-records';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import { listServerRecords, readTotals, sumWeights } from '@catch/dev/testing/weight-form';
 import type { Tokens } from '@catch/domain/api/auth';
 import type { HeldGroup } from '@catch/domain/api/held-records';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';

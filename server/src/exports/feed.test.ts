@@ -1,6 +1,7 @@
 import { createServerReset } from '@catch/dev/testing/server-reset';
+import { drainFeed } from '@catch/dev/testing/stored-records';
 import type { FeedPage } from '@catch/domain/api/exports';
-import { createExportFixture, drainFeed } from '@catch/dev/testing/export-fixture';
+import { createExportFixture } from '@catch/dev/testing/export-fixture';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import { execFileSync } from 'node:child_process';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
