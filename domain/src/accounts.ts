@@ -1,5 +1,5 @@
 /** Rules for accounts and organisations, shared by the app's forms and the API's schemas. */
-import { MAX_NAME_LENGTH, normaliseText } from './text';
+import { collapseSpaces, MAX_NAME_LENGTH, normaliseText } from './text';
 
 export const COUNTRY_PRESETS = ['MG', 'TZ', 'MZ', 'ZA', 'KE'] as const;
 export type CountryPreset = (typeof COUNTRY_PRESETS)[number];
@@ -58,7 +58,7 @@ export function getDefaultDisplayName(email: string): string {
 export function parseNameList(text: string): string[] {
   return text
     .split('\n')
-    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .map(collapseSpaces)
     .filter((name) => name !== '');
 }
 

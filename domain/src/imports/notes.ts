@@ -1,4 +1,5 @@
 /** What an import reports. The app translates by `code`; `message` is for other clients. */
+import { truncateText } from '../text';
 
 const FILE_MESSAGES = {
   file_empty: 'The file is empty.',
@@ -134,10 +135,4 @@ export function createNote(
   );
   const prefix = row === undefined ? '' : `Row ${row}${sheet ? ` of ${sheet}` : ''}: `;
   return { code, params, message: prefix + sentence, sheet: sheet || undefined, row };
-}
-
-/** Ends over-long `text` with an ellipsis, without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }

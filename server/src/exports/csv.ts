@@ -39,7 +39,7 @@ function formatHeading({ name }: Column): string {
   return name.includes('/') ? `"${name}"` : name;
 }
 
-/** Prefixes an apostrophe. Testing the first character spares most text the slow pattern. */
+/** Prefixes an apostrophe. Testing the first character skips the slow pattern for most text. */
 function escapeFormula(textSql: string): string {
   return `CASE WHEN ascii(${textSql}) IN (${SUSPECT_CODE_POINTS.join()})
     THEN regexp_replace(${textSql}, '${FORMULA_PATTERN}', '''') ELSE ${textSql} END`;

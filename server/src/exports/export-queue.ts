@@ -5,7 +5,7 @@ import { ProblemError } from '../http/problems';
 export const MAX_RUNNING = 6;
 export const MAX_RUNNING_BY_ORGANISATION = 2;
 export const MAX_WAITING_BY_ORGANISATION = 20;
-/** After this wait, an organisation with no running export takes the place of the oldest one. */
+/** After this wait, an organisation with no running export evicts the oldest one. */
 export const EVICTION_DELAY_MS = 15 * SECOND_MS;
 /** Below Power BI's and Excel's request timeout of 100 s. */
 export const QUEUE_TIMEOUT_MS = 90 * SECOND_MS;

@@ -14,7 +14,7 @@ export interface ExportSource {
  * Runs `read` on a connection outside the pool that uploads use. Closing the connection, at the
  * end or on `signal`, also ends its transaction and any unfinished COPY.
  */
-export async function withExportSource(
+export async function runWithExportSource(
   database: Database,
   { orgId, utcOffsetMinutes }: OrganisationScope,
   { options, signal }: { options: ExportOptions; signal: AbortSignal },

@@ -9,7 +9,7 @@ import { ProblemError } from '../http/problems';
 import { assertDateOrder } from '../summary/date-range';
 import { generateCsv } from './csv';
 import { ExportQueue } from './export-queue';
-import { withExportSource, type ExportSource } from './export-source';
+import { runWithExportSource, type ExportSource } from './export-source';
 import { generateGeoJson } from './geojson';
 import { sendDownload, type Download } from './send-download';
 import { assertWorkbookFits, generateWorkbook } from './workbook';
@@ -49,7 +49,7 @@ function defineCsvFormat(level: FieldLevel): ExportFormat {
 export function createExporter(database: Database) {
   const queue = new ExportQueue();
 
-  /** Runs `read` once the queue admits it, and gives up when the client disconnects. */
+  /** Runs `read` once the queue admits it, and aborts when the client disconnects. */
   async function readSource(
     reply: FastifyReply,
     organisation: OrganisationScope,
@@ -60,7 +60,7 @@ export function createExporter(database: Database) {
     const { signal } = controller;
     const stopListening = abortOnDisconnect(reply.request.socket, controller);
     const run = () =>
-      withExportSource(database, organisation, { options, signal }, (source) =>
+      runWithExportSource(database, organisation, { options, signal }, (source) =>
         read(source, signal),
       );
     try {

@@ -19,7 +19,7 @@ export interface Download {
 
 interface TransferLimits {
   signal: AbortSignal;
-  /** The transfer is cut once no byte has moved for this long. */
+  /** The transfer is aborted once no byte has been sent for this long. */
   stallTimeoutMs: number;
 }
 

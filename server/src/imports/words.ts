@@ -15,7 +15,3 @@ export function createWordSet(words: string): ReadonlySet<string> {
 export function hasAnyWord(words: string[], wordSet: ReadonlySet<string>): boolean {
   return words.some((word) => wordSet.has(word));
 }
-
-export function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}

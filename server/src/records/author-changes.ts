@@ -45,7 +45,7 @@ function createRejectedReceipt(id: string, rejection: Rejection, row?: RecordRow
 
 function insertRecord(changes: ChangeSet, upload: WellFormedUpload): RecordRow {
   const { author, changedAt } = changes.context;
-  const duplicateOf = findTwinId(changes, upload.content);
+  const duplicateOf = findDuplicatedId(changes, upload.content);
   const flags = updateFlags(upload.flags, { possibleDuplicate: duplicateOf !== null });
   return changes.putRow({
     orgId: author.orgId,
@@ -66,7 +66,7 @@ function insertRecord(changes: ChangeSet, upload: WellFormedUpload): RecordRow {
 
 function amendRecord(changes: ChangeSet, row: RecordRow, upload: WellFormedUpload): RecordRow {
   const { content } = upload;
-  const duplicateOf = findTwinId(changes, content);
+  const duplicateOf = findDuplicatedId(changes, content);
   const flags = updateFlags([...row.flags, ...upload.flags], {
     amended: true,
     possibleDuplicate: duplicateOf !== null,
@@ -89,8 +89,8 @@ function logLateUpload(changes: ChangeSet, row: RecordRow, content: ContentColum
 }
 
 /** Of two matching records only the later upload is flagged, even if the earlier is then amended. */
-function findTwinId(changes: ChangeSet, content: ContentColumns): string | null {
-  const twin = changes.findRow(
+function findDuplicatedId(changes: ChangeSet, content: ContentColumns): string | null {
+  const original = changes.findRow(
     (row) =>
       row.contentHash === content.contentHash &&
       row.id !== content.id &&
@@ -98,7 +98,7 @@ function findTwinId(changes: ChangeSet, content: ContentColumns): string | null 
       !row.withdrawn &&
       isWithinDuplicateWindow(row.occurredAt, content.occurredAt),
   );
-  return twin?.id ?? null;
+  return original?.id ?? null;
 }
 
 /** Not idempotent: `saveWithdrawals` says which withdrawals to apply. */

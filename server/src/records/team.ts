@@ -1,5 +1,6 @@
 import type { TeamActivity } from '@catch/domain/api/team';
-import { addDays, DAY_MS } from '@catch/domain/time';
+import { listDatesOfMonth } from '@catch/domain/calendar';
+import { DAY_MS } from '@catch/domain/time';
 import { sql } from 'kysely';
 import type { CallerMember } from '../auth/identify-caller';
 import type { Queries } from '../database/connect';
@@ -42,11 +43,10 @@ export async function readTeamActivity(
 }
 
 function selectMonthCounts(queries: Queries, admin: CallerMember, month: string) {
-  const from = `${month}-01`;
-  const nextMonth = addDays(from, 31).slice(0, month.length);
+  const dates = listDatesOfMonth(month);
   return selectFilteredRecords(queries, admin, {
-    from,
-    to: addDays(`${nextMonth}-01`, -1),
+    from: dates[0],
+    to: dates.at(-1),
     excluded: false,
   })
     .select(({ fn }) => [

@@ -12,7 +12,7 @@ const MAX_DATES_PER_STATEMENT = 31;
 
 export type AggregationServices = Pick<ServerServices, 'database' | 'clock'>;
 
-/** One organisation's failure does not hold up the others. `signal` stops before the next one. */
+/** One organisation's failure does not stop the others. `signal` stops before the next one. */
 export async function runAggregation(
   { database: { queries }, clock }: AggregationServices,
   signal?: AbortSignal,

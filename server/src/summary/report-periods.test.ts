@@ -45,19 +45,19 @@ function pickFilters(random: Random, survey: Survey): ReportFilters {
 }
 
 function computeExpectedTotals(uploads: RecordUpload[], filters: ReportFilters) {
-  const matches = (value: unknown, filter: string | undefined) => !filter || value === filter;
+  const matchesFilter = (value: unknown, filter: string | undefined) => !filter || value === filter;
   const trips = uploads.filter(({ occurredAt, landingSiteId, values }) => {
     const date = getLocalDate(occurredAt, 0);
     const isInRange = date >= (filters.from ?? date) && date <= (filters.to ?? date);
     return (
       isInRange &&
-      matches(landingSiteId, filters.landingSiteId) &&
-      matches(values.gear, filters.gear)
+      matchesFilter(landingSiteId, filters.landingSiteId) &&
+      matchesFilter(values.gear, filters.gear)
     );
   });
   const lines = trips
     .flatMap((trip) => trip.lines)
-    .filter(({ values }) => matches(values.species, filters.speciesId));
+    .filter(({ values }) => matchesFilter(values.species, filters.speciesId));
   const weightKg = sumLineWeights(lines);
   return { tripCount: trips.length, weightKg, speciesKg: weightKg, individualCount: lines.length };
 }

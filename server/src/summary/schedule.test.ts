@@ -58,7 +58,7 @@ test('logs a failure and retries five minutes later', async ({ server, survey })
   expect(await survey.readAggregates()).toMatchObject({ asOf: '2024-03-10' });
 });
 
-test("one organisation's failure does not hold up the next", async ({ server, survey }) => {
+test("one organisation's failure does not stop the next", async ({ server, survey }) => {
   const nextSurvey = await createSurvey(await registerOrganisation(server.url));
   const { triggerAt } = createScheduler(server);
   await runWithFailure(server, survey.admin.organisation.id, () => triggerAt('2024-03-11T00:30Z'));

@@ -2,7 +2,7 @@
 import type { Rate, Report, ReportFigures, ReportNames } from '@catch/domain/api/reports';
 import { MIN_GROUP_SIZE } from '@catch/domain/disclosure';
 
-/** An exact ratio would give away its sums, and so the catch of the few trips outside them. */
+/** An exact ratio would disclose its sums, and so the catch of the few trips outside them. */
 const RATE_SIGNIFICANT_DIGITS = 3;
 
 /**

@@ -2,7 +2,7 @@ import { SITE_FIELD, type Condition } from '@catch/domain/forms/condition';
 import { listPublishedChoices } from '@catch/domain/forms/field-history';
 import type { FieldDef } from '@catch/domain/forms/form';
 import type { FormProblem } from '@catch/domain/forms/form-problem';
-import { truncateText } from '@catch/domain/imports/notes';
+import { truncateText } from '@catch/domain/text';
 import { useTranslation } from 'react-i18next';
 import { getLanguageName } from '../../editing/language-options';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';

@@ -2,11 +2,12 @@
 import type { ListImportQuery } from '@catch/domain/api/imports';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@catch/domain/imports/limits';
 import type { ColumnRole } from '@catch/domain/imports/roles';
+import { collapseSpaces } from '@catch/domain/text';
 import { getColumnIndex } from '../column-letters';
 import { ImportError } from '../import-error';
 import { hasValues, type Sheet } from '../sheet';
 import { findMaximum } from '../statistics';
-import { collapseSpaces, splitWords } from '../words';
+import { splitWords } from '../words';
 import { findHeaderRow, type NumberedRow } from './header-row';
 import type { Assignment, Column, ListKind } from './list-kind';
 

@@ -1,14 +1,9 @@
 /** Reads a list's table as entries, and reports what of the file was not read. */
 import type { ListImportQuery, ListLayout } from '@catch/domain/api/imports';
 import { MAX_HEADER_DEPTH } from '@catch/domain/imports/limits';
-import {
-  createNote,
-  truncateText,
-  type ImportNote,
-  type NoteLocation,
-} from '@catch/domain/imports/notes';
+import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
 import type { ColumnRole } from '@catch/domain/imports/roles';
-import { normaliseText } from '@catch/domain/text';
+import { normaliseText, truncateText } from '@catch/domain/text';
 import { getColumnLetters } from '../column-letters';
 import { hasValues, type Sheet } from '../sheet';
 import { findTable, hasSameHeading, isEmptyColumn, type Table } from './find-table';

@@ -1,7 +1,7 @@
 import type { Translations } from '@catch/domain/languages';
 import { getBundledTaxa } from '@catch/domain/taxonomy/bundled-taxa';
 import { normaliseScientificName } from '@catch/domain/taxonomy/scientific-name';
-import { collapseSpaces } from '../words';
+import { collapseSpaces } from '@catch/domain/text';
 
 const HIGHER_TAXON = /^[a-z]+(idae|inae|formes|oidea|oidei|poda)$/;
 const GENUS_ONLY = /^[a-z]{3,} spp?\.?$/i;

@@ -1,7 +1,6 @@
 /** Derives the labels, prompts and picture of a question or choice. */
-import { MAX_LABEL_LENGTH } from '@catch/domain/text';
+import { MAX_LABEL_LENGTH, truncateText } from '@catch/domain/text';
 import type { FieldDef } from '@catch/domain/forms/form';
-import { truncateText } from '@catch/domain/imports/notes';
 import type { Translations } from '@catch/domain/languages';
 import { PICTURE_NAMES } from '@catch/domain/pictures';
 import { PRESETS } from '@catch/domain/presets/presets';

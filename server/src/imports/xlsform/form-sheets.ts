@@ -1,17 +1,12 @@
 /** Reads an XLSForm's sheets as rows with canonical column names and texts by language tag. */
-import { MAX_LABEL_LENGTH } from '@catch/domain/text';
+import { collapseSpaces, MAX_LABEL_LENGTH, truncateText } from '@catch/domain/text';
 import { MAX_ROW_COUNT } from '@catch/domain/imports/limits';
-import {
-  createNote,
-  truncateText,
-  type ImportNote,
-  type NoteLocation,
-} from '@catch/domain/imports/notes';
+import { createNote, type ImportNote, type NoteLocation } from '@catch/domain/imports/notes';
 import type { Translations } from '@catch/domain/languages';
 import { ImportError } from '../import-error';
 import { findLanguageTag } from '../language-names';
 import { hasValues, type Sheet } from '../sheet';
-import { collapseSpaces, splitWords } from '../words';
+import { splitWords } from '../words';
 import { convertToPlainText } from './plain-text';
 
 export interface FormRow {

@@ -1,5 +1,5 @@
 /** Converts an XLSForm label or hint to the plain text that the app shows. */
-import { collapseSpaces } from '../words';
+import { collapseSpaces } from '@catch/domain/text';
 
 /** Adjacent references count as one, as in "${fish} #${number}". */
 const REFERENCE = String.raw`(?: ?#?\$\{[^{}]{1,200}\}){1,5}`;

@@ -1,8 +1,9 @@
 /** Turns the survey sheet's rows into questions, and reports the rows that are not questions. */
 import type { FieldType } from '@catch/domain/forms/form';
 import { createNote, type ImportNote, type NoteCode } from '@catch/domain/imports/notes';
+import { collapseSpaces } from '@catch/domain/text';
 import { ImportError } from '../import-error';
-import { collapseSpaces, createWordSet } from '../words';
+import { createWordSet } from '../words';
 import type { FormRow } from './form-sheets';
 
 export interface Group extends FormRow {

@@ -40,7 +40,7 @@ export function registerHeldRoutes(api: Api, services: RecordServices): void {
       assertBatchSize({ records: body.records });
       const author = await identifyAuthor(services, body.authorProof);
       const isAuthorKnown = await isKnownMember(queries, author);
-      // A proof never expires, so it must not outweigh a deactivation or a revoked device.
+      // A proof never expires, so it must not override a deactivation or a revoked device.
       if (isAuthorKnown && body.records.length > 0) await assertSignedIn(services, request, author);
       return holdRecords(queries, body, { author, isAuthorKnown, claimedRevision: query.revision });
     },
