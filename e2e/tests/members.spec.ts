@@ -5,6 +5,7 @@ import {
   findMailedCode,
   issueCard,
   TEST_PASSWORD,
+  type MemberSession,
 } from '@catch/dev/testing/api-session';
 import { uploadLanding } from '@catch/dev/testing/populate-organisation';
 import type { LandingSite } from '@catch/domain/api/sites';
@@ -163,16 +164,20 @@ test('the last admin can step down only after promoting another', async ({
   await expect(home.getTile('Members')).toBeHidden();
 });
 
-test('of 500 members few rows are drawn, and search ignores accents', async ({
-  admin,
-  openAdminPhone,
-}) => {
+async function addFiveHundredMonitors(admin: MemberSession) {
   for (const batch of ['A', 'B', 'C', 'D', 'E']) {
     const monitors = Array.from({ length: 100 }, (_, index) => ({
       displayName: `${batch} ${index}`,
     }));
     await admin.fetchBody('POST', '/members:batch', { monitors });
   }
+}
+
+test('of 500 members few rows are drawn, and search ignores accents', async ({
+  admin,
+  openAdminPhone,
+}) => {
+  await addFiveHundredMonitors(admin);
   await issueCard(admin, 'João');
   const members = await openMembers(await openAdminPhone());
   await expect(members.getText('502 members')).toBeVisible();
@@ -181,6 +186,28 @@ test('of 500 members few rows are drawn, and search ignores accents', async ({
   await members.fillField('Search by name or email', 'joao');
 
   await expect(members.rows).toContainText(['João']);
+});
+
+test('a long list keeps its position while one of its members is changed', async ({
+  admin,
+  openAdminPhone,
+}) => {
+  await addFiveHundredMonitors(admin);
+  const members = await openMembers(await openAdminPhone());
+  const row = members.rows.filter({ hasText: 'A 15' });
+  await members.rows.first().hover();
+  await expect(async () => {
+    await members.page.mouse.wheel(0, 300);
+    await expect(row).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+
+  await members.openMember('A 15');
+  await members.confirmAction('Deactivate');
+  await expect(members.details).toContainText('Deactivated');
+  await members.goBack();
+
+  await expect(members.rows.filter({ hasText: 'A 14' })).toBeInViewport();
+  expect(await members.rows.count()).toBeLessThan(50);
 });
 
 test('the Members screens are accessible and whole at 320 px and 200% text', async ({

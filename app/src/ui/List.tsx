@@ -1,5 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from './theme';
 
@@ -15,14 +16,37 @@ interface ListProps<Item> {
 }
 
 /** A virtualised list that fills a `Screen` whose `scrolls` is false. */
-export function List<Item>({
+export function List<Item>(props: ListProps<Item>) {
+  const isFocused = useIsFocused();
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  // Hidden rows measure 0, so LegendList would mount every item in trying to fill its height.
+  if (!isFocused) return null;
+  return (
+    <VisibleList {...props} initialIndex={firstVisibleIndex} onUnmount={setFirstVisibleIndex} />
+  );
+}
+
+interface VisibleListProps<Item> extends ListProps<Item> {
+  initialIndex: number;
+  onUnmount: (firstVisibleIndex: number) => void;
+}
+
+function VisibleList<Item>({
   items,
   getKey,
   renderItem,
   header,
   footer,
   onEndReached,
-}: ListProps<Item>) {
+  initialIndex,
+  onUnmount,
+}: VisibleListProps<Item>) {
+  // An index of 0 would scroll past the header.
+  const [initialScrollIndex] = useState(
+    initialIndex > 0 && initialIndex < items.length ? initialIndex : undefined,
+  );
+  const firstVisibleIndexRef = useRef(initialScrollIndex ?? 0);
+  useEffect(() => () => onUnmount(firstVisibleIndexRef.current), [onUnmount]);
   return (
     <LegendList
       data={items}
@@ -35,6 +59,10 @@ export function List<Item>({
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
+      initialScrollIndex={initialScrollIndex}
+      onFirstVisibleItemChanged={({ index }) => {
+        firstVisibleIndexRef.current = index;
+      }}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalRecord } from '@catch/client/model';
 import { useIsCompact } from '../../records/use-is-compact';
@@ -22,7 +21,7 @@ export function MyRecordsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useClient();
-  const { records, hasMore } = useRecordsWhileFocused();
+  const { records, hasMore } = useView('records');
   const isCompact = useIsCompact();
   const nextPage = useMutation({ mutationFn: () => client.records.loadMoreRecords() });
   const newRecordButton = (
@@ -67,16 +66,4 @@ export function MyRecordsScreen() {
       />
     </Screen>
   );
-}
-
-/**
- * Ignores changes while the screen is hidden. Hidden rows measure 0, so the list would mount every
- * record in trying to fill its height.
- */
-function useRecordsWhileFocused() {
-  const isFocused = useIsFocused();
-  const currentList = useView('records');
-  const [shownList, setShownList] = useState(currentList);
-  if (isFocused && shownList !== currentList) setShownList(currentList);
-  return shownList;
 }
