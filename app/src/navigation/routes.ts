@@ -18,7 +18,7 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
   CatalogueParams &
   DataOutParams &
   FormEditorParams &

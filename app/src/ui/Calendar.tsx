@@ -1,3 +1,4 @@
+import { addMonths, getMonth, listDatesOfMonth } from '@catch/domain/calendar';
 import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -25,11 +26,9 @@ interface CalendarProps {
 export function Calendar({ value, initialDate, onChange }: CalendarProps) {
   const { t } = useTranslation();
   const { formatDate, formatMonth } = useFormatters();
-  const [monthStart, setMonthStart] = useState(() => dayjs(value ?? initialDate).startOf('month'));
-  const dates = Array.from({ length: monthStart.daysInMonth() }, (_, index) =>
-    monthStart.add(index, 'day').format('YYYY-MM-DD'),
-  );
-  const leadingCellCount = (monthStart.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  const [month, setMonth] = useState(getMonth(value ?? initialDate));
+  const dates = listDatesOfMonth(month);
+  const leadingCellCount = (dayjs(`${month}-01`).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
 
   return (
     <Column gap="sm">
@@ -38,16 +37,16 @@ export function Calendar({ value, initialDate, onChange }: CalendarProps) {
           label={t('common.previousMonth')}
           icon={ChevronLeft}
           iconPosition="only"
-          onPress={() => setMonthStart(monthStart.subtract(1, 'month'))}
+          onPress={() => setMonth(addMonths(month, -1))}
         />
         <Text variant="strong" align="center">
-          {formatMonth(monthStart.format('YYYY-MM'))}
+          {formatMonth(month)}
         </Text>
         <Button
           label={t('common.nextMonth')}
           icon={ChevronRight}
           iconPosition="only"
-          onPress={() => setMonthStart(monthStart.add(1, 'month'))}
+          onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
       <Row wrap gap="none">

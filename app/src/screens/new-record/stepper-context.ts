@@ -3,7 +3,8 @@ import type { EntryForm } from '@catch/client/entry/entry-form';
 import type { ResolvedDraft } from '@catch/client/entry/questions';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species, Taxon } from '@catch/domain/api/species';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
+import { useRequiredContext } from '../../state/app-context';
 import type { GpsCapture } from './use-gps-capture';
 
 export type DraftUpdate = (draft: Draft) => Draft;
@@ -41,7 +42,5 @@ interface StepperContextValue extends StepperData {
 export const StepperContext = createContext<StepperContextValue | undefined>(undefined);
 
 export function useStepper(): StepperContextValue {
-  const value = use(StepperContext);
-  if (!value) throw new Error('StepperContext has no value above this component.');
-  return value;
+  return useRequiredContext(StepperContext, 'StepperContext');
 }

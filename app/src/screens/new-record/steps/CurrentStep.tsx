@@ -1,3 +1,4 @@
+import { isNumberType } from '@catch/domain/forms/form';
 import { findLine, findQuestion } from '@catch/client/entry/questions';
 import { useStepper } from '../stepper-context';
 import { CatchStep } from './CatchStep';
@@ -31,8 +32,11 @@ export function CurrentStep() {
     case 'field': {
       const question = findQuestion(resolved, step);
       if (!question) return <ReviewStep />;
-      const isNumber = question.field.type === 'integer' || question.field.type === 'decimal';
-      return isNumber ? <NumberStep question={question} /> : <QuestionStep question={question} />;
+      return isNumberType(question.field.type) ? (
+        <NumberStep question={question} />
+      ) : (
+        <QuestionStep question={question} />
+      );
     }
   }
 }
