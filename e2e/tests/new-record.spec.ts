@@ -21,6 +21,16 @@ async function tapTwice(control: Locator) {
   await control.dblclick();
 }
 
+/** As `tapTwice`, but the second tap waits until the first has closed the screen of `control`. */
+async function tapTwiceAcrossExit(control: Locator) {
+  const page = control.page();
+  await control.click();
+  await page.getByRole('tablist').waitFor();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(SECOND_MS);
+}
+
 test('a landing takes 35 taps, and the next boat 31', async ({ admin, openMonitorPhone }) => {
   await admin.fetchBody('POST', '/config', { fields: TAP_GOAL_FIELDS });
   const { page } = await openMonitorPhone();
@@ -103,6 +113,28 @@ test('a double tap counts once', async ({ admin, openMonitorPhone }) => {
   await newRecord.typeNumbers(1, 45);
   await tapTwice(newRecord.getButton('No, change it'));
   await expect(newRecord.numberInput).toHaveValue('45');
+});
+
+test('a double tap that closes New record presses nothing beneath it', async ({
+  openMonitorPhone,
+}) => {
+  const { page } = await openMonitorPhone();
+  const newRecord = new NewRecordPage(page);
+  await newRecord.enterLanding({ lines: [] });
+  await newRecord.getButton('Save').hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60 * SECOND_MS);
+
+  await tapTwiceAcrossExit(newRecord.getButton('Save'));
+  await expect(newRecord.getHeading('My records')).toBeVisible();
+
+  await page.clock.resume();
+  await newRecord.openFromHome();
+  await newRecord.getButton('Discard').hover();
+  await page.clock.pauseAt(Date.now() + 120 * SECOND_MS);
+
+  await tapTwiceAcrossExit(newRecord.getButton('Discard'));
+  await expect(newRecord.getButton('Lock or switch person')).toBeVisible();
 });
 
 test('a typed number is never misread', async ({ admin, openMonitorPhone }) => {

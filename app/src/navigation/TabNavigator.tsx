@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile, useView } from '../state/app-context';
 import type { TabParams } from './routes';
+import { StepperExitGuard } from './StepperExitGuard';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -19,16 +20,19 @@ export function TabNavigator() {
   if (isSharedDevice && !hasPin) return <RequiredPinScreen />;
 
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children, route }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="MyRecords" component={MyRecordsScreen} />
-      <Tabs.Screen name="SyncStatus" component={SyncStatusScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children, route }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="MyRecords" component={MyRecordsScreen} />
+        <Tabs.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+      <StepperExitGuard />
+    </>
   );
 }
 
