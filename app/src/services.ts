@@ -31,7 +31,7 @@ export interface FileService {
    * Makes the browser's own Print command print the view `viewId`, as it renders after
    * `setIsPrinting(true)`. Returns a function that undoes this.
    */
-  setPrintableView?: (viewId: string, setIsPrinting: (isPrinting: boolean) => void) => () => void;
+  setPrintableView?: (viewId: string, setIsPrinting?: (isPrinting: boolean) => void) => () => void;
   /** Offers `text` to other apps on a phone, or copies it in a browser. */
   shareText(text: string): Promise<'shared' | 'copied'>;
 }

@@ -57,6 +57,18 @@ test('only the cards are printed', async ({ openAdminPhone }) => {
   await expect(members.getButton('Print cards')).toBeHidden();
 });
 
+test("the browser's Print command prints the cards", async ({ openAdminPhone }) => {
+  const members = await openMembers(await openAdminPhone({ viewport: VIEWPORTS.laptop }));
+  await members.submitNames(['Amina']);
+  await members.cards.waitFor();
+
+  await members.page.pdf();
+  await members.page.emulateMedia({ media: 'print' });
+
+  await expect(members.cards).toBeInViewport();
+  await expect(members.getButton('Print cards')).toBeHidden();
+});
+
 test('names sent again after a lost reply are added once', async ({ openAdminPhone }) => {
   const members = await openMembers(await openAdminPhone({ viewport: VIEWPORTS.laptop }));
   await members.page.route('**/members:batch', (route) => route.fetch().then(() => route.abort()), {

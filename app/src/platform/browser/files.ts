@@ -49,9 +49,9 @@ export const BROWSER_FILES: FileService = {
 
   setPrintableView(viewId, setIsPrinting) {
     function preparePrint() {
-      flushSync(() => setIsPrinting(true));
+      flushSync(() => setIsPrinting?.(true));
       copyViewForPrint(viewId);
-      setIsPrinting(false);
+      setIsPrinting?.(false);
     }
     addEventListener('beforeprint', preparePrint);
     return () => removeEventListener('beforeprint', preparePrint);

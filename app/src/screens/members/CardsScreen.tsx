@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../state/app-context';
@@ -26,10 +27,15 @@ const LARGE_QR_CODE_SIZE = 256;
 export function CardsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { printView } = useServices().files;
+  const { printView, setPrintableView } = useServices().files;
   const cards = useIssuedCards();
   const title = t('members.cards.title');
   const notice = <Notice message={t('members.cards.shownOnce')} />;
+
+  useEffect(
+    () => (cards ? setPrintableView?.(SHEET_VIEW_ID) : undefined),
+    [cards, setPrintableView],
+  );
 
   if (!cards) {
     return (
