@@ -3,10 +3,17 @@ import { describe, expect, it } from 'vitest';
 import { parseCoordinate, parsePosition } from './coordinates';
 
 describe('parseCoordinate', () => {
-  it.each(['-4.425', '-4,425', '−4.425', 'S04.425', '4.425° s', '4°25.5’S', `4º 25' 30" Sul`, '-4 25 30', '-4.425E+00'])(
-    'reads the latitude %s',
-    (text) => expect(parseCoordinate(text, 'lat')).toBe(-4.425),
-  );
+  it.each([
+    '-4.425',
+    '-4,425',
+    '−4.425',
+    'S04.425',
+    '4.425° s',
+    '4°25.5’S',
+    `4º 25' 30" Sul`,
+    '-4 25 30',
+    '-4.425E+00',
+  ])('reads the latitude %s', (text) => expect(parseCoordinate(text, 'lat')).toBe(-4.425));
 
   it.each(['', '91', '4.425 E', '-4.4 N', '4°61′S', '4.25.30', '4.5 30', 'about 4', '9512345'])(
     'rejects the latitude "%s"',

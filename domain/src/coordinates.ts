@@ -31,7 +31,8 @@ export function parseCoordinate(
 ): number | undefined {
   if (text.length > MAX_TEXT_LENGTH) return undefined;
   const plainText = EXPONENT_NUMBER.test(text) ? String(Number(text.replace(',', '.'))) : text;
-  const match = COORDINATE.exec(plainText
+  const match = COORDINATE.exec(
+    plainText
       .trim()
       .toUpperCase()
       .replace(/[−–—‑]/g, '-'),
