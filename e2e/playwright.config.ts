@@ -8,7 +8,8 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(4, availableParallelism()),
+  // A worker often waits for frames and timers, so one more than the cores keeps them busy.
+  workers: Math.min(4, availableParallelism() + 1),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
