@@ -40,7 +40,7 @@ export const ListedRecord = Type.Object({
   ...CatchRecordSchema.properties,
   needsReview: Type.Boolean(),
   changeCount: ChangeCount,
-  twin: Type.Optional(
+  duplicatedRecord: Type.Optional(
     Type.Object(CatchRecordSchema.properties, {
       description: 'The record of which this one is a possible duplicate.',
     }),

@@ -156,7 +156,7 @@ describe('the duplicate flag', () => {
       lines: fixture.buildLines(2, 1),
     });
     expect(await fixture.listIds('flag=possibleDuplicate')).toEqual([second.id]);
-    expect((await fixture.readRecord(second.id)).twin?.id).toBe(first.id);
+    expect((await fixture.readRecord(second.id)).duplicatedRecord?.id).toBe(first.id);
   });
 
   it('applies within one batch', async () => {

@@ -28,8 +28,8 @@ export async function listRecords(
   const recentRows = filters.speciesId ? await readTwoNewestYears(selectPage, filters) : [];
   const rows = recentRows.length > limit ? recentRows : await selectPage(filters).execute();
   const { pageRows, nextCursor } = splitPage(rows, limit, (row) => Date.parse(row.occurredAt));
-  const twins = await loadTwins(queries, caller.orgId, pageRows);
-  return { records: pageRows.map((row) => toListedRecord(row, twins)), nextCursor };
+  const duplicatedRows = await loadDuplicatedRows(queries, caller.orgId, pageRows);
+  return { records: pageRows.map((row) => toListedRecord(row, duplicatedRows)), nextCursor };
 }
 
 function selectNewestRecords(
@@ -81,8 +81,8 @@ export async function readRecordDetail(
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw new ProblemError('not_found');
-  const twins = await loadTwins(queries, caller.orgId, [row]);
-  return { ...toListedRecord(row, twins), history: await readHistory(queries, row) };
+  const duplicatedRows = await loadDuplicatedRows(queries, caller.orgId, [row]);
+  return { ...toListedRecord(row, duplicatedRows), history: await readHistory(queries, row) };
 }
 
 function selectVisibleRecords(queries: Queries, { orgId, memberId, role }: CallerMember) {
@@ -112,8 +112,8 @@ export function selectFilteredRecords(
   return query;
 }
 
-/** A twin is within two minutes of its record, so it is usually among `rows` already. */
-async function loadTwins(queries: Queries, orgId: string, rows: ReplyRow[]) {
+/** Duplicates are within two minutes of each other, so both are usually among `rows` already. */
+async function loadDuplicatedRows(queries: Queries, orgId: string, rows: ReplyRow[]) {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const missingIds = rows.flatMap((row) => row.duplicateOf ?? []).filter((id) => !rowsById.has(id));
   const missingRows = missingIds.length > 0 ? await loadRows(queries, orgId, missingIds) : [];
@@ -121,12 +121,12 @@ async function loadTwins(queries: Queries, orgId: string, rows: ReplyRow[]) {
   return rowsById;
 }
 
-function toListedRecord(row: ReplyRow, twins: Map<string, ReplyRow>): ListedRecord {
-  const twin = row.duplicateOf === null ? undefined : twins.get(row.duplicateOf);
+function toListedRecord(row: ReplyRow, duplicatedRows: Map<string, ReplyRow>): ListedRecord {
+  const duplicatedRow = row.duplicateOf === null ? undefined : duplicatedRows.get(row.duplicateOf);
   return Object.assign(toCatchRecord(row), {
     needsReview: row.needsReview,
     changeCount: row.changeCount,
-    twin: twin && toCatchRecord(twin),
+    duplicatedRecord: duplicatedRow && toCatchRecord(duplicatedRow),
   });
 }
 

@@ -35,7 +35,7 @@ function RecordView({ record }: { record: RecordDetail }) {
   const { t } = useTranslation();
   const summariseRecord = useRecordSummariser();
   const { title, subtitle, member: authorName } = summariseRecord(record);
-  const { twin, reports = [] } = record;
+  const { duplicatedRecord, reports = [] } = record;
 
   return (
     <QueryState query={useFormConfig(record.configId)}>
@@ -57,9 +57,12 @@ function RecordView({ record }: { record: RecordDetail }) {
               <RecordAnswersView record={record} fields={fields} />
             </Column>
             <Column>
-              {twin && (
-                <Field label={t('review.queue.twin')}>
-                  <RecordDigest record={twin} summary={summariseRecord(twin)} />
+              {duplicatedRecord && (
+                <Field label={t('review.queue.duplicatedRecord')}>
+                  <RecordDigest
+                    record={duplicatedRecord}
+                    summary={summariseRecord(duplicatedRecord)}
+                  />
                 </Field>
               )}
               <RecordMap position={record} />

@@ -32,17 +32,17 @@ export function ReviewCard({
   onDecide,
 }: ReviewCardProps) {
   const { t } = useTranslation();
-  const { twin, reports = [] } = record;
+  const { duplicatedRecord, reports = [] } = record;
   const summary = summariseRecord(record);
   const digest = <RecordDigest record={record} summary={summary} />;
 
   return (
     <Card testID="review-card" style={styles.card}>
-      {twin ? (
+      {duplicatedRecord ? (
         <SideBySide>
           <Field label={t('review.queue.thisRecord')}>{digest}</Field>
-          <Field label={t('review.queue.twin')}>
-            <RecordDigest record={twin} summary={summariseRecord(twin)} />
+          <Field label={t('review.queue.duplicatedRecord')}>
+            <RecordDigest record={duplicatedRecord} summary={summariseRecord(duplicatedRecord)} />
           </Field>
         </SideBySide>
       ) : (
