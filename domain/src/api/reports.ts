@@ -101,6 +101,9 @@ export type ReportShare = Static<typeof ReportShare>;
 export const ReportShareRequest = Type.Object({
   name: Name,
   filters: Type.Object(ReportFilters.properties, { additionalProperties: false }),
+  allowOverlap: Type.Optional(
+    Type.Boolean({ description: "Without it, filters that overlap an active link's get a 409." }),
+  ),
 });
 export type ReportShareRequest = Static<typeof ReportShareRequest>;
 

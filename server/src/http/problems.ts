@@ -16,6 +16,7 @@ const PROBLEMS = {
   last_admin: [409, 'The last active admin cannot be demoted or deactivated.'],
   config_outdated: [409, 'basedOn is not the newest form version.'],
   revision_unknown: [409, 'The revision is unknown: the server was restored from a backup.'],
+  share_overlaps: [409, 'An active link can cover some of the same landings.'],
   conflict: [409, "The request conflicts with the resource's current state."],
   cursor_expired: [410, 'The cursor is not valid for this database. Start again without one.'],
   too_large: [413, 'The request exceeds a size limit.'],

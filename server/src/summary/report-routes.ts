@@ -13,7 +13,7 @@ import type { Api } from '../http/api';
 import type { ServerServices } from '../services';
 import { assertDateOrder } from './date-range';
 import { readReport } from './report';
-import { createShare, listShares, openSharedReport, revokeShare } from './shares';
+import { createShare, listShares, readSharedReport, revokeShare } from './shares';
 
 export function registerReportRoutes(api: Api, services: ServerServices): void {
   const { queries } = services.database;
@@ -48,7 +48,7 @@ export function registerReportRoutes(api: Api, services: ServerServices): void {
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Creates a link to a report with fixed filters',
+        summary: 'Creates a link to a report as it is now',
         body: ReportShareRequest,
         response: { 201: CreatedReportShare },
       },
@@ -87,6 +87,6 @@ export function registerReportRoutes(api: Api, services: ServerServices): void {
         response: { 200: Report },
       },
     },
-    (request) => openSharedReport(services, request.body.token),
+    (request) => readSharedReport(queries, request.body.token),
   );
 }

@@ -1,11 +1,17 @@
 import { createApiSession, registerOrganisation } from '@catch/dev/testing/api-session';
 import { buildLanding, repeatLanding, type Landing, type Survey } from '@catch/dev/testing/survey';
 import { test } from '@catch/dev/testing/survey-test';
-import type { CreatedReportShare, Report, ReportFilters } from '@catch/domain/api/reports';
+import type {
+  CreatedReportShare,
+  Report,
+  ReportFilters,
+  ReportShareRequest,
+} from '@catch/domain/api/reports';
 import { DAY_MS } from '@catch/domain/time';
 import { describe, expect } from 'vitest';
 
 const DATE = '2024-03-10';
+const OTHER_SITE_ID = '00000000-0000-4000-8000-000000000001';
 
 function buildLandings(count: number, overrides?: Partial<Landing>) {
   return repeatLanding(count, buildLanding(DATE, 2, overrides));
@@ -73,15 +79,56 @@ describe('a link', () => {
     expect(JSON.stringify(rows)).not.toContain(token.slice(-20));
   });
 
-  test('shows an upload only from the next day', async ({ server, survey }) => {
-    server.clock.setTime(Math.ceil(server.clock.now() / DAY_MS) * DAY_MS);
+  test('never shows a later upload, which two readings would reveal', async ({
+    server,
+    survey,
+  }) => {
     await survey.uploadLandings(buildLandings(10));
     const { openLink } = await createLink(survey);
-    await openLink();
+    const { body: firstReading } = await openLink();
+    await survey.uploadLandings(buildLandings(1));
+    server.clock.advanceTime(DAY_MS);
+    expect((await openLink()).body).toEqual(firstReading);
+  });
+
+  test('shows the figures of its creation, even if first opened later', async ({ survey }) => {
+    await survey.uploadLandings(buildLandings(10));
+    const { openLink } = await createLink(survey);
     await survey.uploadLandings(buildLandings(1));
     expect((await openLink()).body.total?.tripCount).toBe(10);
-    server.clock.advanceTime(DAY_MS);
-    expect((await openLink()).body.total?.tripCount).toBe(11);
+  });
+});
+
+describe('a second link', () => {
+  const FIRST_FILTERS = { from: '2024-03-01', to: '2024-03-31', gear: 'Trap' };
+
+  async function requestSecondLink(survey: Survey, request: Omit<ReportShareRequest, 'name'>) {
+    await createLink(survey, { ...FIRST_FILTERS, landingSiteId: survey.siteIds.Creek });
+    return survey.admin.sendRequest('POST', '/report-shares', { name: 'Ministry', ...request });
+  }
+
+  test.for([{}, FIRST_FILTERS, { from: '2024-03-31' }, { to: '2024-03-01' }, { speciesId: '1' }])(
+    'is refused when its filters %j can match the same landing',
+    async (filters, { survey }) => {
+      expect(await requestSecondLink(survey, { filters })).toMatchObject({
+        status: 409,
+        body: { code: 'share_overlaps' },
+      });
+    },
+  );
+
+  test.for([
+    { from: '2024-04-01' },
+    { to: '2024-02-29' },
+    { gear: 'Net' },
+    { landingSiteId: OTHER_SITE_ID },
+  ])('is created when its filters %j cannot', async (filters, { survey }) => {
+    expect(await requestSecondLink(survey, { filters })).toMatchObject({ status: 201 });
+  });
+
+  test('is created when the admin allows the overlap', async ({ survey }) => {
+    const response = await requestSecondLink(survey, { filters: {}, allowOverlap: true });
+    expect(response).toMatchObject({ status: 201 });
   });
 });
 
@@ -158,14 +205,76 @@ describe('a shared report', () => {
     expect(total).toMatchObject({ value: null, pricePerKg: null, kgPerFisherHour: null });
   });
 
-  test("withholds a rate's sums, which would give the catch of the one trip outside it", async ({
+  test('rounds a rate and withholds its sums', async ({ survey }) => {
+    const { total } = await shareLandings(survey, [buildLandings(10, { fishers: 3 })]);
+    expect(total?.kgPerFisherTrip).toEqual({ value: 0.667, tripCount: 10 });
+  });
+
+  test('hides a rate that would give the catch of the one landing outside it', async ({
+    survey,
+  }) => {
+    const { total, bySite } = await shareLandings(survey, [
+      buildLandings(20, { fishers: 1 }),
+      buildLandings(10, { site: 'Creek', fishers: 4 }),
+      buildLandings(1, { site: 'Creek', fishers: undefined }),
+    ]);
+    expect([total, ...bySite]).toMatchObject([
+      { tripCount: 31, kgPerFisherTrip: null },
+      { tripCount: 20, kgPerFisherTrip: { value: 2 } },
+      { tripCount: 11, kgPerFisherTrip: null },
+    ]);
+  });
+
+  test('shows a rate when the landing outside it has no weight to reveal', async ({ survey }) => {
+    const { total } = await shareLandings(survey, [
+      buildLandings(10, { fishers: 1 }),
+      buildLandings(1, { lines: [{ species: 'Octopus', count: 4 }] }),
+    ]);
+    expect(total?.kgPerFisherTrip).toEqual({ value: 2, tripCount: 10 });
+  });
+
+  test("hides a second site's rate, so that the first cannot be derived from the total's", async ({
+    survey,
+  }) => {
+    const { total, bySite } = await shareLandings(survey, [
+      buildLandings(30, { fishers: 1 }),
+      buildLandings(10, { fishers: undefined }),
+      buildLandings(20, { site: 'South beach', fishers: 2 }),
+      buildLandings(10, { site: 'Creek', fishers: 4 }),
+      buildLandings(1, { site: 'Creek', fishers: undefined }),
+    ]);
+    expect([total, ...bySite]).toMatchObject([
+      { tripCount: 71, kgPerFisherTrip: { tripCount: 60 } },
+      { tripCount: 40, kgPerFisherTrip: null },
+      { tripCount: 20, kgPerFisherTrip: { tripCount: 20 } },
+      { tripCount: 11, kgPerFisherTrip: null },
+    ]);
+  });
+
+  test('hides an hourly rate that differs from the rate per fisher by one landing', async ({
     survey,
   }) => {
     const { total } = await shareLandings(survey, [
-      buildLandings(10, { fishers: 3 }),
-      buildLandings(1, { fishers: undefined }),
+      buildLandings(10, { fishers: 1, hours: 4 }),
+      buildLandings(1, { fishers: 1 }),
+      buildLandings(10, { fishers: undefined }),
     ]);
-    expect(total?.kgPerFisherTrip).toEqual({ value: 0.667, tripCount: 10 });
+    expect(total).toMatchObject({ kgPerFisherTrip: { tripCount: 11 }, kgPerFisherHour: null });
+  });
+
+  test('hides a price that would give the weight of the one unpriced landing', async ({
+    survey,
+  }) => {
+    const { total, bySpecies } = await shareLandings(survey, [
+      buildLandings(10, { lines: [{ species: 'Tuna', weight: 9, price: 500 }] }),
+      buildLandings(10, { lines: [{ species: 'Octopus', weight: 2, price: 300 }] }),
+      buildLandings(1, { lines: [{ species: 'Octopus', weight: 7 }] }),
+    ]);
+    expect([total, ...bySpecies].map((row) => row?.pricePerKg)).toEqual([
+      null,
+      { value: 500, tripCount: 10 },
+      null,
+    ]);
   });
 
   test('hides a length class that one landing fills', async ({ survey }) => {

@@ -1,12 +1,16 @@
-/** Revocable links to a report with fixed filters. */
+/**
+ * Revocable links to a snapshot of a report. It is never updated, because the difference between
+ * two readings would be the landings uploaded or corrected in between.
+ */
 import { randomUUID } from 'node:crypto';
 import type {
   CreatedReportShare,
   Report,
+  ReportFilters,
   ReportShare,
   ReportShareRequest,
 } from '@catch/domain/api/reports';
-import { formatInstant, getLocalDate } from '@catch/domain/time';
+import { formatInstant } from '@catch/domain/time';
 import { generateSecret, hashSecret } from '../auth/secrets';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
@@ -29,21 +33,49 @@ export function listShares(queries: Queries, orgId: string): Promise<ReportShare
 }
 
 export async function createShare(
-  { database: { queries }, clock, settings }: ServerServices,
+  services: ServerServices,
   orgId: string,
-  { name, filters }: ReportShareRequest,
+  { name, filters, allowOverlap = false }: ReportShareRequest,
 ): Promise<CreatedReportShare> {
-  if ((await listShares(queries, orgId)).length >= MAX_SHARE_COUNT) {
+  const { database, clock, settings } = services;
+  const activeShares = await listShares(database.queries, orgId);
+  if (activeShares.length >= MAX_SHARE_COUNT) {
     const detail = `An organisation can have ${MAX_SHARE_COUNT} report links. Revoke one first.`;
     throw new ProblemError('conflict', detail);
   }
+  if (!allowOverlap && activeShares.some((share) => canMatchSameLanding(share.filters, filters))) {
+    const detail =
+      'Subtracting the two reports can reveal a small group. Set allowOverlap to accept that.';
+    throw new ProblemError('share_overlaps', detail);
+  }
+
+  const report = suppressSmallGroups(await readReport(services, orgId, filters));
   const token = orgId.replaceAll('-', '') + generateSecret();
   const share = { id: randomUUID(), name: name.trim(), createdAt: formatInstant(clock.now()) };
-  await queries
+  await database.queries
     .insertInto('reportShares')
-    .values({ ...share, orgId, tokenHash: hashSecret(token), filters: JSON.stringify(filters) })
+    .values({
+      ...share,
+      orgId,
+      tokenHash: hashSecret(token),
+      filters: JSON.stringify(filters),
+      report: JSON.stringify(report),
+    })
     .execute();
   return { ...share, filters, url: `${settings.publicUrl}/app/shared/${token}` };
+}
+
+/** Ignores `speciesId`, because a species' report includes the effort of every trip. */
+function canMatchSameLanding(first: ReportFilters, second: ReportFilters): boolean {
+  const endsBefore = ({ to }: ReportFilters, { from }: ReportFilters) => to && from && to < from;
+  const differsIn = (key: 'landingSiteId' | 'gear') =>
+    first[key] && second[key] && first[key].toLowerCase() !== second[key].toLowerCase();
+  return !(
+    endsBefore(first, second) ||
+    endsBefore(second, first) ||
+    differsIn('landingSiteId') ||
+    differsIn('gear')
+  );
 }
 
 export async function revokeShare(queries: Queries, orgId: string, id: string): Promise<void> {
@@ -54,28 +86,14 @@ export async function revokeShare(queries: Queries, orgId: string, id: string): 
     .executeTakeFirstOrThrow(() => new ProblemError('not_found'));
 }
 
-/**
- * Computes the report at most once a local day. A visitor therefore cannot load the database, or
- * subtract the totals before one upload from those after it.
- */
-export async function openSharedReport(services: ServerServices, token: string): Promise<Report> {
-  const { queries } = services.database;
-  const tokenOrgId = TOKEN_PATTERN.exec(token)?.[1];
-  if (!tokenOrgId) throw new ProblemError('not_found');
-  const { orgId, id, filters, report, utcOffsetMinutes } = await queries
+export async function readSharedReport(queries: Queries, token: string): Promise<Report> {
+  const orgId = TOKEN_PATTERN.exec(token)?.[1];
+  if (!orgId) throw new ProblemError('not_found');
+  const { report } = await queries
     .selectFrom('reportShares')
-    .innerJoin('organisations', 'organisations.id', 'orgId')
-    .select(['orgId', 'reportShares.id', 'filters', 'report', 'utcOffsetMinutes'])
-    .where('orgId', '=', tokenOrgId)
+    .select('report')
+    .where('orgId', '=', orgId)
     .where('tokenHash', '=', hashSecret(token))
     .executeTakeFirstOrThrow(() => new ProblemError('not_found'));
-  if (report?.computedOn === getLocalDate(services.clock.now(), utcOffsetMinutes)) return report;
-
-  const currentReport = suppressSmallGroups(await readReport(services, orgId, filters));
-  await queries
-    .updateTable('reportShares')
-    .set({ report: JSON.stringify(currentReport) })
-    .where((share) => share.and({ orgId, id }))
-    .execute();
-  return currentReport;
+  return report;
 }

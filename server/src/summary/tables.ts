@@ -17,8 +17,8 @@ export interface SummaryTables {
     name: string;
     tokenHash: Buffer;
     filters: JSONColumnType<ReportFilters>;
-    /** What the link last showed. */
-    report: JSONColumnType<Report | null, string | undefined>;
+    /** Without its small groups. */
+    report: JSONColumnType<Report>;
     createdAt: string;
   };
 }

@@ -86,9 +86,7 @@ function AdminReport({ report, text }: { report: Report; text: ReportText }) {
           />
         }
       />
-      {isSharing && (
-        <ShareDialog filters={report.filters} text={text} onClose={() => setIsSharing(false)} />
-      )}
+      {isSharing && <ShareDialog report={report} text={text} onClose={() => setIsSharing(false)} />}
     </>
   );
 }

@@ -1,4 +1,11 @@
-import type { CreatedReportShare, ReportFilters, ReportShare } from '@catch/domain/api/reports';
+import { hasProblemCode } from '@catch/client/errors';
+import type {
+  CreatedReportShare,
+  Report,
+  ReportFilters,
+  ReportShare,
+} from '@catch/domain/api/reports';
+import { countLandings, MIN_GROUP_SIZE } from '@catch/domain/disclosure';
 import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useMutation } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
@@ -20,19 +27,23 @@ import type { ReportText } from './use-report-text';
 const SHARES_PATH = '/report-shares';
 
 interface ShareDialogProps {
-  filters: ReportFilters;
+  report: Report;
   text: ReportText;
   onClose: () => void;
 }
 
-export function ShareDialog({ filters, text, onClose }: ShareDialogProps) {
+export function ShareDialog({ report: { filters, total }, text, onClose }: ShareDialogProps) {
   const { t } = useTranslation();
   const query = useServerQuery<ReportShare[]>(SHARES_PATH);
   return (
     <Dialog title={t('reports.share.title')} onClose={onClose}>
       <Text variant="label">{text.describeFilters(filters)}</Text>
       <Text variant="caption">{t('reports.share.explanation')}</Text>
-      <NewShare filters={filters} />
+      {total && countLandings(total) >= MIN_GROUP_SIZE ? (
+        <NewShare filters={filters} />
+      ) : (
+        <Notice tone="warning" message={t('reports.shared.tooFewMessage')} />
+      )}
       <QueryState query={query}>
         {(shares) => (
           <>
@@ -51,9 +62,10 @@ function NewShare({ filters }: { filters: ReportFilters }) {
   const { t } = useTranslation();
   const { api } = useClient();
   const [name, setName] = useState('');
-  const creation = useServerMutation(() =>
-    api.sendRequest<CreatedReportShare>('POST', SHARES_PATH, { name, filters }),
+  const creation = useServerMutation((allowOverlap: boolean) =>
+    api.sendRequest<CreatedReportShare>('POST', SHARES_PATH, { name, filters, allowOverlap }),
   );
+  const isOverlapping = hasProblemCode(creation.error, 'share_overlaps');
   if (creation.data) return <CreatedLink url={creation.data.url} />;
   return (
     <>
@@ -64,14 +76,18 @@ function NewShare({ filters }: { filters: ReportFilters }) {
         onChangeText={setName}
         maxLength={MAX_NAME_LENGTH}
       />
-      <ErrorNotice error={creation.error} />
+      {isOverlapping ? (
+        <Notice tone="warning" message={t('reports.share.overlap')} />
+      ) : (
+        <ErrorNotice error={creation.error} />
+      )}
       <Button
-        label={t('reports.share.create')}
+        label={isOverlapping ? t('reports.share.createAnyway') : t('reports.share.create')}
         variant="primary"
         icon={Link}
         disabled={name.trim() === ''}
         busy={creation.isPending}
-        onPress={() => creation.mutate()}
+        onPress={() => creation.mutate(isOverlapping)}
       />
     </>
   );

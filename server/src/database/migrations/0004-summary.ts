@@ -60,7 +60,7 @@ CREATE TABLE report_shares (
   name text NOT NULL,
   token_hash bytea NOT NULL,
   filters jsonb NOT NULL,
-  report jsonb,
+  report jsonb NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (org_id, id)
 );
