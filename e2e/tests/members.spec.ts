@@ -46,6 +46,17 @@ test("an admin adds monitors by name, and one joins in the language of their car
   await expect(home.getText(/Juma Bakari/)).toBeVisible();
 });
 
+test("a link's code is announced as filled in, until the user changes it", async ({
+  openPhone,
+}) => {
+  const redeem = await followJoinLink(await openPhone(), 'code=ABCD-EFGH-JKMN');
+  await expect(redeem.getText('Your code is filled in. Tap “Join”.')).toBeVisible();
+
+  await redeem.fillField('Code', 'ABCD');
+
+  await expect(redeem.getText('Type the code from your card or email.')).toBeVisible();
+});
+
 test('only the cards are printed', async ({ openAdminPhone }) => {
   const members = await openMembers(await openAdminPhone({ viewport: VIEWPORTS.laptop }));
   await members.submitNames(['Amina', 'Juma', 'Zuhura']);
@@ -105,6 +116,7 @@ test('an invitation whose mail failed is sent again and redeemed', async ({
     await openPhone(),
     `code=${findMailedCode(mailInbox.messages, email)}&kind=mail`,
   );
+  await expect(home.getText('Your code is filled in. Choose a password.')).toBeVisible();
   await home.fillField('New password', TEST_PASSWORD);
   await home.pressButton('Join');
   await expect(home.getTile('New record')).toBeVisible();

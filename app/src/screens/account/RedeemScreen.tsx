@@ -49,8 +49,15 @@ function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
   const [code, setCode] = useState(link.code ?? '');
   const [password, setPassword] = useState('');
   const [needsPassword, setNeedsPassword] = useState(link.kind === 'mail');
+  const hasCode = code.trim() !== '';
+  const isLinkedCode = hasCode && code === link.code;
   // A link's server receives only the link's own code, never one that the user types.
-  const linkedServerUrl = code === link.code ? link.server : undefined;
+  const linkedServerUrl = isLinkedCode ? link.server : undefined;
+
+  function getPrompt() {
+    if (!isLinkedCode) return t('account.codePrompt');
+    return needsPassword ? t('account.linkedCodePasswordPrompt') : t('account.linkedCodePrompt');
+  }
 
   async function redeemCode() {
     const earlierProfileId = views.activeProfile.getSnapshot()?.id;
@@ -70,7 +77,6 @@ function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
       navigation.dispatch(StackActions.popToTop());
   }
 
-  const hasCode = code.trim() !== '';
   const { submitForm, showsErrors, isPending, error } = useSubmission(
     hasCode && (!needsPassword || hasLengthWithin(password, PASSWORD_LENGTH)),
     redeemCode,
@@ -91,7 +97,7 @@ function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
     >
       <Row>
         <IconDisc icon={IdCard} />
-        <Text variant="strong">{t('account.codePrompt')}</Text>
+        <Text variant="strong">{getPrompt()}</Text>
       </Row>
       <TextField
         label={t('account.code')}
