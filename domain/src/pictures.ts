@@ -12,7 +12,7 @@ export const PICTURE_NAMES = {
     'cast-net', 'scoop-net', 'hoop-net', 'basket-trap', 'fence-trap', 'spear', 'speargun',
     'hook-stick', 'gleaning', 'diving',
   ],
-  boat: ['on-foot', 'dugout', 'outrigger', 'sailing-outrigger', 'dhow', 'rowboat', 'motorboat', 'deck-boat'],
+  boat: ['on-foot', 'dugout', 'planked-canoe', 'outrigger', 'sailing-outrigger', 'dhow', 'rowboat', 'motorboat', 'deck-boat'],
   habitat: ['reef', 'reef-flat', 'lagoon', 'seagrass', 'mangrove', 'estuary', 'open-sea', 'sandy-shore', 'rocky-shore', 'kelp'],
   species: [
     'rabbitfish', 'emperor', 'parrotfish', 'grouper', 'snapper', 'goatfish', 'tuna', 'kingfish',

@@ -24,7 +24,7 @@ const gears: ChoiceRow[] = [
 const boats: ChoiceRow[] = [
   ['on_foot', 'on-foot', { en: 'On foot', pt: 'A pé' }],
   ['dugout', 'dugout', { en: 'Dugout canoe', pt: 'Canoa de tronco' }],
-  ['planked_canoe', 'outrigger', { en: 'Planked canoe', pt: 'Canoa de tábuas' }],
+  ['planked_canoe', 'planked-canoe', { en: 'Planked canoe', pt: 'Canoa de tábuas' }],
   ['flat_boat', 'rowboat', { en: 'Flat boat', pt: 'Chata' }],
   ['dhow', 'dhow', { en: 'Sailing boat', pt: 'Lancha à vela' }],
   ['motorboat', 'motorboat', { en: 'Motorboat', pt: 'Barco a motor' }],

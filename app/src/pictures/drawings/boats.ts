@@ -30,6 +30,19 @@ export const BOAT_DRAWINGS = {
       outlinePath('straw', 'M19 42Q24 50 15 60Q10 49 19 42Z'),
     ],
   },
+  // Three painted planks between a raised stem and stern, and no float.
+  'planked-canoe': {
+    layers: [
+      drawWater(49),
+      outlinePath('green', 'M27 17Q33 13 38 17L40 35H27Z'),
+      outlinePath('straw', 'M4 25Q32 38 60 25L52 52Q32 57 12 52Z'),
+      outlinePath('blue', 'M6.7 34Q32 44 57.3 34L54.7 43Q32 51 9.3 43Z'),
+      strokeDetail('M42 31V38M33 39V47M43 46V54'),
+      outlinePath('brown', `M2 20H6L14 52H10ZM62 20H58L50 52H54Z${traceCircle(32, 8.5, 5.5)}`),
+      strokePath('sea', 2.6, 'M29 19L23 16M31 21L27 26H22M23.5 9L19 47'),
+      outlinePath('white', 'M19.5 43Q26 51 17.5 62Q11 50 19.5 43Z'),
+    ],
+  },
   // Ngalawa: a narrow hull, two booms and a float on each side.
   outrigger: {
     layers: [
