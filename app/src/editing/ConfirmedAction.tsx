@@ -8,7 +8,7 @@ interface ConfirmedActionProps {
   label: string;
   accessibilityLabel?: string;
   icon?: LucideIcon;
-  /** Of the dialog. The default is `label`. */
+  /** Of the dialog. The default is the button's accessible name. */
   title?: string;
   /** Says what will happen. */
   message: string;
@@ -20,9 +20,9 @@ interface ConfirmedActionProps {
 /** A button that asks before it changes something on the server. */
 export function ConfirmedAction({
   label,
-  accessibilityLabel,
+  accessibilityLabel = label,
   icon,
-  title = label,
+  title = accessibilityLabel,
   message,
   destructive,
   sendChange,

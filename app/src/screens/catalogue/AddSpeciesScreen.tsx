@@ -17,7 +17,7 @@ import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { TextField } from '../../ui/TextField';
-import { RetiredTag } from './CatalogueList';
+import { RetiredTag } from './CatalogueScreen';
 import { describeSpecies } from './describe-items';
 import { SpeciesDialog, type SpeciesDraft } from './SpeciesDialog';
 

@@ -1,11 +1,9 @@
 import { normaliseText } from '@catch/domain/text';
-import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useTextScale } from '../../ui/text-scale';
 import { TextField } from '../../ui/TextField';
@@ -81,9 +79,4 @@ function splitIntoRows<Item>(items: Item[], columnCount: number): (Item | undefi
   return Array.from({ length: Math.ceil(items.length / columnCount) }, (_row, rowIndex) =>
     Array.from({ length: columnCount }, (_cell, index) => items[rowIndex * columnCount + index]),
   );
-}
-
-export function RetiredTag() {
-  const { t } = useTranslation();
-  return <Tag icon={Archive} label={t('catalogue.retired')} />;
 }

@@ -1,18 +1,13 @@
 import { getSpeciesSearchNames } from '@catch/domain/taxonomy/species';
 import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Fish from 'lucide-react-native/icons/fish';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../pictures/Picture';
 import { useCatalogue, useProfile } from '../../state/app-context';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
-import { CatalogueList, RetiredTag } from './CatalogueList';
+import { CatalogueScreen } from './CatalogueScreen';
 import { describeSpecies } from './describe-items';
 import { SpeciesDialog, type SpeciesDraft } from './SpeciesDialog';
 
@@ -24,53 +19,26 @@ export function SpeciesListScreen() {
   const [draft, setDraft] = useState<SpeciesDraft>();
 
   return (
-    <Screen
+    <CatalogueScreen
       title={t('catalogue.species.title')}
-      width="wide"
-      scrolls={false}
-      footer={
+      addLabel={t('catalogue.species.add')}
+      emptyTitle={t('catalogue.species.empty')}
+      emptyIcon={Fish}
+      items={catalogue.species}
+      getSearchText={(species) => getSpeciesSearchNames(species).join(' ')}
+      describeItem={(species) => describeSpecies(species, i18n.language, languages)}
+      renderPicture={({ icon }) => <Picture name={icon} />}
+      onAdd={() => navigation.navigate('AddSpecies')}
+      onEdit={setDraft}
+      onImport={() => navigation.navigate('SpeciesImport')}
+      extraActions={
         <Button
-          variant="primary"
-          icon={Plus}
-          label={t('catalogue.species.add')}
-          onPress={() => navigation.navigate('AddSpecies')}
+          icon={ArrowUpDown}
+          label={t('catalogue.order.open')}
+          onPress={() => navigation.navigate('SpeciesOrder')}
         />
       }
     >
-      <CatalogueList
-        items={catalogue.species}
-        getSearchText={(species) => getSpeciesSearchNames(species).join(' ')}
-        actions={
-          <>
-            <Button
-              icon={FileUp}
-              label={t('catalogue.import.open')}
-              onPress={() => navigation.navigate('SpeciesImport')}
-            />
-            <Button
-              icon={ArrowUpDown}
-              label={t('catalogue.order.open')}
-              onPress={() => navigation.navigate('SpeciesOrder')}
-            />
-          </>
-        }
-        emptyState={
-          <EmptyState
-            icon={Fish}
-            title={t('catalogue.species.empty')}
-            message={t('catalogue.emptyHint')}
-          />
-        }
-        renderItem={(species) => (
-          <ListRow
-            {...describeSpecies(species, i18n.language, languages)}
-            leading={<Picture name={species.icon} />}
-            onPress={() => setDraft(species)}
-          >
-            {!species.active && <RetiredTag />}
-          </ListRow>
-        )}
-      />
       {draft && (
         <SpeciesDialog
           species={draft}
@@ -78,6 +46,6 @@ export function SpeciesListScreen() {
           onClose={() => setDraft(undefined)}
         />
       )}
-    </Screen>
+    </CatalogueScreen>
   );
 }

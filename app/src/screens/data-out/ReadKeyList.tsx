@@ -43,7 +43,6 @@ function ReadKeyCard({ readKey: { id, name, createdAt, lastUsedAt } }: { readKey
   const { t } = useTranslation();
   const { api } = useClient();
   const { formatDateTime } = useFormatters();
-  const revokeLabel = t('dataOut.keys.revokeNamed', { name });
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -61,8 +60,7 @@ function ReadKeyCard({ readKey: { id, name, createdAt, lastUsedAt } }: { readKey
         <ConfirmedAction
           destructive
           label={t('dataOut.keys.revoke')}
-          accessibilityLabel={revokeLabel}
-          title={revokeLabel}
+          accessibilityLabel={t('dataOut.keys.revokeNamed', { name })}
           message={t('dataOut.keys.revokeMessage')}
           sendChange={() => api.sendRequest('DELETE', `/read-keys/${id}`)}
         />

@@ -117,7 +117,6 @@ function ActiveShare({ share, text }: { share: ReportShare; text: ReportText }) 
   const { t } = useTranslation();
   const { api } = useClient();
   const { formatDateTime } = useFormatters();
-  const revokeLabel = t('reports.share.revokeNamed', { name: share.name });
   return (
     <Card>
       <Column gap="xs">
@@ -128,8 +127,7 @@ function ActiveShare({ share, text }: { share: ReportShare; text: ReportText }) 
       <ConfirmedAction
         destructive
         label={t('reports.share.revoke')}
-        accessibilityLabel={revokeLabel}
-        title={revokeLabel}
+        accessibilityLabel={t('reports.share.revokeNamed', { name: share.name })}
         message={t('reports.share.revokeMessage')}
         sendChange={() => api.sendRequest('DELETE', `${SHARES_PATH}/${share.id}`)}
       />
