@@ -14,23 +14,16 @@ import {
   createClientFixture,
 } from '@catch/dev/testing/client-fixture';
 import { takeDatabaseSnapshot } from '@catch/dev/testing/database-snapshot';
+import { createField } from '@catch/dev/testing/entry-forms';
 import { listServerRecords } from '@catch/dev/testing/stored-records';
 import { dropReply, replyWithPage, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import {
-  buildLanding,
-  buildLines,
-  defineField,
-  publishWeightForm,
-} from '@catch/dev/testing/weight-form';
+import { buildLanding, buildLines, publishWeightForm } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import { describe, expect, test } from 'vitest';
 
 const { setUpMonitor, openPhone, getAdmin, getServer } = createClientFixture();
 
-const CREW_FIELD = {
-  ...defineField({ key: 'crew', type: 'integer', level: 'trip' }),
-  required: true,
-};
+const CREW_FIELD = createField('crew', { type: 'integer' });
 
 const takeBackup = () => takeDatabaseSnapshot(getServer().database.pool);
 const acceptHeldRecords = (admin: ApiSession, memberId: string) =>

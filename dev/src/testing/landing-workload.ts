@@ -1,7 +1,7 @@
 /** The landing that sizes and speeds are measured with: GPS, nine trip answers and three lines. */
 import type { FieldDef } from '@catch/domain/forms/form';
 import type { Random } from '../random';
-import { defineField } from './weight-form';
+import { createChoices, createField } from './entry-forms';
 
 const CHOICES = {
   gear: ['handline', 'gillnet', 'basket_trap', 'speargun', 'ring_net', 'beach_seine'],
@@ -12,18 +12,17 @@ const CHOICES = {
 };
 
 export const WORKLOAD_FIELDS: FieldDef[] = [
-  ...Object.entries(CHOICES).map(([key, values]) => ({
-    ...defineField({ key, type: 'choice', level: 'trip' }),
-    choices: values.map((value) => ({ value, icon: 'fish', labels: { en: value } })),
-  })),
-  defineField({ key: 'fishers', type: 'integer', level: 'trip' }),
-  defineField({ key: 'hours', type: 'decimal', level: 'trip' }),
-  defineField({ key: 'fuel_litres', type: 'integer', level: 'trip' }),
-  defineField({ key: 'used_ice', type: 'photoless-boolean', level: 'trip' }),
-  { ...defineField({ key: 'species', type: 'species', level: 'line' }), required: true },
-  defineField({ key: 'count', type: 'integer', level: 'line' }),
-  defineField({ key: 'weight', type: 'decimal', level: 'line' }),
-  defineField({ key: 'price', type: 'decimal', level: 'line' }),
+  ...Object.entries(CHOICES).map(([key, values]) =>
+    createField(key, { choices: createChoices(...values), required: false }),
+  ),
+  createField('fishers', { required: false }),
+  createField('hours', { required: false }),
+  createField('fuel_litres', { type: 'integer', required: false }),
+  createField('used_ice', { type: 'photoless-boolean', required: false }),
+  createField('species'),
+  createField('count', { required: false }),
+  createField('weight', { required: false }),
+  createField('price', { required: false }),
 ];
 
 /** The position is as unrounded as a GPS gives it. An id that is listed more often is commoner. */

@@ -4,17 +4,14 @@ import type { RecordInput } from '@catch/client/model';
 import type { FieldDef, FormConfig } from '@catch/domain/forms/form';
 import { formatInstant } from '@catch/domain/time';
 import type { ApiSession } from './api-session';
-
-export function defineField(field: Pick<FieldDef, 'key' | 'type' | 'level'>): FieldDef {
-  return { required: false, icon: 'fish', labels: { en: field.key }, prompts: {}, ...field };
-}
+import { createField } from './entry-forms';
 
 /** Publishes a form that asks for each line's species and weight, and for `extraFields`. */
 export function publishWeightForm(admin: ApiSession, extraFields: FieldDef[] = []) {
   const fields = [
     ...extraFields,
-    { ...defineField({ key: 'species', type: 'species', level: 'line' }), required: true },
-    defineField({ key: 'weight', type: 'decimal', level: 'line' }),
+    createField('species'),
+    createField('weight', { required: false }),
   ];
   return admin.fetchBody<FormConfig>('POST', '/config', { fields });
 }

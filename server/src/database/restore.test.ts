@@ -13,6 +13,7 @@ import {
   redeemNewCard,
   sendLanding,
 } from '@catch/dev/testing/client-fixture';
+import { createField } from '@catch/dev/testing/entry-forms';
 import {
   drainFeed,
   listServerRecords,
@@ -22,7 +23,7 @@ import {
 import { openTestClient, type TestClient } from '@catch/dev/testing/test-client';
 import { dropReply, readRequestBody, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { startTestServer } from '@catch/dev/testing/test-server';
-import { defineField, publishWeightForm } from '@catch/dev/testing/weight-form';
+import { publishWeightForm } from '@catch/dev/testing/weight-form';
 import type { LandingSite } from '@catch/domain/api/sites';
 import type { Species } from '@catch/domain/api/species';
 import type { BatchRequest } from '@catch/domain/api/sync';
@@ -32,8 +33,8 @@ import { runAggregation } from '../summary/aggregation';
 
 type Installation = Awaited<ReturnType<typeof setUpInstallation>>;
 
-const CREW_COUNT_FIELD = defineField({ key: 'crew', type: 'integer', level: 'trip' });
-const CREW_NAMES_FIELD = defineField({ key: 'crew', type: 'text', level: 'trip' });
+const CREW_COUNT_FIELD = createField('crew', { type: 'integer', required: false });
+const CREW_NAMES_FIELD = createField('crew', { type: 'text', required: false });
 
 async function startServer(nowMs: number, prepareDatabase?: (url: string) => Promise<void>) {
   const server = await startTestServer({ prepareDatabase });
