@@ -72,6 +72,5 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
 function formatTimestamp(text: string): string {
   const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
   if (!date) return parseTimestamp(text).toISOString();
-  // Unlike a template, `join` gives a flat string, which JSON.stringify need not copy first.
-  return [date, 'T', time, '.', fraction.padEnd(3, '0'), 'Z'].join('');
+  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
 }

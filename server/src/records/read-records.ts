@@ -1,8 +1,6 @@
 import type {
-  ListedRecord,
   RecordDetail,
   RecordFilters,
-  RecordPage,
   RecordQuery,
   ReviewCounts,
 } from '@catch/domain/api/records';
@@ -10,26 +8,30 @@ import { MAX_QUEUE_COUNT } from '@catch/domain/records/record';
 import { formatInstant } from '@catch/domain/time';
 import { sql } from 'kysely';
 import type { CallerMember } from '../auth/identify-caller';
-import type { Queries } from '../database/connect';
+import type { Database, Queries } from '../database/connect';
+import { readJsonRows } from '../database/json-rows';
 import { ProblemError } from '../http/problems';
-import { parseCursor, splitPage } from './paging';
+import { parseCursor } from './paging';
+import { loadDuplicatedRecords, PAGE_COLUMNS, serialisePage } from './record-page';
 import { REPLY_COLUMNS, toCatchRecord, type ReplyRow } from './record-rows';
-import { loadRows } from './record-store';
 
 const DEFAULT_PAGE_SIZE = 100;
 
+type PageQuery = ReturnType<typeof selectNewestRecords>;
+
+/** Returns a `RecordPage` as JSON text. */
 export async function listRecords(
-  queries: Queries,
+  { queries, pool }: Database,
   caller: CallerMember,
   { limit = DEFAULT_PAGE_SIZE, cursor, ...filters }: RecordQuery,
-): Promise<RecordPage> {
+): Promise<string> {
   const selectPage = (pageFilters: RecordFilters) =>
     selectNewestRecords(queries, caller, pageFilters, cursor).limit(limit + 1);
-  const recentRows = filters.speciesId ? await readTwoNewestYears(selectPage, filters) : [];
-  const rows = recentRows.length > limit ? recentRows : await selectPage(filters).execute();
-  const { pageRows, nextCursor } = splitPage(rows, limit, (row) => Date.parse(row.occurredAt));
-  const duplicatedRows = await loadDuplicatedRows(queries, caller.orgId, pageRows);
-  return { records: pageRows.map((row) => toListedRecord(row, duplicatedRows)), nextCursor };
+  const readPage = (query: PageQuery) => readJsonRows(pool, query, ['id', 'duplicateOf']);
+  const recentQuery = filters.speciesId && (await selectTwoNewestYears(selectPage, filters));
+  const recentRows = recentQuery ? await readPage(recentQuery) : [];
+  const rows = recentRows.length > limit ? recentRows : await readPage(selectPage(filters));
+  return serialisePage(queries, caller.orgId, rows, limit);
 }
 
 function selectNewestRecords(
@@ -39,7 +41,7 @@ function selectNewestRecords(
   cursor?: string,
 ) {
   const query = selectFilteredRecords(queries, caller, filters)
-    .select(REPLY_COLUMNS)
+    .select(PAGE_COLUMNS)
     .orderBy('occurredAt', 'desc')
     .orderBy('id', 'desc');
   if (!cursor) return query;
@@ -51,24 +53,22 @@ function selectNewestRecords(
  * `records_by_species` has no order, so a search reads every match. It is divided by year, and two
  * years fill a page unless the species is so rare that all its matches are few.
  */
-async function readTwoNewestYears(
-  selectPage: (filters: RecordFilters) => ReturnType<typeof selectNewestRecords>,
+async function selectTwoNewestYears(
+  selectPage: (filters: RecordFilters) => PageQuery,
   filters: RecordFilters,
-): Promise<ReplyRow[]> {
+): Promise<PageQuery | undefined> {
   const year = sql<number>`date_part('year', local_date)::integer`;
   const newest = await selectPage({ to: filters.to })
     .clearSelect()
     .select(year.as('year'))
     .limit(1)
     .executeTakeFirst();
-  if (!newest) return [];
+  if (!newest) return undefined;
   const years = [newest.year - 1, newest.year];
   // The date bounds the other indexes that the planner combines with this one.
   const firstDate = `${years[0]}-01-01`;
   const from = filters.from && filters.from > firstDate ? filters.from : firstDate;
-  return selectPage({ ...filters, from })
-    .where(sql<boolean>`ARRAY[${year}] && ${years}`)
-    .execute();
+  return selectPage({ ...filters, from }).where(sql<boolean>`ARRAY[${year}] && ${years}`);
 }
 
 export async function readRecordDetail(
@@ -81,8 +81,14 @@ export async function readRecordDetail(
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) throw new ProblemError('not_found');
-  const duplicatedRows = await loadDuplicatedRows(queries, caller.orgId, [row]);
-  return { ...toListedRecord(row, duplicatedRows), history: await readHistory(queries, row) };
+  const [duplicatedRecord] = (await loadDuplicatedRecords(queries, caller.orgId, [row])).values();
+  return {
+    ...toCatchRecord(row),
+    needsReview: row.needsReview,
+    changeCount: row.changeCount,
+    duplicatedRecord,
+    history: await readHistory(queries, row),
+  };
 }
 
 function selectVisibleRecords(queries: Queries, { orgId, memberId, role }: CallerMember) {
@@ -110,24 +116,6 @@ export function selectFilteredRecords(
   if (excluded !== undefined) query = query.where('excluded', '=', excluded);
   if (needsReview !== undefined) query = query.where('needsReview', '=', needsReview);
   return query;
-}
-
-/** Duplicates are within two minutes of each other, so both are usually among `rows` already. */
-async function loadDuplicatedRows(queries: Queries, orgId: string, rows: ReplyRow[]) {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const missingIds = rows.flatMap((row) => row.duplicateOf ?? []).filter((id) => !rowsById.has(id));
-  const missingRows = missingIds.length > 0 ? await loadRows(queries, orgId, missingIds) : [];
-  for (const row of missingRows) rowsById.set(row.id, row);
-  return rowsById;
-}
-
-function toListedRecord(row: ReplyRow, duplicatedRows: Map<string, ReplyRow>): ListedRecord {
-  const duplicatedRow = row.duplicateOf === null ? undefined : duplicatedRows.get(row.duplicateOf);
-  return Object.assign(toCatchRecord(row), {
-    needsReview: row.needsReview,
-    changeCount: row.changeCount,
-    duplicatedRecord: duplicatedRow && toCatchRecord(duplicatedRow),
-  });
 }
 
 async function readHistory(queries: Queries, row: ReplyRow): Promise<RecordDetail['history']> {

@@ -1,6 +1,7 @@
 import { createServerReset } from '@catch/dev/testing/server-reset';
 import type { RecordPage } from '@catch/domain/api/records';
 import type { TeamActivity } from '@catch/domain/api/team';
+import type { RecordUpload } from '@catch/domain/records/record';
 import { enrolMonitor, registerOrganisation } from '@catch/dev/testing/api-session';
 import { createRecordFixture } from '@catch/dev/testing/record-fixture';
 import { startTestServer } from '@catch/dev/testing/test-server';
@@ -12,11 +13,44 @@ server.clock.setTime('2027-03-20T09:00:00Z');
 const fixture = await createRecordFixture(await registerOrganisation(server.url), server.clock);
 beforeEach(await createServerReset(server));
 
+async function findListedRecord(id: string) {
+  const { records } = await fixture.admin.fetchBody<RecordPage>('GET', '/records');
+  return records.find((record) => record.id === id);
+}
+
+async function readWithoutHistory(id: string) {
+  return { ...(await fixture.readRecord(id)), history: undefined };
+}
+
 describe('GET /records', () => {
   it('lists the newest first', async () => {
     const older = await fixture.storeRecord();
     const newer = await fixture.storeRecord();
     expect(await fixture.listIds()).toEqual([newer.id, older.id]);
+  });
+
+  it.each<[string, Partial<RecordUpload>]>([
+    ['no position', {}],
+    ['a position', { gpsStatus: 'ok', lat: -4.6, lon: 1e-7, gpsAccuracyM: 12.5 }],
+    ['a flag', { unusual: true }],
+    ['text that needs escaping', { values: { fishers: 2, note: '"},\\\n\u2028 ñ 🐟' } }],
+  ])('lists a record with %s as GET /records/:id returns it', async (_name, overrides) => {
+    const { id } = await fixture.storeRecord(overrides);
+    expect(await findListedRecord(id)).toEqual(await readWithoutHistory(id));
+  });
+
+  it('lists a reported record as GET /records/:id returns it', async () => {
+    const { id } = await fixture.storeRecord();
+    await fixture.sendBatch({ reports: [fixture.buildReport(id)] });
+    expect(await findListedRecord(id)).toEqual(await readWithoutHistory(id));
+  });
+
+  it('lists a possible duplicate as GET /records/:id returns it', async () => {
+    const original = await fixture.storeRecord();
+    const { id } = await fixture.storeRecord({ occurredAt: original.occurredAt });
+    const listedRecord = await findListedRecord(id);
+    expect(listedRecord?.duplicatedRecord?.id).toBe(original.id);
+    expect(listedRecord).toEqual(await readWithoutHistory(id));
   });
 
   it('pages through records of the same instant without a gap or a repeat', async () => {

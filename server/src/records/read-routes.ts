@@ -11,7 +11,7 @@ import { readTeamActivity } from './team';
 export function registerReadRoutes(api: Api, services: RecordServices): void {
   const { queries } = services;
 
-  api.get(
+  api.get<{ Querystring: RecordQuery; Reply: string }>(
     '/records',
     {
       ...LARGE_REPLY_OPTIONS,
@@ -23,7 +23,10 @@ export function registerReadRoutes(api: Api, services: RecordServices): void {
         response: { 200: RecordPage },
       },
     },
-    (request) => listRecords(queries, getCallerMember(request), request.query),
+    async (request, reply) => {
+      const page = await listRecords(services.database, getCallerMember(request), request.query);
+      return reply.type('application/json').send(page);
+    },
   );
 
   api.get(
