@@ -48,6 +48,17 @@ async function checkForUpdate(page: Page) {
   });
 }
 
+/** The browser activates a waiting worker only while the active one is idle and has no page. */
+async function closeAppUntilUpdated(page: Page) {
+  await page.goto(new URL('/health', page.url()).href);
+  const getWorkerStates = () =>
+    page.evaluate(async () => {
+      const registration = await navigator.serviceWorker.getRegistration('/app/');
+      return { waiting: registration?.waiting?.state, active: registration?.active?.state };
+    });
+  await expect.poll(getWorkerStates).toEqual({ waiting: undefined, active: 'activated' });
+}
+
 productionTest('the app opens and records with no network', async ({ openMonitorPhone }) => {
   const phone = await openMonitorPhone({ serviceWorkers: 'allow' });
   await waitForServiceWorker(phone.page);
@@ -100,12 +111,10 @@ updateTest(
 
     await publishRelease(testInfo.outputPath('app'));
     await expect.poll(() => checkForUpdate(phone.page)).toBe('installed');
-    await expect(async () => {
-      await phone.page.goto('about:blank');
-      await phone.openPath('');
-      expect(await phone.page.title()).toBe(NEW_TITLE);
-    }).toPass();
+    await closeAppUntilUpdated(phone.page);
+    await phone.openPath('');
 
+    await expect(phone.page).toHaveTitle(NEW_TITLE);
     await newRecord.resumeDraft();
     await expect(newRecord.prompt).toHaveText('Which gear did they use?');
   },
