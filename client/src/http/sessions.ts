@@ -45,7 +45,7 @@ export function createSessions(store: Store, secrets: SecretStore, transport: Tr
   }
 
   function setSessionState(profileId: string, sessionState: Profile['sessionState']) {
-    return store.commit((transaction) => {
+    return store.commitOrDefer((transaction) => {
       if (getProfile(store, profileId).sessionState === sessionState) return;
       updateProfile(store, transaction, profileId, { sessionState });
     });

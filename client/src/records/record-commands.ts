@@ -71,11 +71,8 @@ function deleteRecord({ store }: ClientContext, profileId: string, id: string): 
     assertStatus(store, { profileId, id }, record, isEditableStatus);
 
     transaction.deleteDocument('draft', { profileId, id });
-    if (record.wasAttempted) {
-      transaction.putRecord(profileId, { ...record, state: 'withdrawing', refusal: undefined });
-    } else {
-      transaction.deleteRecord(profileId, id);
-    }
+    const state = record.wasAttempted ? 'withdrawing' : 'withdrawn';
+    transaction.putRecord(profileId, { ...record, state, refusal: undefined });
   });
 }
 

@@ -30,15 +30,6 @@ export function createChangeWriter(changes: Change[]) {
     putRecord(profileId: string, record: StoredRecord) {
       changes.push(buildRecordUpsert(profileId, record));
     },
-    deleteRecord(profileId: string, id: string) {
-      changes.push({
-        statement: {
-          sql: 'DELETE FROM records WHERE profile_id = ? AND id = ?',
-          params: [profileId, id],
-        },
-        applyToMemory: (memory) => memory.deleteRow('record', { profileId, id }),
-      });
-    },
   };
 }
 
@@ -70,9 +61,9 @@ function buildRecordUpsert(profileId: string, record: StoredRecord): Change {
     },
     applyToMemory(memory) {
       memory.deleteRow('unreadable', getUnreadableKey('record', key));
-      const isOutsideLoadedPages = category === 'sent' && !memory.getRow('record', key);
-      if (category === 'withdrawn') memory.deleteRow('record', key);
-      else if (!isOutsideLoadedPages) memory.setRow('record', key, body);
+      // A loaded row stays loaded, because a deferred write leaves the disk's copy stale.
+      const isUnsent = category === 'outbox' || category === 'rejected';
+      if (isUnsent || memory.getRow('record', key)) memory.setRow('record', key, body);
     },
   };
 }

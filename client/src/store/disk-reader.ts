@@ -115,7 +115,10 @@ export function createDiskReader(sql: SqlExecutor, memory: MemoryTables) {
   async function scanRecords(profileId: string, afterId: string) {
     const condition = 'profile_id = ? AND id > ? ORDER BY id LIMIT ?';
     const rows = await queryRecordRows(condition, [profileId, afterId, SCAN_PAGE_SIZE]);
-    return { records: rows.flatMap((row) => parseRecordRow(row) ?? []), lastId: rows.at(-1)?.id };
+    const records = rows.flatMap(
+      (row) => memory.getRow('record', row) ?? parseRecordRow(row) ?? [],
+    );
+    return { records, lastId: rows.at(-1)?.id };
   }
 
   /** Counts records that occurred at or after `fromMs` and before `toMs`. */

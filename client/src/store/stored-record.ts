@@ -18,9 +18,9 @@ export interface StoredRecord extends Pick<
   'serverReceivedAt' | 'corrected' | 'excluded' | 'reports'
 > {
   upload: RecordUpload;
-  /** A withdrawn record stays on disk, so that a restored server can be told of it again. */
+  /** A deleted record stays on disk, so that a server which turns out to hold it can be told. */
   state: (typeof RECORD_STATES)[number];
-  /** Set on disk before the first upload starts: from then on the server may hold the record. */
+  /** Set before the first upload starts. A restart while the disk is full loses it. */
   wasAttempted: boolean;
   /** `ClockReading.steadyMs` at the first Save. Absent if another device saved the record. */
   capturedSteadyMs?: number;

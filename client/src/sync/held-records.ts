@@ -55,7 +55,7 @@ async function holdBatch(context: SyncContext, ids: string[]): Promise<void> {
     context,
     batch.map((record) => record.upload),
   );
-  await store.commit(async (transaction) => {
+  await store.commitOrDefer(async (transaction) => {
     if (revision) updateSyncState(store, transaction, profileId, { knownRevision: revision });
     const currentRecords = await transaction.findRecords(profileId, held);
     for (const { upload, state } of batch) {
@@ -69,9 +69,11 @@ async function holdBatch(context: SyncContext, ids: string[]): Promise<void> {
 
 /** Marks attempted, and returns, those of `ids` that have not been deleted meanwhile. */
 function claimRecords({ store, profileId }: SyncContext, ids: string[]): Promise<StoredRecord[]> {
-  return store.commit(async (transaction) => {
+  return store.commitOrDefer(async (transaction) => {
     const found = await transaction.findRecords(profileId, ids);
-    const records = [...found.values()].filter((record) => record.state !== 'withdrawing');
+    const records = [...found.values()].filter(
+      ({ state }) => state !== 'withdrawing' && state !== 'withdrawn',
+    );
     for (const record of records) {
       if (!record.wasAttempted) transaction.putRecord(profileId, { ...record, wasAttempted: true });
     }

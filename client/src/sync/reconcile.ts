@@ -8,7 +8,7 @@ import type { SyncContext } from './sync-context';
 
 /** Forgets every revision, so that a full pull follows the reconciliation. */
 export function startReconciliation({ store, profileId }: SyncContext): Promise<void> {
-  return store.commit((transaction) =>
+  return store.commitOrDefer((transaction) =>
     updateSyncState(store, transaction, profileId, {
       isReconciling: true,
       knownRevision: undefined,
@@ -21,7 +21,7 @@ export function startReconciliation({ store, profileId }: SyncContext): Promise<
 export async function reconcileRecords(context: SyncContext): Promise<void> {
   const { store, profileId } = context;
   await store.visitRecords(profileId, (records) => reconcilePage(context, records));
-  await store.commit((transaction) =>
+  await store.commitOrDefer((transaction) =>
     updateSyncState(store, transaction, profileId, { isReconciling: undefined }),
   );
 }
@@ -41,7 +41,7 @@ async function reconcilePage(context: SyncContext, records: StoredRecord[]): Pro
     isReply: isRecordCheckReply,
   });
   const ids = records.map((record) => record.upload.id);
-  await store.commit(async (transaction) => {
+  await store.commitOrDefer(async (transaction) => {
     for (const [id, record] of await transaction.findRecords(profileId, ids)) {
       const requeued = requeueRecord(record, missing.includes(id));
       if (requeued) transaction.putRecord(profileId, requeued);

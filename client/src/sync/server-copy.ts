@@ -59,10 +59,14 @@ function buildRefusal(record: StoredRecord, receipt: Receipt, reading: ClockRead
 
 /** A change that the server has not accepted is never overwritten. */
 export function mergeServerCopy(serverCopy: CatchRecord, local?: StoredRecord): StoredRecord {
+  // It was uploaded while the disk was full, so its deletion queued no withdrawal.
+  if (local?.state === 'withdrawn' && !local.wasAttempted) {
+    return { ...local, state: 'withdrawing', wasAttempted: true };
+  }
   if (!local || local.state === 'sent' || local.state === 'withdrawn') {
     return adoptServerCopy(serverCopy, local);
   }
-  const unsent = { ...local, reports: mergeReports(serverCopy, local) };
+  const unsent = { ...local, wasAttempted: true, reports: mergeReports(serverCopy, local) };
   if (local.state !== 'rejected') return unsent;
   if (!isNewer(local.upload, serverCopy)) return adoptServerCopy(serverCopy, local);
   const earlierVersionStands = !isWithdrawn(serverCopy);

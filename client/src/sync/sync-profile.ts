@@ -52,7 +52,12 @@ function listSteps(context: SyncContext): SyncStep[] {
   });
   const download = (run: (context: SyncContext, manifest: SyncManifest) => unknown): SyncStep => ({
     direction: 'download',
-    run: async () => run(context, await getManifest()),
+    async run() {
+      const manifest = await getManifest();
+      // A download that the disk cannot store would waste airtime.
+      await context.store.flushDeferredWrites();
+      return run(context, manifest);
+    },
   });
   return [
     upload(() => sendOutbox(context, getManifest)),
@@ -122,7 +127,7 @@ async function fetchManifest(context: SyncContext): Promise<SyncManifest> {
   const manifest = await clock.learnOffset(() =>
     sendRequest({ method: 'GET', path: '/sync', query, isReply: isSyncManifest }),
   );
-  await store.commit((transaction) => {
+  await store.commitOrDefer((transaction) => {
     if (getProfile(store, profileId).sessionState !== 'active') {
       updateProfile(store, transaction, profileId, { sessionState: 'active' });
     }
@@ -141,7 +146,7 @@ async function pullChangedRecords(context: SyncContext): Promise<void> {
   if (syncState.pulledRevision === syncState.knownRevision) return;
   const initialOutboxCount = countOutbox(context);
   await pullRecords(context);
-  // A report becomes sendable when the pull shows that its held record has been accepted.
+  // A pull can queue a withdrawal, or a report whose held record has been accepted.
   if (countOutbox(context) > initialOutboxCount) await uploadOutbox(context);
 }
 

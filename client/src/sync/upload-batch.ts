@@ -18,7 +18,7 @@ export function claimBatch(
   { store, profileId, batchSizer }: SyncContext,
   isCandidate: (record: StoredRecord) => boolean,
 ): Promise<StoredRecord[]> {
-  return store.commit((transaction) => {
+  return store.commitOrDefer((transaction) => {
     const outbox = store.listRows('record', { profileId, category: 'outbox' });
     const batch = batchSizer.selectBatch(outbox.filter(isCandidate));
     for (const record of batch) {
@@ -75,7 +75,7 @@ function storeReply(
   reply: BatchReply,
 ): Promise<void> {
   const reading = { ...clock.readClock(), nowMs: Date.parse(reply.serverTime) };
-  return store.commit((transaction) => {
+  return store.commitOrDefer((transaction) => {
     for (const submitted of batch) {
       const current = store.getRow('record', { profileId, id: submitted.upload.id });
       const settled = current && applyBatchReply({ submitted, current }, reply, reading);

@@ -41,7 +41,14 @@ export function SyncStatusScreen() {
     <Screen kind="tab" title={t('sync.title')} footer={footer}>
       <SessionNotice />
       {status.failure && sessionState === 'active' && (
-        <Notice tone="warning" message={t(`errors.client.${status.failure.code}`)} />
+        <Notice
+          tone="warning"
+          message={
+            status.failure.code === 'storage_write_failed'
+              ? t('sync.diskFull')
+              : t(`errors.client.${status.failure.code}`)
+          }
+        />
       )}
       {status.unreadableCount > 0 && (
         <Notice tone="danger" message={t('sync.unreadable', { count: status.unreadableCount })} />
