@@ -10,6 +10,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     aggregate: 'src/aggregate.ts',
+    'finish-restore': 'src/finish-restore.ts',
     'load-taxa': 'src/load-taxa.ts',
     'import-worker': 'src/imports/worker-main.ts',
   },

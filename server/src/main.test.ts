@@ -1,18 +1,23 @@
 /** Processes of the production build: started, stopped, killed and disconnected under load. */
 import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import {
   createApiSession,
+  enrolMonitor,
   registerOrganisation,
   type ApiSession,
 } from '@catch/dev/testing/api-session';
+import { dumpDatabase, restoreDatabase } from '@catch/dev/testing/backup-tools';
 import { listWeights } from '@catch/dev/testing/client-fixture';
 import { createDeployment, WAIT_OPTIONS } from '@catch/dev/testing/deployment';
-import { buildServerBundle } from '@catch/dev/testing/server-process';
+import { buildServerBundle, runServerCommand } from '@catch/dev/testing/server-process';
 import { listServerRecords, readTotals, sumWeights } from '@catch/dev/testing/stored-records';
 import { PHONE_COUNT, startUploadLoad } from '@catch/dev/testing/upload-load';
 import { publishWeightForm } from '@catch/dev/testing/weight-form';
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 // A test starts up to three processes in turn.
 vi.setConfig({ testTimeout: 180_000 });
@@ -70,6 +75,26 @@ test('SIGTERM lets an open request finish, and then the server exits', async () 
   const [response] = await once(registration, 'response');
   expect(response.statusCode).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+test("finish-restore repeats a deactivation from the lost server's log", async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'catch-backup-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const [dumpPath, logPath] = [join(directory, 'catch.dump'), join(directory, 'server.log')];
+  const lostDeployment = await createDeployment();
+  const lostServer = await lostDeployment.startServer();
+  const admin = await registerOrganisation(lostServer.url);
+  const { member, tokens } = await enrolMonitor(admin);
+  await dumpDatabase(lostDeployment.databaseUrl, dumpPath);
+  await admin.fetchBody('PATCH', `/members/${member.id}`, { status: 'deactivated' });
+  await writeFile(logPath, await lostServer.waitForLog(/^.*Access changed.*\n/s));
+
+  const { databaseUrl, startServer } = await createDeployment();
+  await restoreDatabase(databaseUrl, dumpPath);
+  runServerCommand('finish-restore', databaseUrl, [logPath]);
+
+  const monitor = createApiSession((await startServer()).url, tokens.accessToken);
+  await expect(monitor.fetchBody('GET', '/me')).rejects.toThrow('member_deactivated');
 });
 
 describe('SIGKILL', () => {

@@ -1,11 +1,11 @@
 /** PINs isolate the profiles of one device. The delay limits guessing; no hash of 4 digits could. */
+import { parseJson } from '@catch/domain/json';
 import { MINUTE_MS, SECOND_MS } from '@catch/domain/time';
 import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
 import type { UnlockResult } from '../client';
-import { parseJson } from '../json';
 import type { ClientServices } from '../services';
 
 const SALT_BYTE_COUNT = 16;

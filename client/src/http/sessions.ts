@@ -1,7 +1,7 @@
 /** Each profile's tokens, and requests made with them to that profile's own server. */
 import type { Tokens } from '@catch/domain/api/auth';
+import { parseJson } from '@catch/domain/json';
 import { ClientError, hasProblemCode } from '../errors';
-import { parseJson } from '../json';
 import type { Profile } from '../model';
 import { createSerialQueue } from '../serial-queue';
 import type { SecretStore } from '../services';

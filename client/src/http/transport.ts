@@ -1,8 +1,8 @@
 /** One HTTP exchange. A reply is accepted only if it is our server's own JSON. */
+import { parseJson } from '@catch/domain/json';
 import { SECOND_MS } from '@catch/domain/time';
 import { gzipSync, strToU8 } from 'fflate';
 import { ClientError } from '../errors';
-import { parseJson } from '../json';
 import type { ClientServices, HttpRequest } from '../services';
 import { isProblem, type ReplyGuard } from './reply-guards';
 

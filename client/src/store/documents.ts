@@ -5,10 +5,11 @@ import type { Species, Taxon } from '@catch/domain/api/species';
 import type { SiteResults } from '@catch/domain/api/summary';
 import type { RecordsRevision } from '@catch/domain/api/sync';
 import type { FormConfig } from '@catch/domain/forms/form';
+import { parseJson } from '@catch/domain/json';
 import type { Language } from '@catch/domain/languages';
 import type { PlausibilityBounds } from '@catch/domain/plausibility/bounds';
 import type { ClockState } from '../clock/clock-state';
-import { isJsonObject, parseJson } from '../json';
+import { isJsonObject } from '../json';
 import type { Profile, StoredDraft } from '../model';
 
 export interface DeviceSettings {

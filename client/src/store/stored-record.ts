@@ -1,5 +1,6 @@
+import { parseJson } from '@catch/domain/json';
 import type { RecordUpload } from '@catch/domain/records/record';
-import { isInstant, isJsonObject, parseJson } from '../json';
+import { isInstant, isJsonObject } from '../json';
 import type { LocalRecord } from '../model';
 
 /** `uploading` is never stored, so no crash can leave a record in it. */

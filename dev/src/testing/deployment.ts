@@ -42,7 +42,13 @@ export async function createDeployment() {
     return { ...server, url };
   }
 
-  return { proxy, spawnProcess, startServer, ...createDatabaseControls(database.url) };
+  return {
+    databaseUrl: database.url,
+    proxy,
+    spawnProcess,
+    startServer,
+    ...createDatabaseControls(database.url),
+  };
 }
 
 function createProxy() {

@@ -23,6 +23,15 @@ export function buildServerBundle(): void {
   execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
 }
 
+/** Runs one of the bundle's commands, and returns its output. Throws if it fails. */
+export function runServerCommand(name: string, databaseUrl: string, args: string[]): string {
+  return execFileSync(process.execPath, [join(SERVER_DIRECTORY, `dist/${name}.js`), ...args], {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
 /** The caller must call `killProcess`. */
 export function spawnServer(settings: ProcessSettings) {
   const child = spawn(process.execPath, [BUNDLE_PATH], {

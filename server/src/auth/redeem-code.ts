@@ -1,10 +1,12 @@
 import { normaliseCode } from '@catch/domain/accounts';
 import type { RedeemRequest, Tokens } from '@catch/domain/api/auth';
 import { formatInstant } from '@catch/domain/time';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
 import { activateMember } from '../members/activate-member';
 import type { ServerServices, ServerSettings } from '../services';
+import { logAccessChange } from './access-changes';
 import { hashCode } from './codes';
 import { hashPassword } from './passwords';
 import { computeHmac } from './secrets';
@@ -17,10 +19,11 @@ type CodeOwner =
 
 export async function redeemCode(
   services: ServerServices,
+  log: FastifyBaseLogger,
   request: RedeemRequest,
 ): Promise<Tokens> {
   const refreshToken = deriveRefreshToken(services.settings, request);
-  const newTokens = await consumeCode(services, request, refreshToken);
+  const newTokens = await consumeCode(services, log, request, refreshToken);
   if (newTokens) return newTokens;
   const earlierTokens = refreshToken && (await refreshSession(services, refreshToken));
   if (earlierTokens) return earlierTokens;
@@ -40,6 +43,7 @@ function deriveRefreshToken(
 /** Returns undefined if the code is unknown, used or expired. Any error leaves the code unused. */
 async function consumeCode(
   services: ServerServices,
+  log: FastifyBaseLogger,
   { code, password, deviceName }: RedeemRequest,
   refreshToken: string | undefined,
 ): Promise<Tokens | undefined> {
@@ -47,8 +51,9 @@ async function consumeCode(
   const kind = await findCodeKind(services, codeHash);
   if (!kind) return undefined;
   const passwordHash = kind === 'mail' ? await hashRequiredPassword(password) : undefined;
+  const changedAt = formatInstant(services.clock.now());
 
-  return services.database.queries.transaction().execute(async (transaction) => {
+  const redemption = await services.database.queries.transaction().execute(async (transaction) => {
     const owner = await transaction
       .deleteFrom('codes')
       .where('codeHash', '=', codeHash)
@@ -60,9 +65,15 @@ async function consumeCode(
       owner.accountId === null
         ? await activateMember(transaction, services.clock, owner)
         : owner.accountId;
-    if (passwordHash) await replacePassword(transaction, accountId, passwordHash);
-    return createSession(services, transaction, { accountId, deviceName, refreshToken });
+    if (passwordHash)
+      await replacePassword(transaction, accountId, { passwordHash, passwordChangedAt: changedAt });
+    const session = { accountId, deviceName, refreshToken };
+    return { accountId, tokens: await createSession(services, transaction, session) };
   });
+  if (redemption && passwordHash) {
+    logAccessChange(log, { kind: 'passwordReplaced', accountId: redemption.accountId, changedAt });
+  }
+  return redemption?.tokens;
 }
 
 async function findCodeKind(
@@ -88,16 +99,12 @@ function hashRequiredPassword(password: string | undefined): Promise<string> {
 }
 
 /** Also ends the account's sessions and revokes its other reset codes. */
-async function replacePassword(
+export async function replacePassword(
   transaction: Queries,
   accountId: string,
-  passwordHash: string,
+  columns: { passwordHash: string | null; passwordChangedAt: string },
 ): Promise<void> {
-  await transaction
-    .updateTable('accounts')
-    .set({ passwordHash })
-    .where('id', '=', accountId)
-    .execute();
+  await transaction.updateTable('accounts').set(columns).where('id', '=', accountId).execute();
   await transaction.deleteFrom('sessions').where('accountId', '=', accountId).execute();
   await transaction.deleteFrom('codes').where('accountId', '=', accountId).execute();
 }

@@ -14,7 +14,8 @@ import { createRateLimiter, getAddressKey } from '../http/rate-limits';
 import { registerPasswordResetRoute } from './password-reset';
 import { registerAccount, signIn } from './accounts';
 import { redeemCode } from './redeem-code';
-import { deleteSession, refreshSession } from './sessions';
+import { hashSecret } from './secrets';
+import { endSession, refreshSession } from './sessions';
 
 export function registerAuthRoutes(api: Api, services: ServerServices): void {
   const registrations = createRateLimiter(services.settings, 'registrationsByAddress');
@@ -68,7 +69,7 @@ export function registerAuthRoutes(api: Api, services: ServerServices): void {
     },
     (request) =>
       wrongCodes.countFailure(getAddressKey(request), 'code_invalid', () =>
-        redeemCode(services, request.body),
+        redeemCode(services, request.log, request.body),
       ),
   );
 
@@ -101,7 +102,8 @@ export function registerAuthRoutes(api: Api, services: ServerServices): void {
       },
     },
     async (request, reply) => {
-      await deleteSession(services.database.queries, request.body.refreshToken);
+      const tokenHash = hashSecret(request.body.refreshToken);
+      await endSession(services.database.queries, request.log, { tokenHash });
       return reply.status(204).send(null);
     },
   );

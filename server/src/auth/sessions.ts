@@ -2,8 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@catch/domain/api/auth';
 import { DAY_MS, formatInstant, type Clock } from '@catch/domain/time';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Queries } from '../database/connect';
 import type { ServerServices } from '../services';
+import { logAccessChange } from './access-changes';
 import { signAccessToken } from './access-tokens';
 import { generateSecret, hashSecret } from './secrets';
 
@@ -60,6 +62,16 @@ export async function refreshSession(
   return claims && { accessToken: await signAccessToken(services, claims), refreshToken };
 }
 
-export async function deleteSession(queries: Queries, refreshToken: string): Promise<void> {
-  await queries.deleteFrom('sessions').where('tokenHash', '=', hashSecret(refreshToken)).execute();
+/** Ends the session that matches `filter`, if there is one. */
+export async function endSession(
+  queries: Queries,
+  log: FastifyBaseLogger,
+  filter: { tokenHash: Buffer } | { id: string; accountId: string },
+): Promise<void> {
+  const session = await queries
+    .deleteFrom('sessions')
+    .where((row) => row.and(filter))
+    .returning('id')
+    .executeTakeFirst();
+  if (session) logAccessChange(log, { kind: 'sessionEnded', sessionId: session.id });
 }

@@ -3,6 +3,8 @@ export interface AuthTables {
     id: string;
     email: string | null;
     passwordHash: string | null;
+    /** Tells a restore which logged changes the backup already has. */
+    passwordChangedAt: string | null;
     displayName: string;
     createdAt: string;
   };

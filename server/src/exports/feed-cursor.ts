@@ -1,3 +1,4 @@
+import { parseJson } from '@catch/domain/json';
 import { Type, type Static } from 'typebox';
 import { ProblemError } from '../http/problems';
 import { createAjv } from '../http/validation';
@@ -31,12 +32,4 @@ export function decodeCursor(text: string): FeedCursor {
   const cursor = parseJson(Buffer.from(text, 'base64url').toString());
   if (isFeedCursor(cursor)) return cursor;
   throw new ProblemError('malformed_request', '"cursor" is not a nextCursor of this feed.');
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

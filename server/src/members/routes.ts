@@ -3,7 +3,7 @@ import { DeviceSession, Member, MemberChange } from '@catch/domain/api/members';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { getCallerMember } from '../auth/access';
-import { getSessionCutoff } from '../auth/sessions';
+import { endSession, getSessionCutoff } from '../auth/sessions';
 import type { Api } from '../http/api';
 import type { ServerServices } from '../services';
 import { changeMember } from './change-member';
@@ -42,7 +42,8 @@ export function registerMemberRoutes(api: Api, services: ServerServices): void {
     },
     (request) => {
       const { orgId } = getCallerMember(request);
-      return changeMember(queries, { orgId, memberId: request.params.id }, request.body);
+      const key = { orgId, memberId: request.params.id };
+      return changeMember(services, request.log, key, request.body);
     },
   );
 
@@ -83,11 +84,12 @@ export function registerMemberRoutes(api: Api, services: ServerServices): void {
     async (request, reply) => {
       const { orgId } = getCallerMember(request);
       const { authUid } = await readMember(queries, { orgId, memberId: request.params.id });
-      await queries
-        .deleteFrom('sessions')
-        .where('id', '=', request.params.sessionId)
-        .where('accountId', '=', authUid)
-        .execute();
+      if (authUid !== null) {
+        await endSession(queries, request.log, {
+          id: request.params.sessionId,
+          accountId: authUid,
+        });
+      }
       return reply.status(204).send(null);
     },
   );

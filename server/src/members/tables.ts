@@ -9,5 +9,9 @@ export interface MemberTables {
     boundsRevision: Generated<string>;
     resultsRevision: Generated<string>;
   };
-  members: Omit<Member, 'authUid'> & { accountId: string | null };
+  members: Omit<Member, 'authUid'> & {
+    accountId: string | null;
+    /** Tells a restore which logged changes the backup already has. */
+    accessChangedAt: string | null;
+  };
 }

@@ -3,6 +3,7 @@ CREATE TABLE accounts (
   id uuid PRIMARY KEY,
   email text UNIQUE,
   password_hash text,
+  password_changed_at timestamptz,
   display_name text NOT NULL,
   created_at timestamptz NOT NULL
 );
@@ -43,6 +44,7 @@ CREATE TABLE members (
   display_name text NOT NULL,
   role text NOT NULL CHECK (role IN ('monitor', 'admin')),
   status text NOT NULL CHECK (status IN ('invited', 'active', 'deactivated')),
+  access_changed_at timestamptz,
   language text NOT NULL,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (org_id, id),
