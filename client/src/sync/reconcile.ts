@@ -31,7 +31,11 @@ async function reconcilePage(context: SyncContext, records: StoredRecord[]): Pro
   const body: RecordCheckRequest = {
     records: records
       .filter((record) => record.state === 'sent')
-      .map(({ upload: { id, updatedAt } }) => ({ id, updatedAt })),
+      .map(({ upload: { id, updatedAt, correctionProof } }) => ({
+        id,
+        updatedAt,
+        correctedAt: correctionProof?.correctedAt,
+      })),
   };
   const { missing, revision } = await sendRequest({
     method: 'POST',

@@ -1,6 +1,6 @@
 /** How the server's receipts and copies change the device's copy of a record. */
 import type { BatchReply, Receipt } from '@catch/domain/api/sync';
-import type { CatchRecord, RecordUpload } from '@catch/domain/records/record';
+import { lacksCorrection, type CatchRecord, type RecordUpload } from '@catch/domain/records/record';
 import { estimateClockCorrection } from '../clock/capture-error';
 import type { ClockReading } from '../clock/corrected-clock';
 import type { Refusal, StoredRecord } from '../store/stored-record';
@@ -68,7 +68,10 @@ export function mergeServerCopy(serverCopy: CatchRecord, local?: StoredRecord): 
   }
   const unsent = { ...local, wasAttempted: true, reports: mergeReports(serverCopy, local) };
   if (local.state !== 'rejected') return unsent;
-  if (!isNewer(local.upload, serverCopy)) return adoptServerCopy(serverCopy, local);
+  const isServerBehind =
+    isNewer(local.upload, serverCopy) ||
+    lacksCorrection(serverCopy, local.upload.correctionProof?.correctedAt);
+  if (!isServerBehind) return adoptServerCopy(serverCopy, local);
   const earlierVersionStands = !isWithdrawn(serverCopy);
   return { ...unsent, refusal: { ...local.refusal, earlierVersionStands } };
 }
@@ -107,6 +110,7 @@ function convertToUpload(serverCopy: CatchRecord): RecordUpload {
     lines,
     clockSuspect: flags.includes('clockSuspect') || undefined,
     unusual: flags.includes('unusual') || undefined,
+    correctionProof: serverCopy.correctionProof,
   };
 }
 

@@ -42,6 +42,18 @@ export const RecordVersionSchema = Type.Object({
   lines: Type.Array(CatchLineSchema, { description: 'Empty for a trip that caught nothing.' }),
 });
 
+export const CorrectionProofSchema = Type.Object(
+  {
+    correctedAt: Instant,
+    excluded: Type.Boolean(),
+    signature: Type.String({ pattern: '^[\\w-]{43}$' }),
+  },
+  {
+    description:
+      "Uploading a corrected record with it returns an admin's decision to a restored server.",
+  },
+);
+
 export const RecordUploadSchema = Type.Object({
   ...RecordVersionSchema.properties,
   clockSuspect: Type.Optional(
@@ -50,6 +62,7 @@ export const RecordUploadSchema = Type.Object({
   unusual: Type.Optional(
     Type.Boolean({ description: 'The monitor confirmed a value outside the usual bounds.' }),
   ),
+  correctionProof: Type.Optional(CorrectionProofSchema),
 });
 
 export const RawAnswers = Type.Unsafe<Record<string, Answer | null>>({
@@ -101,5 +114,6 @@ export const CatchRecordSchema = Type.Object({
   corrected: Type.Boolean({
     description: "An admin has corrected or excluded it: its author's changes only enter history.",
   }),
+  correctionProof: Type.Optional(CorrectionProofSchema),
   reports: Type.Optional(Type.Array(MistakeReportSchema)),
 });

@@ -67,7 +67,7 @@ export const FeedQuery = Type.Object({
 export type FeedQuery = Static<typeof FeedQuery>;
 
 export const FeedRecord = Type.Object({
-  ...Type.Omit(CatchRecordSchema, ['reports']).properties,
+  ...Type.Omit(CatchRecordSchema, ['reports', 'correctionProof']).properties,
   date: LocalDate,
   landingSiteName: Type.String(),
   withdrawn: Type.Boolean({ description: 'A record counts unless `withdrawn` or `excluded`.' }),

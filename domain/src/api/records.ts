@@ -69,6 +69,7 @@ export const HistoryEntry = Type.Object({
       'restored',
       'answered',
       'recovered',
+      'correctionResent',
     ],
     { description: 'A late upload or withdrawal left the record as it was.' },
   ),

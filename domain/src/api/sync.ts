@@ -119,13 +119,16 @@ export type RecordChanges = Static<typeof RecordChanges>;
 
 /** Body of `POST /sync/check?revision=`: what a device believes the server to hold. */
 export const RecordCheckRequest = Type.Object({
-  records: Type.Array(Type.Object({ id: Uuid, updatedAt: Instant }), { maxItems: MAX_CHECK_SIZE }),
+  records: Type.Array(
+    Type.Object({ id: Uuid, updatedAt: Instant, correctedAt: Type.Optional(Instant) }),
+    { maxItems: MAX_CHECK_SIZE },
+  ),
 });
 export type RecordCheckRequest = Static<typeof RecordCheckRequest>;
 
 export const RecordCheckReply = Type.Object({
   missing: Type.Array(Uuid, {
-    description: 'Ids of which the server has not received the given `updatedAt` or a newer one.',
+    description: 'Ids whose `updatedAt` or `correctedAt` is newer than any that the server has.',
   }),
   revision: Revision,
 });

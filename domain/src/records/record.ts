@@ -2,6 +2,7 @@ import type { Static } from 'typebox';
 import type {
   CatchLineSchema,
   CatchRecordSchema,
+  CorrectionProofSchema,
   MistakeReportSchema,
   RecordUploadSchema,
   RecordVersionSchema,
@@ -49,6 +50,19 @@ export type MistakeReport = Static<typeof MistakeReportSchema>;
 
 /** One landing, as the server holds it. */
 export type CatchRecord = Static<typeof CatchRecordSchema>;
+
+/** The server's signature on an admin's correction or exclusion. */
+export type CorrectionProof = Static<typeof CorrectionProofSchema>;
+
+/** Whether `record` has neither the correction made at `correctedAt` nor a later one. */
+export function lacksCorrection(
+  record: { correctionProof?: CorrectionProof | null } | undefined,
+  correctedAt: string | undefined,
+): boolean {
+  if (correctedAt === undefined) return false;
+  const proof = record?.correctionProof;
+  return !proof || Date.parse(proof.correctedAt) < Date.parse(correctedAt);
+}
 
 export function isEditableStatus(status: RecordStatus): boolean {
   return status === 'draft' || status === 'pending' || status === 'rejected';

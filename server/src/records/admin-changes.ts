@@ -1,9 +1,15 @@
 /** What an admin's decision does to a record. Each takes the record out of the review queue. */
 import { isDeepStrictEqual } from 'node:util';
+import type { CorrectionProof } from '@catch/domain/records/record';
 import { ProblemError } from '../http/problems';
 import type { ChangeSet } from './change-set';
 import { updateFlags } from './flags';
-import { toRecordVersion, type ContentColumns, type RecordRow } from './record-rows';
+import {
+  hasReceivedVersion,
+  toRecordVersion,
+  type ContentColumns,
+  type RecordRow,
+} from './record-rows';
 
 export function keepRecord(changes: ChangeSet, row: RecordRow, reason: string): RecordRow {
   if (!row.needsReview) return row;
@@ -41,6 +47,29 @@ export function correctContent(
   if (isDeepStrictEqual(before, after)) return row;
   const columns = { ...content, corrected: true, needsReview: false };
   return changes.updateRow(row, columns, { action: 'corrected', reason, before, after });
+}
+
+/** Repeats a decision that a restore has lost. As before, it outranks its author's changes. */
+export function reapplyCorrection(
+  changes: ChangeSet,
+  row: RecordRow,
+  content: ContentColumns,
+  correctionProof: CorrectionProof,
+): RecordRow {
+  const isReceived = hasReceivedVersion(row, content.updatedAt);
+  const columns = {
+    ...content,
+    updatedAt: isReceived ? row.updatedAt : content.updatedAt,
+    lateUpdatedAt: isReceived ? row.lateUpdatedAt : null,
+    flags: updateFlags(row.flags, { withdrawn: false }),
+    withdrawn: false,
+    excluded: correctionProof.excluded,
+    corrected: true,
+    correctionProof,
+    needsReview: false,
+  };
+  const versions = { before: toRecordVersion(row), after: toRecordVersion(columns) };
+  return changes.updateRow(row, columns, { action: 'correctionResent', ...versions });
 }
 
 /** An answer is not a decision, so the record stays in the queue. */

@@ -1,8 +1,13 @@
 /** What an author's upload, withdrawal or mistake report does to a record. */
 import type { Receipt } from '@catch/domain/api/sync';
 import { isWithinDuplicateWindow } from '@catch/domain/records/duplicate';
-import { MAX_REPORTS_PER_RECORD, type MistakeReport } from '@catch/domain/records/record';
+import {
+  lacksCorrection,
+  MAX_REPORTS_PER_RECORD,
+  type MistakeReport,
+} from '@catch/domain/records/record';
 import { describeRejection, type Rejection } from '@catch/domain/records/rejection';
+import { reapplyCorrection } from './admin-changes';
 import type { ChangeSet } from './change-set';
 import type { CheckedUpload, WellFormedUpload } from './check-uploads';
 import { updateFlags } from './flags';
@@ -22,6 +27,17 @@ export function applyUpload(changes: ChangeSet, upload: CheckedUpload): Receipt 
   const row = changes.getRow(id.toLowerCase());
   if (!upload.content) return createRejectedReceipt(id, upload.rejection, row);
 
+  if (upload.correctionProof && lacksCorrection(row, upload.correctionProof.correctedAt)) {
+    if (upload.rejection) return createRejectedReceipt(id, upload.rejection, row);
+    const storedRow = row ?? insertRecord(changes, upload);
+    const correctedRow = reapplyCorrection(
+      changes,
+      storedRow,
+      upload.content,
+      upload.correctionProof,
+    );
+    return createSentReceipt(upload, correctedRow);
+  }
   if (row && hasReceivedVersion(row, upload.content.updatedAt)) {
     return createSentReceipt(upload, row);
   }
@@ -60,6 +76,7 @@ function insertRecord(changes: ChangeSet, upload: WellFormedUpload): RecordRow {
     changeCount: 0,
     lateUpdatedAt: null,
     reports: null,
+    correctionProof: null,
     ...upload.content,
   });
 }

@@ -2,10 +2,12 @@
 import type { RawUpload } from '@catch/domain/api/catch-record';
 import { normaliseAnswers } from '@catch/domain/records/normalise-answers';
 import { getFixStatus, validatePosition } from '@catch/domain/records/position';
-import type { RecordFlag, RecordVersion } from '@catch/domain/records/record';
+import type { CorrectionProof, RecordFlag, RecordVersion } from '@catch/domain/records/record';
 import type { Rejection } from '@catch/domain/records/rejection';
 import { isClockSuspect, validateRecordTime } from '@catch/domain/records/validate-time';
+import type { ServerSettings } from '../services';
 import { assertAnswerSetCount } from './batch-limits';
+import { verifyCorrectionProof } from './correction-proofs';
 import type { CompiledForm } from './form-cache';
 import { getSubmittedId, parseUpload } from './parse-input';
 import { buildContentColumns, type Author, type ContentColumns } from './record-rows';
@@ -15,6 +17,8 @@ export interface WellFormedUpload {
   submittedId: string;
   content: ContentColumns;
   flags: RecordFlag[];
+  /** Present only if it is valid for `content`. */
+  correctionProof: CorrectionProof | undefined;
   /** Does not apply if the server already has this version, or no longer takes edits. */
   rejection: Rejection | undefined;
 }
@@ -26,6 +30,7 @@ export interface UploadContext {
   author: Author;
   nowMs: number;
   deviceTime?: string;
+  settings: ServerSettings;
 }
 
 export async function checkUploads(
@@ -48,7 +53,7 @@ export async function checkUploads(
 function checkUpload(
   rawUpload: RawUpload,
   references: References,
-  { author, nowMs, deviceTime }: UploadContext,
+  { author, nowMs, deviceTime, settings }: UploadContext,
 ) {
   const form = references.forms.get(rawUpload.configId);
   const version = normaliseUpload(rawUpload, form);
@@ -57,13 +62,17 @@ function checkUpload(
     flags.push('clockSuspect');
   }
   if (rawUpload.unusual) flags.push('unusual');
+  const content = buildContentColumns(version, form?.fields ?? [], author);
+  const correctionProof =
+    rawUpload.correctionProof &&
+    verifyCorrectionProof(settings, { ...author, ...content }, rawUpload.correctionProof);
+  // An admin may have set a time that a monitor cannot.
+  const timeRejection = correctionProof ? undefined : validateRecordTime(version, nowMs);
   return {
-    content: buildContentColumns(version, form?.fields ?? [], author),
+    content,
     flags,
-    rejection:
-      validatePosition(version) ??
-      validateRecordTime(version, nowMs) ??
-      references.validateAnswers(version),
+    correctionProof,
+    rejection: validatePosition(version) ?? timeRejection ?? references.validateAnswers(version),
   };
 }
 

@@ -39,7 +39,12 @@ export async function ingestBatch(
   const nowMs = services.clock.now();
   const context = { author, actorId: author.memberId, changedAt: formatInstant(nowMs) };
   const batch: CheckedBatch = {
-    uploads: await checkUploads(services, records, { author, nowMs, deviceTime }),
+    uploads: await checkUploads(services, records, {
+      author,
+      nowMs,
+      deviceTime,
+      settings: services.settings,
+    }),
     withdrawalIds: (withdrawals ?? []).map((id) => id.toLowerCase()),
     reports: (reports ?? []).flatMap((report) => parseReport(report) ?? []),
     claimedRevision,

@@ -1,5 +1,6 @@
 /** Tells a device how the server's copies of its member's records differ from its own. */
 import type { RecordChanges, RecordChangesQuery, RecordCheckRequest } from '@catch/domain/api/sync';
+import { lacksCorrection } from '@catch/domain/records/record';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import { parseCursor, splitPage } from './paging';
@@ -40,13 +41,13 @@ export async function findMissingIds(
   versions: RecordCheckRequest['records'],
 ): Promise<string[]> {
   const rows = await selectAuthorRecords(queries, author)
-    .select(['id', 'updatedAt', 'lateUpdatedAt'])
+    .select(['id', 'updatedAt', 'lateUpdatedAt', 'correctionProof'])
     .where(sql<boolean>`id = ANY (${versions.map(({ id }) => id)})`)
     .execute();
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const missingVersions = versions.filter(({ id, updatedAt }) => {
+  const missingVersions = versions.filter(({ id, updatedAt, correctedAt }) => {
     const row = rowsById.get(id.toLowerCase());
-    return !row || !hasReceivedVersion(row, updatedAt);
+    return !row || !hasReceivedVersion(row, updatedAt) || lacksCorrection(row, correctedAt);
   });
   return missingVersions.map(({ id }) => id);
 }

@@ -44,6 +44,7 @@ export const REPLY_COLUMNS = [
   'flags',
   'excluded',
   'corrected',
+  'correctionProof',
   'reports',
   'needsReview',
   'changeCount',
@@ -107,6 +108,7 @@ export function toCatchRecord(row: ReplyRow): CatchRecord {
     flags: row.flags,
     excluded: row.excluded,
     corrected: row.corrected,
+    correctionProof: row.correctionProof ?? undefined,
     reports: row.reports ?? undefined,
   });
 }

@@ -49,6 +49,7 @@ const COLUMN_TYPES: Record<keyof RecordRow, string> = {
   needsReview: 'boolean',
   changeCount: 'integer',
   reports: 'jsonb',
+  correctionProof: 'jsonb',
 };
 
 const COLUMNS = Object.entries(COLUMN_TYPES).map(([key, type]) => ({

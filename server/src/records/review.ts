@@ -9,6 +9,7 @@ import type { Queries } from '../database/connect';
 import { ProblemError } from '../http/problems';
 import { correctContent, excludeRecord, includeRecord, keepRecord } from './admin-changes';
 import { ChangeSet } from './change-set';
+import { signCorrections } from './correction-proofs';
 import { parseInstant } from './parse-input';
 import { buildContentColumns, toRecordVersion, type RecordRow } from './record-rows';
 import type { RecordServices } from './record-services';
@@ -20,7 +21,7 @@ type Target = ReviewRequest['records'][number];
 type RowChange = (changes: ChangeSet, row: RecordRow, transaction: Queries) => unknown;
 
 export async function changeRecords(
-  { queries, clock }: RecordServices,
+  { queries, clock, settings }: RecordServices,
   admin: CallerMember,
   targets: Target[],
   changeRow: RowChange,
@@ -40,6 +41,7 @@ export async function changeRecords(
         await changeRow(changes, row, transaction);
       }
       if (changes.changedRows.size === 0) continue;
+      signCorrections(settings, changes);
       await saveChanges(transaction, changes, await readRevision(transaction, author));
     }
   });

@@ -2,7 +2,13 @@ import type { RawUpload } from '@catch/domain/api/catch-record';
 import type { HistoryEntry } from '@catch/domain/api/records';
 import type { RawHeldRecords } from '@catch/domain/api/sync';
 import type { Answers } from '@catch/domain/forms/answers';
-import type { CatchLine, GpsStatus, MistakeReport, RecordFlag } from '@catch/domain/records/record';
+import type {
+  CatchLine,
+  CorrectionProof,
+  GpsStatus,
+  MistakeReport,
+  RecordFlag,
+} from '@catch/domain/records/record';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export type HistoryEvent = Pick<HistoryEntry, 'action' | 'reason' | 'before' | 'after'>;
@@ -52,6 +58,7 @@ export interface RecordTables {
     /** The `updatedAt` of the newest upload that entered only the history. */
     lateUpdatedAt: string | null;
     reports: JSONColumnType<MistakeReport[] | null, string | null>;
+    correctionProof: JSONColumnType<CorrectionProof | null, string | null>;
   };
   recordHistory: {
     orgId: string;

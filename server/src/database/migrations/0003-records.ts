@@ -33,6 +33,7 @@ CREATE TABLE records (
   late_updated_at timestamptz,
   duplicate_of uuid,
   reports jsonb,
+  correction_proof jsonb,
   PRIMARY KEY (org_id, id)
 );
 CREATE INDEX records_by_time ON records (org_id, occurred_at, id);
