@@ -163,3 +163,13 @@ describe('after pg_restore', () => {
     expect((await readChanges(cursor)).ids).toEqual([restoredIds[0]]);
   });
 });
+
+test('a record comes without its mistake reports or correction proof', async () => {
+  const { id } = await fixture.storeRecord();
+  await fixture.sendBatch({ reports: [fixture.buildReport(id)] });
+  await fixture.correctRecord(id, { excluded: true });
+  const { records } = await drainFeed(fixture.admin);
+  const record = records.find((candidate) => candidate.id === id);
+  expect(record).not.toHaveProperty('reports');
+  expect(record).not.toHaveProperty('correctionProof');
+});

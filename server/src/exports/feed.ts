@@ -44,6 +44,8 @@ export async function readFeedPage(
         date: row.localDate,
         landingSiteName: row.landingSiteName ?? '',
         withdrawn: row.withdrawn,
+        reports: undefined,
+        correctionProof: undefined,
       }),
     ),
     species: await listSpecies(queries, orgId, [...speciesIds]),
