@@ -27,7 +27,7 @@ test("an admin downloads one site's catches from a date", async ({
   await dataOut.selectOption('Site', 'Baía Azul');
   const { name, text } = await dataOut.downloadFile();
 
-  expect(name).toBe('catches.csv');
+  expect(name).toMatch(/-catches-[\d-]{10}\.csv$/);
   expect(text.trim().split('\n').slice(1)).toEqual([expect.stringContaining(expected.id)]);
   await expect(dataOut.getText('The download has started in your browser.')).toBeVisible();
   await expectAccessibleScreen(dataOut.page);
@@ -62,7 +62,7 @@ test('a workbook that is too large says what to do, and fewer dates download', a
   await expect(dataOut.getText(/^Too many rows for Excel.*download the CSV files/)).toBeVisible();
 
   await dataOut.typeDate('To', '2020-12-31');
-  expect((await dataOut.downloadFile()).name).toBe('workbook.xlsx');
+  expect((await dataOut.downloadFile()).name).toMatch(/-workbook-[\d-]{10}\.xlsx$/);
 });
 
 test('offline, the downloads and the keys both say that there is no connection', async ({

@@ -1,15 +1,17 @@
 import type { Socket } from 'node:net';
 import type { ExportName, ExportRequest } from '@catch/domain/api/exports';
 import type { FieldLevel } from '@catch/domain/forms/form';
-import { MINUTE_MS } from '@catch/domain/time';
+import { getLocalDate, MINUTE_MS } from '@catch/domain/time';
 import type { FastifyReply } from 'fastify';
 import type { OrganisationScope } from '../auth/identify-caller';
-import type { Database } from '../database/connect';
 import { ProblemError } from '../http/problems';
+import { readOrganisation } from '../members/organisations';
+import type { ServerServices } from '../services';
 import { assertDateOrder } from '../summary/date-range';
 import { generateCsv } from './csv';
 import { ExportQueue } from './export-queue';
 import { runWithExportSource, type ExportSource } from './export-source';
+import { buildFileName } from './file-name';
 import { generateGeoJson } from './geojson';
 import { sendDownload, type Download } from './send-download';
 import { assertWorkbookFits, generateWorkbook } from './workbook';
@@ -46,7 +48,7 @@ function defineCsvFormat(level: FieldLevel): ExportFormat {
   };
 }
 
-export function createExporter(database: Database) {
+export function createExporter({ database, clock }: ServerServices) {
   const queue = new ExportQueue();
 
   /** Runs `read` once the queue admits it, and aborts when the client disconnects. */
@@ -91,8 +93,11 @@ export function createExporter(database: Database) {
   ) {
     assertValidDates(request);
     const { generateChunks, ...format } = EXPORT_FORMATS[request.name];
+    const { name: organisationName } = await readOrganisation(database.queries, organisation.orgId);
+    const date = getLocalDate(clock.now(), organisation.utcOffsetMinutes);
+    const fileName = buildFileName(request.name, organisationName, date);
     await readSource(reply, organisation, request, (source, signal) => {
-      const download = { ...format, fileName: request.name, chunks: generateChunks(source) };
+      const download = { ...format, fileName, chunks: generateChunks(source) };
       return sendDownload(reply, download, { signal, stallTimeoutMs: STALL_TIMEOUT_MS });
     });
   }

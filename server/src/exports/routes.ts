@@ -24,7 +24,7 @@ const FILE_RESPONSE = {
 };
 
 export function registerExportRoutes(api: Api, services: ServerServices): void {
-  const { checkExport, sendExport } = createExporter(services.database);
+  const { checkExport, sendExport } = createExporter(services);
   registerWarehouseRoutes(api, services);
 
   api.get(
