@@ -1,6 +1,6 @@
 /** Brings the answers of an upload or a correction into the one shape that is validated and stored. */
 import type { RawAnswers, RawLine, RawUpload } from '../api/catch-record';
-import { isAnswered, type Answers } from '../forms/answers';
+import { isAnswered, type Answer, type Answers } from '../forms/answers';
 import type { FieldDef, FieldLevel } from '../forms/form';
 import { fitsDecimalPlaces, roundDecimal } from './decimal';
 import type { CatchLine, RecordAnswers } from './record';
@@ -23,15 +23,21 @@ function normaliseLine({ values, individuals }: RawLine): CatchLine {
 
 /** Drops unanswered keys, and floating-point error from the weight. */
 function normaliseAnswerSet(rawAnswers: RawAnswers): Answers {
-  const answers: Answers = {};
-  for (const key of Object.keys(rawAnswers)) {
-    const answer = rawAnswers[key] ?? undefined;
-    if (isAnswered(answer)) answers[key] = answer;
-  }
-  if (typeof answers.weight === 'number' && fitsDecimalPlaces(answers.weight)) {
-    answers.weight = roundDecimal(answers.weight);
-  }
-  return answers;
+  const answers = dropUnanswered(rawAnswers);
+  const { weight } = answers;
+  if (typeof weight !== 'number' || !fitsDecimalPlaces(weight)) return answers;
+  return weight === roundDecimal(weight) ? answers : { ...answers, weight: roundDecimal(weight) };
+}
+
+/** Returns `rawAnswers` itself if there is nothing to drop, as in every upload from the app. */
+function dropUnanswered(rawAnswers: RawAnswers): Answers {
+  if (Object.values(rawAnswers).every(isRawAnswered)) return rawAnswers as Answers;
+  const entries = Object.entries(rawAnswers).filter(([, answer]) => isRawAnswered(answer));
+  return Object.fromEntries(entries) as Answers;
+}
+
+function isRawAnswered(answer: Answer | null): boolean {
+  return isAnswered(answer ?? undefined);
 }
 
 /** A flat record has a line even if it answers nothing there: only `lines: []` means no catch. */

@@ -10,6 +10,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 /** PostgreSQL then frees the locks of a server that froze or lost power within a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** A prepared statement keeps a plan that suited a small table until ANALYZE or a new connection. */
+const CONNECTION_LIFETIME_SECONDS = 60;
 
 export type Queries = Kysely<Tables>;
 
@@ -33,6 +35,7 @@ export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZ
     connectionString: addDefaultUser(databaseUrl),
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -2,12 +2,12 @@ import type { RawBuilder } from 'kysely';
 import type { Database } from './connect';
 
 /**
- * Returns the rows with their columns' names unchanged. With `preparedName`, the statement is
- * planned once a connection, so its text must never vary.
+ * Returns the rows with their columns' names unchanged. The statement is planned once a connection,
+ * so the text of one `preparedName` must never vary.
  */
 export type RunStatement = <Row>(
   statement: RawBuilder<Row>,
-  preparedName?: string,
+  preparedName: string,
 ) => Promise<Row[]>;
 
 /** Runs all the statements of `work` on one connection, each in a transaction of its own. */

@@ -12,7 +12,8 @@ const INSTANT_KEYS = ['occurredAt', 'capturedAt', 'updatedAt'] as const;
 /** Between these, an instant has a four-digit year in every time zone. */
 const MIN_INSTANT_MS = Date.UTC(1001, 0);
 const MAX_INSTANT_MS = Date.UTC(9999, 0);
-const CANONICAL_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+/** Canonical, within those years, and not a leap second. */
+const USUAL_INSTANT_PATTERN = /^2\d{3}-\d\d-\d\dT\d\d:\d\d:[0-5]\d\.\d{3}Z$/;
 
 const ajv = createAjv();
 const isRawUpload = ajv.compile<RawUpload>(RawUpload);
@@ -60,9 +61,10 @@ export function parseReport(input: unknown): MistakeReport | undefined {
 
 /** Returns the valid date-time `text` in UTC, or undefined for a leap second or an extreme year. */
 export function parseInstant(text: string): string | undefined {
+  if (USUAL_INSTANT_PATTERN.test(text)) return text;
   const epochMs = Date.parse(text);
   if (!(epochMs >= MIN_INSTANT_MS && epochMs < MAX_INSTANT_MS)) return undefined;
-  return CANONICAL_INSTANT_PATTERN.test(text) ? text : formatInstant(epochMs);
+  return formatInstant(epochMs);
 }
 
 /** Replaces each NUL and unpaired surrogate, which jsonb refuses, with U+FFFD. */

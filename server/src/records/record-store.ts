@@ -52,13 +52,21 @@ const COLUMN_TYPES: Record<keyof RecordRow, string> = {
   correctionProof: 'jsonb',
 };
 
-const COLUMNS = Object.entries(COLUMN_TYPES).map(([key, type]) => ({
+const COLUMN_KEYS = Object.keys(COLUMN_TYPES) as (keyof RecordRow)[];
+const COLUMNS = COLUMN_KEYS.map((key, index) => ({
   name: key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
-  definition: `"${key}" ${type}`,
+  expression: selectElement(index, COLUMN_TYPES[key]),
 }));
 const COLUMN_NAMES = sql.raw(COLUMNS.map(({ name }) => name).join());
-const JSON_DEFINITIONS = sql.raw(COLUMNS.map(({ definition }) => definition).join());
+const COLUMN_EXPRESSIONS = sql.raw(COLUMNS.map(({ expression }) => expression).join());
 const ASSIGNMENTS = sql.raw(COLUMNS.map(({ name }) => `${name} = EXCLUDED.${name}`).join());
+
+/** Returns the SQL that reads element `index` of the jsonb array `tuple` as `type`. */
+function selectElement(index: number, type: string): string {
+  if (type === 'jsonb') return `nullif(tuple -> ${index}, 'null')`;
+  if (type === 'text[]') return `ARRAY(SELECT jsonb_array_elements_text(tuple -> ${index}))`;
+  return `(tuple ->> ${index})::${type}`;
+}
 
 /** Another member's transaction inserted one of the ids after `loadRows`. A retry will see it. */
 export class ConcurrentInsertError extends ProblemError {
@@ -128,12 +136,13 @@ export async function readRevisionIfNew(
   { ids, contents }: { ids: string[]; contents: ContentColumns[] },
   claimedRevision: RecordsRevision | undefined,
 ): Promise<Revision | undefined> {
-  const rows = await runStatement(sql<{ revisions: Revision[]; isKnown: boolean }>`
+  const statement = sql<{ revisions: Revision[]; isKnown: boolean }>`
     SELECT
       (SELECT coalesce(json_agg(log), '[]') FROM (${selectRevisions(author, [claimedRevision])}) AS log)
         AS revisions,
       EXISTS (${selectRows(sql`1`, author.orgId, ids, contents)})
-        OR EXISTS (${selectWithdrawals(author, ids)}) AS "isKnown"`);
+        OR EXISTS (${selectWithdrawals(author, ids)}) AS "isKnown"`;
+  const rows = await runStatement(statement, 'read-revision-if-new');
   const { revisions, isKnown } = rows[0]!;
   return isKnown ? undefined : resolveRevision(revisions, [claimedRevision]);
 }
@@ -197,7 +206,6 @@ export async function tryInsertRows(
 ): Promise<Revision | undefined> {
   const nextRevision = createNextRevision(revision);
   try {
-    // It reads no table, so a cached plan stays good as they grow.
     await runStatement(buildInsert(changes, nextRevision), 'insert-records');
     return nextRevision;
   } catch (error) {
@@ -212,7 +220,11 @@ export async function tryInsertRows(
  */
 function buildInsert(changes: ChangeSet, { sequence, token }: Revision) {
   const { orgId, memberId } = changes.context.author;
-  const rowsJson = JSON.stringify([...changes.changedRows.values()]);
+  const rows = [...changes.changedRows.values()].sort((left, right) =>
+    left.id < right.id ? -1 : 1,
+  );
+  // Keys would be two fifths of the JSON.
+  const tuplesJson = JSON.stringify(rows.map((row) => COLUMN_KEYS.map((key) => row[key])));
   return sql`
     WITH revision AS (
       INSERT INTO record_revisions (org_id, member_id, sequence, token)
@@ -223,6 +235,5 @@ function buildInsert(changes: ChangeSet, { sequence, token }: Revision) {
       SELECT ${orgId}, unnest(${[...changes.changedDates]}::date[])
     )
     INSERT INTO records (revision_sequence, ${COLUMN_NAMES})
-    SELECT * FROM revision, jsonb_to_recordset(${rowsJson}) AS input (${JSON_DEFINITIONS})
-    ORDER BY id`;
+    SELECT sequence, ${COLUMN_EXPRESSIONS} FROM revision, jsonb_array_elements(${tuplesJson}) AS tuple`;
 }

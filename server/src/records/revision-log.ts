@@ -46,13 +46,16 @@ export function selectRevisions(
   { orgId, memberId }: MemberKey,
   claimedRevisions: ClaimedRevisions,
 ) {
-  const sequences = claimedRevisions.map((claim = '') => parseSequence(claim));
   const selectLog = sql`
     SELECT sequence, token FROM record_revisions WHERE org_id = ${orgId} AND member_id = ${memberId}`;
-  return sql<Revision>`
-    (${selectLog} ORDER BY sequence DESC LIMIT 1)
-    UNION ALL (${selectLog} AND sequence = ANY (${sequences}))
-    ORDER BY sequence DESC`;
+  const selections = [
+    sql`(${selectLog} ORDER BY sequence DESC LIMIT 1)`,
+    // With `= ANY`, a plan cached while the table was small would read the member's whole log.
+    ...claimedRevisions.map(
+      (claim = '') => sql`(${selectLog} AND sequence = ${parseSequence(claim)})`,
+    ),
+  ];
+  return sql<Revision>`${sql.join(selections, sql` UNION ALL `)} ORDER BY sequence DESC`;
 }
 
 export function resolveRevision(rows: Revision[], claimedRevisions: ClaimedRevisions): Revision {
