@@ -94,9 +94,9 @@ export interface CatalogueCommands {
   /** Searches the same three, best first. */
   searchSpecies(query: string): Species[];
   /** Stores a look-up's result, so that it can be recorded at once and offline. */
-  cacheTaxon(taxon: Taxon): Promise<Species>;
+  cacheTaxon: (taxon: Taxon) => Promise<Species>;
   /** For admins, online. */
-  addSite(site: Pick<LandingSite, 'name' | 'lat' | 'lon'>): Promise<LandingSite>;
+  addSite: (site: Pick<LandingSite, 'name' | 'lat' | 'lon'>) => Promise<LandingSite>;
 }
 
 /** Direct calls to the active profile's server, for data that the device does not sync. */

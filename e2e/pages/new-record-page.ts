@@ -14,13 +14,18 @@ export interface Landing {
 const DEFAULT_LINES = [{ species: 'Rabbitfish', count: 12, weight: 4.5 }];
 
 export class NewRecordPage extends AppPage {
-  readonly prompt = this.page.getByTestId('prompt');
-  readonly numberInput = this.page.getByTestId('number-input');
-  readonly gpsStatus = this.page.getByTestId('gps-status');
+  readonly prompt = this.getStepElement('prompt');
+  readonly numberInput = this.getStepElement('number-input');
+  readonly gpsStatus = this.getStepElement('gps-status');
   readonly parkedDrafts = this.page.getByTestId('parked-draft');
   readonly nextButton = this.getButton('Next');
   /** Found by position, so it works in any language. */
   readonly backButton = this.page.getByRole('button').nth(-2);
+
+  /** The pages of other steps are in the document too, hidden. */
+  private getStepElement(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
 
   async openFromHome() {
     await new HomePage(this.page).openTile('New record');

@@ -1,7 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../screens/new-record/DoubleTapGuard';
+import { useState } from 'react';
+import { TapShield } from '../ui/TapShield';
 
 /**
  * Blocks taps on the tabs until shortly after New record has closed, so that the second tap of a
@@ -11,14 +10,8 @@ export function StepperExitGuard() {
   const isStepperOpen = useNavigationState(
     (state) => state.routes[state.index]?.name === 'NewRecord',
   );
-  const [isBlocking, setIsBlocking] = useState(false);
-  if (isStepperOpen && !isBlocking) setIsBlocking(true);
+  const [wasStepperOpen, setWasStepperOpen] = useState(false);
+  if (isStepperOpen && !wasStepperOpen) setWasStepperOpen(true);
 
-  useEffect(() => {
-    if (isStepperOpen) return undefined;
-    const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isStepperOpen]);
-
-  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return wasStepperOpen && !isStepperOpen ? <TapShield /> : null;
 }

@@ -4,11 +4,12 @@ import House from 'lucide-react-native/icons/house';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/text-scale';
-import { colours, contentWidths, PRESSED_STYLE, sizes, spacing } from '../ui/theme';
+import { colours, contentWidths, sizes, spacing } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 /** In the order of the navigator's screens. */
 const TABS = [
@@ -32,17 +33,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isSelected = index === state.index;
           const label = t(`home.tabs.${name}`);
           return (
-            <Pressable
+            <Touchable
               key={name}
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              style={({ pressed }) => [
-                styles.tab,
-                isSelected && styles.selected,
-                pressed && PRESSED_STYLE,
-              ]}
+              style={[styles.tab, isSelected && styles.selected]}
             >
               <Icon icon={icon} />
               {showsCaptions && (
@@ -50,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   {label}
                 </Text>
               )}
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

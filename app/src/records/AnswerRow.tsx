@@ -1,11 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Picture } from '../pictures/Picture';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { colours, PRESSED_STYLE, sizes, spacing } from '../ui/theme';
+import { colours, sizes, spacing } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 import { useIsCompact } from './use-is-compact';
 
 export const SMALL_PICTURE_SIZE = 40;
@@ -38,14 +39,10 @@ export function AnswerRow({ picture, label, value, onPress, children }: AnswerRo
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
-    >
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
       {!isCompact && editIcon}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,14 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { memo } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colours, PRESSED_STYLE, sizes, spacing, tones } from './theme';
+import { colours, sizes, spacing, tones } from './theme';
+import { Touchable } from './Touchable';
 
 const CONTENT_COLOURS = {
   primary: colours.ink,
@@ -34,7 +31,12 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+/** A new `onPress` alone does not render it again. */
+export function Button({ onPress, ...props }: ButtonProps) {
+  return <MemoisedButton {...props} onPress={useLatestCallback(onPress)} />;
+}
+
+const MemoisedButton = memo(function MemoisedButton({
   label,
   onPress,
   variant = 'secondary',
@@ -48,18 +50,16 @@ export function Button({
 }: ButtonProps) {
   const colour = disabled ? colours.outline : CONTENT_COLOURS[variant];
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
         styles[iconPosition],
         disabled ? styles.disabled : styles[variant],
         large && styles.large,
-        pressed && PRESSED_STYLE,
         style,
       ]}
     >
@@ -73,9 +73,9 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -4,12 +4,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../i18n/formatters';
 import { Button } from './Button';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { colours, PRESSED_STYLE, sizes } from './theme';
+import { colours, sizes } from './theme';
+import { Touchable } from './Touchable';
 
 const DAYS_PER_WEEK = 7;
 const CELL_WIDTH_PERCENT = 14.28;
@@ -52,22 +53,18 @@ export function Calendar({ value, initialDate, onChange }: CalendarProps) {
       <Row wrap gap="none">
         <View style={{ width: `${leadingCellCount * CELL_WIDTH_PERCENT}%` }} />
         {dates.map((date, index) => (
-          <Pressable
+          <Touchable
             key={date}
             role="radio"
             aria-label={formatDate(date)}
             aria-checked={date === value}
             onPress={() => onChange(date)}
-            style={({ pressed }) => [
-              styles.day,
-              date === value && styles.selected,
-              pressed && PRESSED_STYLE,
-            ]}
+            style={[styles.day, date === value && styles.selected]}
           >
             <Text variant="label" colour={date === value ? colours.surface : colours.ink}>
               {index + 1}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
       </Row>
     </Column>

@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
-import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from './theme';
+import { colours, OUTLINED_STYLE, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -20,12 +21,7 @@ interface ListRowProps {
 /** A row that opens something. */
 export function ListRow({ title, subtitle, leading, onPress, testID, children }: ListRowProps) {
   return (
-    <Pressable
-      role="button"
-      testID={testID}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
-    >
+    <Touchable testID={testID} onPress={onPress} style={styles.row}>
       {leading}
       <Column fill gap="xs">
         <Text variant="strong">{title}</Text>
@@ -33,7 +29,7 @@ export function ListRow({ title, subtitle, leading, onPress, testID, children }:
         {children}
       </Column>
       <Icon icon={ChevronRight} colour={colours.outline} />
-    </Pressable>
+    </Touchable>
   );
 }
 

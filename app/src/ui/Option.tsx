@@ -1,20 +1,16 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from './theme';
+import { colours, OUTLINED_STYLE, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
 
-const MARKS = {
-  radio: { selected: CircleCheck, unselected: Circle },
-  checkbox: { selected: SquareCheck, unselected: Square },
-};
+const SELECTED_MARKS = { radio: CircleCheck, checkbox: SquareCheck };
 
 interface OptionProps {
   label: string;
-  role: keyof typeof MARKS;
+  role: keyof typeof SELECTED_MARKS;
   selected: boolean;
   onPress: () => void;
   /** Draws the mark alone, and leaves `label` to screen readers. */
@@ -25,25 +21,24 @@ interface OptionProps {
 export function Option({ label, role, selected, onPress, hidesLabel }: OptionProps) {
   const colour = selected ? colours.surface : colours.sea;
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={label}
       aria-checked={selected}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.option,
-        selected && styles.selected,
-        hidesLabel && styles.markOnly,
-        pressed && PRESSED_STYLE,
-      ]}
+      onPress={onPress}
+      style={[styles.option, selected && styles.selected, hidesLabel && styles.markOnly]}
     >
-      <Icon icon={MARKS[role][selected ? 'selected' : 'unselected']} colour={colour} />
+      {selected ? (
+        <Icon icon={SELECTED_MARKS[role]} colour={colour} />
+      ) : (
+        <View style={[styles.emptyMark, styles[role]]} />
+      )}
       {!hidesLabel && (
         <Text variant="label" colour={colour}>
           {label}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -59,5 +54,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   selected: { backgroundColor: colours.sea, borderColor: colours.sea },
+  // The outline of the icons, as a view, which costs a fraction of an SVG.
+  emptyMark: { width: 22, height: 22, margin: 1, borderWidth: 2, borderColor: colours.sea },
+  radio: { borderRadius: 11 },
+  checkbox: { borderRadius: 3 },
   markOnly: { width: sizes.target, justifyContent: 'center' },
 });

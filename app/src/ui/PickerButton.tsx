@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from './theme';
+import { OUTLINED_STYLE, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
 
 interface PickerButtonProps extends FieldProps {
   valueText: string;
@@ -15,15 +16,10 @@ interface PickerButtonProps extends FieldProps {
 export function PickerButton({ label, hint, error, valueText, icon, onPress }: PickerButtonProps) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${valueText}`}
-        onPress={onPress}
-        style={({ pressed }) => [styles.button, pressed && PRESSED_STYLE]}
-      >
+      <Touchable aria-label={`${label}: ${valueText}`} onPress={onPress} style={styles.button}>
         <Text>{valueText}</Text>
         <Icon icon={icon} />
-      </Pressable>
+      </Touchable>
     </Field>
   );
 }

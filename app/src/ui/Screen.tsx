@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -87,7 +87,7 @@ export function ScreenFrame({
   );
 }
 
-/** A new `contentKey` remounts the scrolling content, at its top, and keeps the footer. */
+/** A new `contentKey` scrolls the content back to its top. */
 export function ScreenBody({
   kind,
   width = 'narrow',
@@ -97,11 +97,19 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps & { contentKey?: string }) {
   const bottomPadding = { paddingBottom: useScreenInsets(kind).bottom };
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentKeyRef = useRef(contentKey);
+  useLayoutEffect(() => {
+    if (contentKeyRef.current === contentKey) return;
+    contentKeyRef.current = contentKey;
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
+
   return (
     <>
       {scrolls ? (
         <ScrollView
-          key={contentKey}
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles[width], styles.content]}

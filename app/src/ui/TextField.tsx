@@ -1,9 +1,10 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 import { useServices } from '../state/app-context';
 import { Field, type FieldProps } from './Field';
 import { colours, OUTLINED_STYLE, sizes, spacing, tones, typography } from './theme';
 
-export type TextFieldProps = FieldProps & Omit<TextInputProps, 'style'>;
+export type TextFieldProps = FieldProps & Omit<ComponentProps<typeof TextInput>, 'style'>;
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps) {
   const fontSize = typography.body.fontSize * useServices().textScale;

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from './theme';
+import { colours, OUTLINED_STYLE, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
 
 interface TileProps {
   label: string;
@@ -30,16 +31,15 @@ export function Tile({
   badge,
 }: TileProps) {
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.tile,
         !picture && styles.textOnly,
         primary && styles.primary,
         selected && styles.selected,
-        pressed && PRESSED_STYLE,
       ]}
     >
       {picture}
@@ -54,7 +54,7 @@ export function Tile({
       {selected || badge ? (
         <View style={styles.corner}>{selected ? <Icon icon={Check} /> : badge}</View>
       ) : null}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -52,8 +52,6 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
-export const PRESSED_STYLE = { opacity: 0.65 } as const;
-
 export const OUTLINED_STYLE = {
   backgroundColor: colours.surface,
   borderColor: colours.outline,

@@ -35,7 +35,18 @@ export interface ResolvedDraft extends ResolvedGroup {
 
 export const EMPTY_GROUP: AnswerGroup = { values: {}, skippedKeys: [] };
 
+/** Drafts are immutable, and each is resolved for its page, its progress and its next step. */
+const resolutionCache = new WeakMap<Draft, { form: EntryForm; resolved: ResolvedDraft }>();
+
 export function resolveDraft(form: EntryForm, draft: Draft): ResolvedDraft {
+  const cached = resolutionCache.get(draft);
+  if (cached?.form === form) return cached.resolved;
+  const resolved = applyConditions(form, draft);
+  resolutionCache.set(draft, { form, resolved });
+  return resolved;
+}
+
+function applyConditions(form: EntryForm, draft: Draft): ResolvedDraft {
   const siteScope = { landingSiteId: draft.landingSiteId, answerSets: [] };
   const trip = resolveGroup(form.tripFields, draft, {}, siteScope);
   const [firstLineQuestion] = resolveGroup(form.lineFields, EMPTY_GROUP, {}, trip.scope).questions;

@@ -12,6 +12,13 @@ body {
 #root {
   display: flex;
 }
+/* A tap on a control would otherwise move the text selection, and a long one select its label. */
+button,
+[role='radio'],
+[role='checkbox'],
+[role='tab'] {
+  user-select: none;
+}
 #print-copy {
   display: none;
 }

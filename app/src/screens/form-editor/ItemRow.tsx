@@ -3,14 +3,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getLanguageName } from '../../editing/language-options';
 import { Picture } from '../../pictures/Picture';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from '../../ui/theme';
+import { colours, OUTLINED_STYLE, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { useIsCompact } from '../../records/use-is-compact';
 import type { FormItem } from './draft/items';
 import { getItemName, listMissingLanguages } from './draft/translations';
@@ -35,11 +36,10 @@ export function ItemRow({ item, caption, selected, onPress, children }: ItemRowP
   const missingLanguages = listMissingLanguages(item, useEditor().languages);
   const isCompact = useIsCompact();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       testID="form-item"
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, selected && styles.selected, pressed && PRESSED_STYLE]}
+      onPress={onPress}
+      style={[styles.row, selected && styles.selected]}
     >
       {!isCompact && <Picture name={item.icon} size={PICTURE_SIZE} />}
       <Column fill gap="xs">
@@ -57,7 +57,7 @@ export function ItemRow({ item, caption, selected, onPress, children }: ItemRowP
           />
         )}
       </Column>
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -2,7 +2,6 @@ import {
   createContext,
   use,
   useCallback,
-  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -10,9 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { TapShield } from '../../ui/TapShield';
 
-/** Android's value. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
 const GUARD_SIZE = 96;
 /** For a tap on another screen or in a dialog, whose position is unknown. */
 const WHOLE_PAGE: ViewStyle = { width: '100%', height: '100%' };
@@ -38,22 +36,17 @@ export function useGuardedAction<Args extends unknown[]>(action: (...args: Args)
 export function DoubleTapGuard({ pageKey, children }: { pageKey: string; children: ReactNode }) {
   const containerRef = useRef<ComponentRef<typeof View>>(null);
   const tapAreaRef = useRef<ViewStyle | undefined>(WHOLE_PAGE);
-  const [blockedArea, setBlockedArea] = useState<ViewStyle>();
+  const [shield, setShield] = useState<{ key: number; area?: ViewStyle }>({ key: 0 });
 
   useLayoutEffect(() => {
-    setBlockedArea(tapAreaRef.current);
+    const area = tapAreaRef.current;
     tapAreaRef.current = undefined;
+    setShield(({ key }) => ({ key: key + 1, area }));
   }, [pageKey]);
-
-  useEffect(() => {
-    if (!blockedArea) return undefined;
-    const timer = setTimeout(() => setBlockedArea(undefined), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [blockedArea]);
 
   const blockPage = useCallback(() => {
     tapAreaRef.current = WHOLE_PAGE;
-    setBlockedArea(WHOLE_PAGE);
+    setShield(({ key }) => ({ key: key + 1, area: WHOLE_PAGE }));
   }, []);
 
   /** Returns false, which leaves the touch to the control beneath it. */
@@ -71,12 +64,11 @@ export function DoubleTapGuard({ pageKey, children }: { pageKey: string; childre
   return (
     <View ref={containerRef} style={styles.container} onStartShouldSetResponderCapture={recordTap}>
       <BlockPageContext value={blockPage}>{children}</BlockPageContext>
-      {blockedArea && <View collapsable={false} style={[styles.guard, blockedArea]} />}
+      {shield.area && <TapShield key={shield.key} area={shield.area} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  guard: { position: 'absolute' },
 });

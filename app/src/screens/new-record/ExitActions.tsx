@@ -1,6 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -17,9 +17,16 @@ interface ExitActionsProps {
   onDiscard: () => void;
 }
 
-export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActionsProps) {
+export const ExitActions = memo(function ExitActions({
+  isEdit,
+  hasContent,
+  onPark,
+  onDiscard,
+}: ExitActionsProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  // Deferred, so that the page after the first answer does not wait for the button.
+  const canPark = useDeferredValue(hasContent && !isEdit);
   const [isConfirming, setIsConfirming] = useState(false);
   const cancelDiscard = useGuardedAction(() => setIsConfirming(false));
 
@@ -30,7 +37,7 @@ export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActio
 
   return (
     <>
-      {hasContent && !isEdit && (
+      {canPark && (
         <Button
           variant="header"
           icon={CirclePause}
@@ -59,7 +66,7 @@ export function ExitActions({ isEdit, hasContent, onPark, onDiscard }: ExitActio
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Stacked, so that the title keeps one line and the page does not move when the button appears.

@@ -1,4 +1,4 @@
-import type { Step } from '@catch/client/entry/draft';
+import type { Draft, Step } from '@catch/client/entry/draft';
 import {
   confirmFindings,
   listFindings,
@@ -16,21 +16,21 @@ import { buildRecordInput, validateDraftTime } from '@catch/client/entry/record-
 import { findIncompleteStep } from '@catch/client/entry/steps';
 import type { RecordInput } from '@catch/client/model';
 import { findUnusualValues } from '@catch/domain/plausibility/find-unusual-values';
-import { useMemo, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useClient, useView } from '../../state/app-context';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import {
-  StepperContext,
-  type DraftUpdate,
-  type SaveAction,
-  type StepperData,
-} from './stepper-context';
+import { StepPages } from './pages/StepPages';
+import { getStepKey } from './pages/use-page-builder';
+import type { DraftUpdate, SaveAction, StepSettings, StepStatus } from './step-context';
 import { StepperFrame } from './StepperFrame';
-import { CurrentStep } from './steps/CurrentStep';
 import { UnusualValueDialog } from './UnusualValueDialog';
 import { useHardwareBack } from './use-hardware-back';
 
-interface StepperProps extends StepperData {
+interface StepperProps extends StepSettings {
+  title: string;
+  draft: Draft;
+  status?: StepStatus;
+  headerAccessory: ReactNode;
   onChange: (update: DraftUpdate) => void;
   onSave: (input: RecordInput, action: SaveAction) => void;
   /** Back was pressed on the first step. */
@@ -44,13 +44,21 @@ interface Confirmation {
 }
 
 /** Shows a draft one step at a time. It stores nothing itself. */
-export function Stepper({ onChange, onSave, onExit, ...data }: StepperProps) {
-  const { form, draft } = data;
+export function Stepper({
+  title,
+  draft,
+  status = {},
+  headerAccessory,
+  onChange,
+  onSave,
+  onExit,
+  ...settings
+}: StepperProps) {
+  const { form } = settings;
   const { catalogue, device } = useClient();
   const bounds = useView('bounds');
-  const resolved = useMemo(() => resolveDraft(form, draft), [form, draft]);
+  const resolved = resolveDraft(form, draft);
   const [confirmation, setConfirmation] = useState<Confirmation>();
-  const stepKey = JSON.stringify([draft.id, draft.step]);
   useHardwareBack(goBack);
 
   /** Ignores an event from a step that the draft has already left. */
@@ -107,22 +115,24 @@ export function Stepper({ onChange, onSave, onExit, ...data }: StepperProps) {
   }
 
   return (
-    <StepperContext
-      value={{ ...data, stepKey, resolved, changeDraft, goNext, goBack, openStep, requestSave }}
-    >
-      <DoubleTapGuard pageKey={stepKey}>
-        <StepperFrame>
-          {/* Consecutive questions keep their footer and keypad mounted. */}
-          <CurrentStep key={draft.step.kind === 'field' ? draft.id : stepKey} />
-        </StepperFrame>
-        {confirmation && (
-          <UnusualValueDialog
-            findings={confirmation.findings}
-            onConfirm={() => confirmValues(confirmation)}
-            onChange={() => changeValue(confirmation)}
-          />
-        )}
-      </DoubleTapGuard>
-    </StepperContext>
+    <DoubleTapGuard pageKey={getStepKey(draft)}>
+      <StepperFrame title={title} form={form} draft={draft} headerAccessory={headerAccessory}>
+        <StepPages
+          draft={draft}
+          settings={settings}
+          status={status}
+          commands={{ changeDraft, goNext, goBack, openStep, requestSave }}
+        />
+      </StepperFrame>
+      {confirmation && (
+        <UnusualValueDialog
+          form={form}
+          resolved={resolved}
+          findings={confirmation.findings}
+          onConfirm={() => confirmValues(confirmation)}
+          onChange={() => changeValue(confirmation)}
+        />
+      )}
+    </DoubleTapGuard>
   );
 }

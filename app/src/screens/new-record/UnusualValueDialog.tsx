@@ -1,5 +1,6 @@
+import type { EntryForm } from '@catch/client/entry/entry-form';
 import type { Finding } from '@catch/client/entry/findings';
-import { findLine, findQuestion } from '@catch/client/entry/questions';
+import { findQuestion, type ResolvedDraft } from '@catch/client/entry/questions';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
@@ -14,23 +15,33 @@ import { Card, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { useGuardedAction } from './DoubleTapGuard';
-import { useStepper } from './stepper-context';
+import { useLineSubjectFinder } from './use-line-subject-finder';
 import { useIsCompact } from '../../records/use-is-compact';
 
-interface UnusualValueDialogProps {
+interface DraftProps {
+  form: EntryForm;
+  resolved: ResolvedDraft;
+}
+
+interface UnusualValueDialogProps extends DraftProps {
   findings: Finding[];
   onConfirm: () => void;
   onChange: () => void;
 }
 
-export function UnusualValueDialog({ findings, onConfirm, onChange }: UnusualValueDialogProps) {
+export function UnusualValueDialog({
+  findings,
+  onConfirm,
+  onChange,
+  ...draftProps
+}: UnusualValueDialogProps) {
   const { t } = useTranslation();
   const confirmValue = useGuardedAction(onConfirm);
   const changeValue = useGuardedAction(onChange);
   return (
     <Dialog title={t('entry.unusual.title')} onClose={changeValue}>
       {findings.map((finding) => (
-        <FindingCard key={finding.id} finding={finding} />
+        <FindingCard key={finding.id} finding={finding} {...draftProps} />
       ))}
       <Button large icon={Check} label={t('entry.unusual.confirm')} onPress={confirmValue} />
       {/* Last, and so nearest to Next, where a double tap must not confirm the value. */}
@@ -39,15 +50,15 @@ export function UnusualValueDialog({ findings, onConfirm, onChange }: UnusualVal
   );
 }
 
-function FindingCard({ finding: { kind, value, direction, step } }: { finding: Finding }) {
+function FindingCard({ form, resolved, finding }: DraftProps & { finding: Finding }) {
+  const { kind, value, direction, step } = finding;
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
-  const { describeLine, formatQuantity } = useRecordText();
+  const { formatQuantity } = useRecordText();
+  const findLineSubject = useLineSubjectFinder(form);
   const isCompact = useIsCompact();
-  const { form, resolved } = useStepper();
   const question = step.kind === 'field' ? findQuestion(resolved, step) : undefined;
-  const line = findLine(resolved, question?.step.lineId);
-  const subject = line && describeLine(form.fields, line.values, resolved.lines.indexOf(line));
+  const subject = findLineSubject(resolved, step);
 
   return (
     <Card>

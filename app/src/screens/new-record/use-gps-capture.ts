@@ -5,13 +5,15 @@ import {
   type GpsSearchState,
   type GpsServices,
 } from '@catch/client/entry/gps-search';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useClient, useServices } from '../../state/app-context';
 
 export interface GpsCapture extends GpsSearchState {
   /** Absent once the record can no longer take a position. */
   retry?: () => void;
 }
+
+export const GpsContext = createContext<GpsCapture>({});
 
 /** Searches for a fix from a record's first page. */
 export function useGpsCapture(session: DraftSession): GpsCapture {
@@ -34,5 +36,6 @@ export function useGpsCapture(session: DraftSession): GpsCapture {
   useEffect(() => search.attachSearch(), [search]);
 
   const canRetry = canCapturePosition(session.getSnapshot().draft, device.readClock().nowMs);
-  return { ...state, retry: canRetry ? search.startSearch : undefined };
+  const retry = canRetry ? search.startSearch : undefined;
+  return useMemo(() => ({ ...state, retry }), [state, retry]);
 }

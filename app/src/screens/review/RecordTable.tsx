@@ -1,9 +1,10 @@
 import type { ListedRecord } from '@catch/domain/api/records';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { colours, PRESSED_STYLE, sizes, spacing } from '../../ui/theme';
+import { colours, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { RecordTags } from './RecordTags';
 import type { RecordSummary } from './use-record-summary';
 
@@ -51,11 +52,11 @@ interface TableRowProps extends Pick<RecordTableProps, 'onOpen'> {
 
 function TableRow({ record, summary, onOpen }: TableRowProps) {
   return (
-    <Pressable
+    <Touchable
       role="row"
       testID="admin-record-row"
       onPress={() => onOpen(record)}
-      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+      style={styles.row}
     >
       {TEXT_COLUMNS.map((column) => (
         <Text
@@ -71,7 +72,7 @@ function TableRow({ record, summary, onOpen }: TableRowProps) {
       <View role="cell" style={[styles.cell, styles.flags]}>
         <RecordTags record={record} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

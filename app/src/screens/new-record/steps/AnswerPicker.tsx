@@ -1,19 +1,20 @@
-import { listOfferedChoices, type Question } from '@catch/client/entry/questions';
 import { findSpeciesQualifier } from '@catch/client/entry/species-qualifier';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import { getChoiceLabel } from '@catch/domain/forms/form';
 import { getSpeciesName } from '@catch/domain/taxonomy/species';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_CHOICE_ICON } from '../../../records/use-record-text';
 import { useCatalogue, useClient } from '../../../state/app-context';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { SpeciesLookUp } from './SpeciesLookUp';
 import { TilePicker, type PickerProps } from './TilePicker';
 
 /** The tiles of a choice, multiChoice or species question. */
-export function AnswerPicker({ question, ...props }: PickerProps & { question: Question }) {
+export function AnswerPicker({ question, ...props }: PickerProps & { question: StepQuestion }) {
   const { language } = useTranslation().i18n;
   if (question.field.type === 'species') return <SpeciesPicker {...props} />;
-  const choices = listOfferedChoices(question);
+  const { choices } = question;
   const hasPictures = choices.some(({ icon }) => icon !== DEFAULT_CHOICE_ICON);
   return (
     <TilePicker
@@ -31,9 +32,9 @@ export function AnswerPicker({ question, ...props }: PickerProps & { question: Q
 function SpeciesPicker(props: PickerProps) {
   const { language } = useTranslation().i18n;
   const { catalogue } = useClient();
-  const { onAddTaxon } = useStepper();
+  const { onAddTaxon } = useStep();
   const speciesList = useCatalogue().species;
-  const activeSpecies = speciesList.filter(({ active }) => active);
+  const activeSpecies = useMemo(() => speciesList.filter(({ active }) => active), [speciesList]);
   return (
     <TilePicker
       {...props}
@@ -49,12 +50,7 @@ function SpeciesPicker(props: PickerProps) {
       })}
       renderSearchFooter={(query) =>
         onAddTaxon && (
-          <SpeciesLookUp
-            key={query}
-            query={query}
-            onAddTaxon={onAddTaxon}
-            onSelect={props.onSelect}
-          />
+          <SpeciesLookUp query={query} onAddTaxon={onAddTaxon} onSelect={props.onSelect} />
         )
       }
     />

@@ -1,9 +1,5 @@
-import {
-  addIndividual,
-  addLine,
-  canAddIndividual,
-  canAddLine,
-} from '@catch/client/entry/answering';
+import { addIndividual, addLine } from '@catch/client/entry/answering';
+import type { CatchContent } from '@catch/client/entry/step-content';
 import { getFieldPrompt } from '@catch/domain/forms/form';
 import { MAX_LINES } from '@catch/domain/records/validate-record';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,7 +12,7 @@ import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Tile } from '../../../ui/Tile';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { AnswerPicker } from './AnswerPicker';
 import { PictureButton } from './PictureButton';
 import { Prompt } from './Prompt';
@@ -27,14 +23,14 @@ import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 const MAX_LISTED_LINES = 8;
 
 /** Starts each line of the catch, and returns after it. */
-export function CatchStep() {
+export function CatchStep(content: CatchContent) {
   const { t } = useTranslation();
-  const { draft, resolved, goNext } = useStepper();
+  const { stepKey, goNext } = useStep();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasLines = resolved.lines.length > 0;
+  const hasLines = content.lines.length > 0;
   return (
     <StepFrame
-      footer={hasLines && !isKeyboardVisible && <EnteredLines />}
+      footer={hasLines && !isKeyboardVisible && <EnteredLines key={stepKey} {...content} />}
       action={
         hasLines ? (
           <NextButton kind="done" />
@@ -47,8 +43,8 @@ export function CatchStep() {
         )
       }
     >
-      {canAddLine(draft) ? (
-        <LineStarter />
+      {content.canAddLine ? (
+        <LineStarter {...content} />
       ) : (
         <Notice tone="warning" message={t('rejections.codes.too_many_lines', { max: MAX_LINES })} />
       )}
@@ -56,10 +52,9 @@ export function CatchStep() {
   );
 }
 
-function LineStarter() {
+function LineStarter({ gridQuestion, lines }: CatchContent) {
   const { t, i18n } = useTranslation();
-  const { form, resolved, changeDraft } = useStepper();
-  const { gridQuestion, lines } = resolved;
+  const { form, changeDraft } = useStep();
   const startLine = (answer?: string) => changeDraft((draft) => addLine(form, draft, answer));
   const firstPrompt = gridQuestion
     ? getFieldPrompt(gridQuestion.field, i18n.language)
@@ -94,13 +89,13 @@ function LineStarter() {
 }
 
 /** Newest first, in one row of the footer, so that the tiles above never move. */
-function EnteredLines() {
+function EnteredLines({ lines, canAddIndividual }: CatchContent) {
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
   const { describeLine } = useRecordText();
-  const { form, draft, resolved, changeDraft, openStep } = useStepper();
-  const lines = [...resolved.lines.entries()].slice(-MAX_LISTED_LINES).reverse();
-  const lastLine = resolved.lines.at(-1);
+  const { form, changeDraft, openStep } = useStep();
+  const listedLines = [...lines.entries()].slice(-MAX_LISTED_LINES).reverse();
+  const lastLine = lines.at(-1);
 
   return (
     <ScrollView
@@ -109,14 +104,14 @@ function EnteredLines() {
       keyboardShouldPersistTaps="handled"
     >
       <Row gap="sm" align="stretch">
-        {lastLine && canAddIndividual(form, draft, lastLine) && (
+        {lastLine && canAddIndividual && (
           <PictureButton
             picture="length"
             label={t('entry.catch.measure')}
             onPress={() => changeDraft((current) => addIndividual(form, current, lastLine.id))}
           />
         )}
-        {lines.map(([lineIndex, { id, values }]) => {
+        {listedLines.map(([lineIndex, { id, values }]) => {
           const { title, picture } = describeLine(form.lineFields, values, lineIndex);
           const weight =
             typeof values.weight === 'number' ? formatWeight(values.weight) : undefined;

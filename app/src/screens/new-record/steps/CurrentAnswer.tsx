@@ -1,4 +1,4 @@
-import type { Question } from '@catch/client/entry/questions';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function Selection({ text, onClear }: { text: string; onClear?: () => voi
   );
 }
 
-export function CurrentAnswer({ question }: { question: Question }) {
+export function CurrentAnswer({ question }: { question: StepQuestion }) {
   const { formatAnswer } = useRecordText();
   const { changeAnswer } = useQuestion(question);
   const { field, answer } = question;

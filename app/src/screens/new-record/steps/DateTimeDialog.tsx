@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Calendar } from '../../../ui/Calendar';
 import { Dialog } from '../../../ui/Dialog';
 import { Grid } from '../../../ui/Grid';
+import { TapShield } from '../../../ui/TapShield';
 import { Tile } from '../../../ui/Tile';
-import { DOUBLE_TAP_TIMEOUT_MS, useGuardedAction } from '../DoubleTapGuard';
+import { useGuardedAction } from '../DoubleTapGuard';
 
 const listTwoDigitNumbers = (length: number, interval: number) =>
   Array.from({ length }, (_, index) => String(index * interval).padStart(2, '0'));
@@ -40,14 +40,7 @@ export function DateTimeDialog({
   const [part, setPart] = useState(firstPart);
   const [date, setDate] = useState(value?.date ?? initialDate);
   const [hour, setHour] = useState('');
-  // Follows `part` after a delay, so that a double tap on an hour does not also choose a minute.
-  const [enabledPart, setEnabledPart] = useState<DateTimePart>();
   const submitValue = useGuardedAction(onChange);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledPart(part), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [part]);
 
   function selectDate(selectedDate: string) {
     if (value) return submitValue({ ...value, date: selectedDate });
@@ -79,7 +72,8 @@ export function DateTimeDialog({
           ))}
         </Grid>
       )}
-      {enabledPart !== part && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {/* A double tap on an hour must not also choose a minute. */}
+      <TapShield key={part} />
     </Dialog>
   );
 }

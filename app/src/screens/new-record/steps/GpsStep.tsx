@@ -1,11 +1,12 @@
 import { TARGET_ACCURACY_M } from '@catch/client/entry/gps';
+import type { RecordPosition } from '@catch/domain/records/record';
 import { SECOND_MS } from '@catch/domain/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordMap } from '../../../records/RecordMap';
 import { useClient, useServices } from '../../../state/app-context';
@@ -16,7 +17,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { tones } from '../../../ui/theme';
-import { useStepper } from '../stepper-context';
+import { GpsContext } from '../use-gps-capture';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
 
@@ -27,25 +28,24 @@ const STATE_STYLES = {
   unavailable: { icon: TriangleAlert, tone: 'warning' },
 } as const;
 
-function useGpsState(): keyof typeof STATE_STYLES {
-  const { draft, gps } = useStepper();
-  const { gpsStatus } = draft.position;
-  return gpsStatus === 'unavailable' && gps?.deadlineMs !== undefined ? 'searching' : gpsStatus;
+function useGpsState({ gpsStatus }: RecordPosition): keyof typeof STATE_STYLES {
+  const { deadlineMs } = use(GpsContext);
+  return gpsStatus === 'unavailable' && deadlineMs !== undefined ? 'searching' : gpsStatus;
 }
 
-export function GpsStep() {
+export function GpsStep({ position }: { position: RecordPosition }) {
   const { t } = useTranslation();
   const { openSettings } = useServices().location;
-  const { draft, gps = {} } = useStepper();
-  const state = useGpsState();
-  const { gpsAccuracyM = Infinity } = draft.position;
+  const gps = use(GpsContext);
+  const state = useGpsState(position);
+  const { gpsAccuracyM = Infinity } = position;
   const needsRetry = state !== 'ok' && gps.deadlineMs === undefined;
 
   return (
     <StepFrame action={<NextButton />}>
       <Prompt picture="gps" text={t('entry.gps.prompt')} />
       <Column gap="sm">
-        <GpsStatus />
+        <GpsStatus position={position} />
         <ProgressBar
           label={t('entry.gps.strength')}
           fraction={Math.sqrt(TARGET_ACCURACY_M / gpsAccuracyM)}
@@ -53,7 +53,7 @@ export function GpsStep() {
         />
       </Column>
       {state === 'searching' && <Notice message={t('entry.gps.searchingHint')} />}
-      {(state === 'ok' || state === 'low') && <RecordMap position={draft.position} />}
+      {(state === 'ok' || state === 'low') && <RecordMap position={position} />}
       {state === 'unavailable' && (
         <Notice
           tone="warning"
@@ -72,10 +72,10 @@ export function GpsStep() {
 }
 
 /** The state of the fix as shape, word and colour, with the countdown while the search runs. */
-export function GpsStatus() {
+export function GpsStatus({ position }: { position: RecordPosition }) {
   const { t } = useTranslation();
-  const deadlineMs = useStepper().gps?.deadlineMs;
-  const state = useGpsState();
+  const { deadlineMs } = use(GpsContext);
+  const state = useGpsState(position);
   return (
     <Row wrap gap="xs" justify="space-between" testID="gps-status">
       <Tag label={t(`entry.gps.states.${state}`)} {...STATE_STYLES[state]} />

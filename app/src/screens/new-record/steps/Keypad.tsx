@@ -1,20 +1,20 @@
 import { applyKey, MAX_ENTRY_LENGTH } from '@catch/client/entry/keypad';
-import { useCallback, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { use, useRef, type ComponentRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Picture } from '../../../pictures/Picture';
 import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { colours, sizes, spacing, tones, typography } from '../../../ui/theme';
-import { useStepper } from '../stepper-context';
+import { LineSubjectContext } from '../step-context';
 import { Keys } from './Keys';
+import { OnActive } from './OnActive';
 
 interface KeypadProps {
   label: string;
   text: string;
   unit: string | undefined;
-  /** Shows what the number is about. */
-  picture: string | undefined;
   /** Undefined for whole numbers. */
   decimalMark: string | undefined;
   allowsNegative: boolean;
@@ -29,35 +29,26 @@ export function Keypad({
   label,
   text,
   unit,
-  picture,
   decimalMark,
   allowsNegative,
   isInvalid,
   onChangeText,
   onSubmit,
 }: KeypadProps) {
-  const { stepKey } = useStepper();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const latestRef = useRef({ text, onChangeText });
-
-  useLayoutEffect(() => {
-    latestRef.current = { text, onChangeText };
-  });
+  const focusInput = () => inputRef.current?.focus();
   // Keeps its identity, so that a keystroke does not redraw the keys.
-  const pressKey = useCallback((key: string) => {
-    latestRef.current.onChangeText(applyKey(latestRef.current.text, key));
-    inputRef.current?.focus();
-  }, []);
+  const pressKey = useLatestCallback((key: string) => {
+    onChangeText(applyKey(text, key));
+    focusInput();
+  });
 
   return (
     <Column gap="xs">
       <Row gap="sm" style={[styles.display, isInvalid && styles.invalidDisplay]}>
-        {picture !== undefined && <Picture name={picture} size={SMALL_PICTURE_SIZE} />}
+        <LinePicture />
         <TextInput
-          // Each question's input takes the focus anew.
-          key={stepKey}
           ref={inputRef}
-          autoFocus
           aria-label={label}
           testID="number-input"
           inputMode="none"
@@ -78,8 +69,15 @@ export function Keypad({
         )}
       </Row>
       <Keys decimalMark={decimalMark} allowsNegative={allowsNegative} onPress={pressKey} />
+      <OnActive action={focusInput} />
     </Column>
   );
+}
+
+/** Shows what the number is about. */
+function LinePicture() {
+  const lineSubject = use(LineSubjectContext);
+  return lineSubject && <Picture name={lineSubject.picture} size={SMALL_PICTURE_SIZE} />;
 }
 
 const styles = StyleSheet.create({

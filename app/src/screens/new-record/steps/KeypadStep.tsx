@@ -1,4 +1,4 @@
-import type { Question } from '@catch/client/entry/questions';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import type { FieldDef } from '@catch/domain/forms/form';
 import { formatNumberEntry, parseNumberEntry } from '@catch/domain/forms/number-entry';
 import type { RejectionCode } from '@catch/domain/records/rejection';
@@ -13,33 +13,33 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { tones, typography } from '../../../ui/theme';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { Keypad } from './Keypad';
 import { Prompt } from './Prompt';
-import { NextButton, StepFrame, useCurrentLine } from './StepFrame';
+import { NextButton, StepFrame } from './StepFrame';
 import { useQuestion } from './use-question';
 import { useStepState } from './use-step-state';
 
 type NumberFault = RejectionCode | 'not_a_number';
 
-export function KeypadStep({ question }: { question: Question }) {
+export function KeypadStep({ question }: { question: StepQuestion }) {
   const { decimalMark } = useFormatters();
   const { getLabel, getUnit } = useRecordText();
-  const { goNext } = useStepper();
+  const { goNext } = useStep();
   const { prompt, rejection, canSkip, changeAnswer } = useQuestion(question);
-  const currentLine = useCurrentLine();
   const isCompact = useIsCompact();
   const { field, answer } = question;
-  const [text, setText] = useStepState(
-    typeof answer === 'number' ? formatNumberEntry(answer, decimalMark) : '',
-  );
+  const [typedText, setTypedText] = useStepState('');
+  const answerText = typeof answer === 'number' ? formatNumberEntry(answer, decimalMark) : '';
+  // The display never differs from the draft, but keeps the spelling that was typed, such as "4.".
+  const text = parseNumberEntry(typedText) === answer ? typedText : answerText;
   const isBlank = text.trim() === '';
   const fault = !isBlank && answer === undefined ? 'not_a_number' : rejection?.code;
   const visibleFault = isBlank || text === '-' ? undefined : fault;
 
-  function changeText(typedText: string) {
-    setText(typedText.replace(/[.,]/g, decimalMark));
-    changeAnswer(parseNumberEntry(typedText));
+  function changeText(newText: string) {
+    setTypedText(newText.replace(/[.,]/g, decimalMark));
+    changeAnswer(parseNumberEntry(newText));
   }
 
   const rangeMessage = <RangeMessage field={field} fault={visibleFault} />;
@@ -57,7 +57,6 @@ export function KeypadStep({ question }: { question: Question }) {
             label={getLabel(field)}
             text={text}
             unit={getUnit(field)}
-            picture={currentLine?.picture}
             decimalMark={field.type === 'decimal' ? decimalMark : undefined}
             allowsNegative={getNumberRange(field).min < 0}
             isInvalid={visibleFault !== undefined}

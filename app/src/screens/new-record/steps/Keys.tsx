@@ -2,11 +2,12 @@ import { ERASE_KEY, MINUS_KEY } from '@catch/client/entry/keypad';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { colours, OUTLINED_STYLE, sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 import { useIsCompact } from '../../../records/use-is-compact';
 import { useSafeHeight } from './use-safe-height';
 
@@ -34,19 +35,15 @@ export const Keys = memo(function Keys({ decimalMark, allowsNegative, onPress }:
   const signVariant = isCompact ? 'heading' : 'number';
 
   const renderKey = (key: string, label: string, content: ReactNode) => (
-    <Pressable
+    <Touchable
       key={key}
-      role="button"
       aria-label={label}
       onPress={() => onPress(key)}
-      style={({ pressed }) => [
-        styles.key,
-        isLowWindow && styles.lowKey,
-        pressed && styles.pressedKey,
-      ]}
+      style={[styles.key, isLowWindow && styles.lowKey]}
+      pressedStyle={styles.pressedKey}
     >
       {content}
-    </Pressable>
+    </Touchable>
   );
   const renderDigit = (digit: string) =>
     renderKey(digit, digit, <Text variant={digitVariant}>{digit}</Text>);

@@ -1,6 +1,7 @@
-import { addIndividual, canAddIndividual } from '@catch/client/entry/answering';
+import { addIndividual } from '@catch/client/entry/answering';
 import { removeIndividual, removeLine } from '@catch/client/entry/navigation';
 import type { ResolvedLine } from '@catch/client/entry/questions';
+import type { LineContent } from '@catch/client/entry/step-content';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/Dialog';
 import { Column, Row } from '../../../ui/layout';
 import { useGuardedAction } from '../DoubleTapGuard';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { PictureButton } from './PictureButton';
 import { Prompt } from './Prompt';
 import { IncompleteTag, QuestionRow } from './QuestionRow';
@@ -20,21 +21,17 @@ import { usePagedItems } from './use-paged-items';
 const FIRST_RENDER_INDIVIDUAL_COUNT = 4;
 
 /** One line's answers and measured individuals, to change, add to or remove. */
-export function LineStep({ line }: { line: ResolvedLine }) {
+export function LineStep({ line, lineIndex, canAddIndividual }: LineContent) {
   const { t } = useTranslation();
   const { describeLine } = useRecordText();
-  const { form, draft, resolved, changeDraft } = useStepper();
-  const { title, picture } = describeLine(
-    form.lineFields,
-    line.values,
-    resolved.lines.indexOf(line),
-  );
+  const { form, changeDraft } = useStep();
+  const { title, picture } = describeLine(form.lineFields, line.values, lineIndex);
 
   return (
     <StepFrame
       action={<NextButton />}
       footer={
-        canAddIndividual(form, draft, line) && (
+        canAddIndividual && (
           <PictureButton
             picture="length"
             label={
@@ -67,7 +64,7 @@ export function LineStep({ line }: { line: ResolvedLine }) {
 function Individuals({ line }: { line: ResolvedLine }) {
   const { t } = useTranslation();
   const { summariseAnswers } = useRecordText();
-  const { form, changeDraft, openStep } = useStepper();
+  const { form, changeDraft, openStep } = useStep();
   const { visibleItems, moreButton } = usePagedItems(
     [...line.individuals.entries()].reverse(),
     FIRST_RENDER_INDIVIDUAL_COUNT,
@@ -110,7 +107,10 @@ function Individuals({ line }: { line: ResolvedLine }) {
 function RemoveButton({ name, onRemove }: { name: string; onRemove: () => void }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const confirmRemoval = useGuardedAction(onRemove);
+  const confirmRemoval = useGuardedAction(() => {
+    setIsConfirming(false);
+    onRemove();
+  });
   const label = t('entry.catch.removeNamed', { name });
   return (
     <>

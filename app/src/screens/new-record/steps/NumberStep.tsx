@@ -1,5 +1,5 @@
 import { getNumberTiles } from '@catch/client/entry/number-tiles';
-import type { Question } from '@catch/client/entry/questions';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useTranslation } from 'react-i18next';
 import { useRecordText } from '../../../records/use-record-text';
@@ -17,7 +17,7 @@ import { useStepState } from './use-step-state';
 const MIN_NUMBER_TILE_WIDTH = 64;
 
 /** Small whole numbers are tiles, and any other number is typed on the keypad. */
-export function NumberStep({ question }: { question: Question }) {
+export function NumberStep({ question }: { question: StepQuestion }) {
   const { t } = useTranslation();
   const { formatQuantity } = useRecordText();
   const { prompt, rejection, canSkip, submitAnswer } = useQuestion(question);

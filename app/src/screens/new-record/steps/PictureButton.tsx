@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
 import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
 import { Text } from '../../../ui/Text';
-import { colours, OUTLINED_STYLE, PRESSED_STYLE, sizes, spacing } from '../../../ui/theme';
+import { colours, OUTLINED_STYLE, sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 
 interface PictureButtonProps {
   picture: string;
@@ -21,17 +22,16 @@ export function PictureButton({
   onPress,
 }: PictureButtonProps) {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.button, filled && styles.filled, pressed && PRESSED_STYLE]}
+      onPress={onPress}
+      style={[styles.button, filled && styles.filled]}
     >
       <Picture name={picture} size={SMALL_PICTURE_SIZE} />
       <Text variant="label" colour={colours.sea}>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

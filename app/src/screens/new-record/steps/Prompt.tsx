@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
 import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
@@ -7,6 +7,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Heading } from '../../../ui/Text';
 import { useTextScale } from '../../../ui/text-scale';
 import { sizes, typography, type TextVariant } from '../../../ui/theme';
+import { OnActive } from './OnActive';
 
 /** About three lines on a phone, which is the room above the keypad. */
 const MAX_LARGE_PROMPT_LENGTH = 52;
@@ -22,7 +23,6 @@ export function Prompt({ picture, text, children }: PromptContent & { children?:
   const isCompact = useIsCompact();
   const textScale = useTextScale();
   const variant = text.length > MAX_LARGE_PROMPT_LENGTH ? 'strong' : 'prompt';
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     <Row gap={isCompact ? 'sm' : 'md'}>
       <Column gap="xs" align="center">
@@ -39,6 +39,7 @@ export function Prompt({ picture, text, children }: PromptContent & { children?:
         </Heading>
       </Column>
       {!isCompact && children}
+      <OnActive action={() => AccessibilityInfo.announceForAccessibility(text)} />
     </Row>
   );
 }

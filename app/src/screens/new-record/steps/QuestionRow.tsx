@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AnswerRow } from '../../../records/AnswerRow';
 import { useRecordText } from '../../../records/use-record-text';
 import { Tag } from '../../../ui/Tag';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 
 /** An answer that opens its question. */
 export function QuestionRow({ question }: { question: Question }) {
   const { getLabel, getAnswerPicture, formatAnswer } = useRecordText();
-  const { openStep } = useStepper();
+  const { openStep } = useStep();
   const { step, field, answer } = question;
   return (
     <AnswerRow
@@ -27,7 +27,7 @@ export function QuestionRow({ question }: { question: Question }) {
 /** Draws nothing unless one of `questions` still needs the monitor. */
 export function IncompleteTag({ questions }: { questions: Question[] }) {
   const { t } = useTranslation();
-  const { form } = useStepper();
+  const { form } = useStep();
   if (!questions.some((question) => isQuestionIncomplete(form, question))) return null;
   return <Tag tone="danger" icon={CircleAlert} label={t('entry.review.answerNeeded')} />;
 }

@@ -1,6 +1,8 @@
-import type { Question } from '@catch/client/entry/questions';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import { MAX_TEXT_LENGTH } from '@catch/domain/records/validate-answer';
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
 import { useRecordText } from '../../../records/use-record-text';
 import { Grid } from '../../../ui/Grid';
@@ -8,13 +10,14 @@ import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
 import { AnswerPicker } from './AnswerPicker';
 import { CurrentAnswer } from './CurrentAnswer';
+import { OnActive } from './OnActive';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
 import { MIN_TILE_WIDTH } from './TileGrid';
 import { useQuestion } from './use-question';
 
 interface QuestionProps {
-  question: Question;
+  question: StepQuestion;
 }
 
 /** Asks any question but a number. */
@@ -59,13 +62,14 @@ function AnswerInput({ question }: QuestionProps) {
 function TextAnswerInput({ question }: QuestionProps) {
   const { t } = useTranslation();
   const { prompt, rejection, changeAnswer } = useQuestion(question);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const label = useRecordText().getLabel(question.field);
   return (
     <>
       <Prompt {...prompt} />
       <TextField
         multiline
-        autoFocus={question.field.required}
+        ref={inputRef}
         label={label === prompt.text ? t('entry.answer') : label}
         aria-label={label}
         value={String(question.answer ?? '')}
@@ -73,6 +77,7 @@ function TextAnswerInput({ question }: QuestionProps) {
         error={rejection && t('rejections.codes.invalid_text', { field: label })}
         onChangeText={changeAnswer}
       />
+      {question.field.required && <OnActive action={() => inputRef.current?.focus()} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { isEditDraft } from '@catch/client/entry/draft';
-import type { ResolvedLine } from '@catch/client/entry/questions';
+import { isEditDraft, type Draft } from '@catch/client/entry/draft';
+import { resolveDraft, type ResolvedDraft, type ResolvedLine } from '@catch/client/entry/questions';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Sailboat from 'lucide-react-native/icons/sailboat';
@@ -11,7 +11,7 @@ import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/Text';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { GpsStatus } from './GpsStep';
 import { Prompt } from './Prompt';
 import { IncompleteTag, QuestionRow } from './QuestionRow';
@@ -20,11 +20,12 @@ import { usePagedItems } from './use-paged-items';
 
 const FIRST_RENDER_ROW_COUNT = 2;
 
-export function ReviewStep() {
+export function ReviewStep({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { getSiteName } = useRecordText();
-  const { draft, resolved, isSaving, openStep, requestSave } = useStepper();
+  const { form, isSaving, openStep, requestSave } = useStep();
+  const resolved = resolveDraft(form, draft);
   const isCompact = useIsCompact();
   const nextBoatButton = !isEditDraft(draft) && (
     <Button
@@ -68,19 +69,19 @@ export function ReviewStep() {
           label={t('records.map.title')}
           onPress={() => openStep({ kind: 'gps' })}
         >
-          <GpsStatus />
+          <GpsStatus position={draft.position} />
         </AnswerRow>
       </AnswerList>
-      {resolved.asksCatch && <CatchSection />}
-      {resolved.questions.length > 0 && <TripSection />}
+      {resolved.asksCatch && <CatchSection resolved={resolved} />}
+      {resolved.questions.length > 0 && <TripSection resolved={resolved} />}
       {isCompact && nextBoatButton}
     </StepFrame>
   );
 }
 
-function TripSection() {
+function TripSection({ resolved }: { resolved: ResolvedDraft }) {
   const { t } = useTranslation();
-  const { questions, asksCatch } = useStepper().resolved;
+  const { questions, asksCatch } = resolved;
   // Below a catch, this section starts out of view.
   const firstRenderCount = asksCatch ? 0 : FIRST_RENDER_ROW_COUNT;
   const { visibleItems, moreButton } = usePagedItems(questions, firstRenderCount);
@@ -97,10 +98,10 @@ function TripSection() {
   );
 }
 
-function CatchSection() {
+function CatchSection({ resolved }: { resolved: ResolvedDraft }) {
   const { t } = useTranslation();
   const { formatTotalWeight } = useRecordText();
-  const { resolved, openStep } = useStepper();
+  const { openStep } = useStep();
   const { visibleItems: lines, moreButton } = usePagedItems(resolved.lines, FIRST_RENDER_ROW_COUNT);
   return (
     <>
@@ -128,7 +129,7 @@ function CatchSection() {
 function LineRow({ line, lineIndex }: { line: ResolvedLine; lineIndex: number }) {
   const { t } = useTranslation();
   const { describeLine, summariseAnswers } = useRecordText();
-  const { form, openStep } = useStepper();
+  const { form, openStep } = useStep();
   const { id, values, individuals } = line;
   const { title, picture, otherFields } = describeLine(form.lineFields, values, lineIndex);
   return (

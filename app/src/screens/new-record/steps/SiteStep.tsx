@@ -1,4 +1,3 @@
-import type { LandingSite } from '@catch/domain/api/sites';
 import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -9,17 +8,16 @@ import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
-import { useStepper } from '../stepper-context';
+import { useStep, type StepSettings } from '../step-context';
 import { Selection } from './CurrentAnswer';
 import { NextButton, StepFrame } from './StepFrame';
 import { TilePicker } from './TilePicker';
 
-export function SiteStep() {
+export function SiteStep({ selectedId }: { selectedId: string | undefined }) {
   const { t } = useTranslation();
   const { getSiteName } = useRecordText();
-  const { draft, goNext, onAddSite } = useStepper();
+  const { goNext, onAddSite } = useStep();
   const activeSites = useCatalogue().sites.filter(({ active }) => active);
-  const selectedId = draft.landingSiteId;
   const selectSite = (landingSiteId: string) =>
     goNext((current) => ({ ...current, landingSiteId }));
 
@@ -42,8 +40,7 @@ export function SiteStep() {
   );
 }
 
-interface AddSiteButtonProps {
-  onAddSite: (name: string) => Promise<LandingSite>;
+interface AddSiteButtonProps extends Required<Pick<StepSettings, 'onAddSite'>> {
   onAdded: (siteId: string) => void;
 }
 
@@ -52,8 +49,12 @@ function AddSiteButton({ onAddSite, onAdded }: AddSiteButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [name, setName] = useState('');
   const addition = useMutation({
-    mutationFn: () => onAddSite(name.trim()),
-    onSuccess: ({ id }) => onAdded(id),
+    mutationFn: () => onAddSite({ name: name.trim() }),
+    onSuccess({ id }) {
+      setIsOpen(false);
+      setName('');
+      onAdded(id);
+    },
   });
   return (
     <>

@@ -13,6 +13,8 @@ import { ListRow } from '../../../ui/ListRow';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 
+const NO_LOOK_UP = { data: undefined, error: undefined, isPending: false };
+
 interface SpeciesLookUpProps {
   query: string;
   onAddTaxon: (taxon: Taxon) => Promise<Species>;
@@ -24,26 +26,27 @@ export function SpeciesLookUp({ query, onAddTaxon, onSelect }: SpeciesLookUpProp
   const services = useServices();
   const { api } = useClient();
   const lookUp = useMutation({
-    mutationFn: () => services.createSpeciesLookup(api).searchTaxa(query),
+    mutationFn: (text: string) => services.createSpeciesLookup(api).searchTaxa(text),
   });
   const selection = useMutation({ mutationFn: onAddTaxon, onSuccess: ({ id }) => onSelect(id) });
+  const { data: taxa, error, isPending } = lookUp.variables === query ? lookUp : NO_LOOK_UP;
 
-  if (lookUp.data?.length === 0) return <Notice message={t('common.noMatch')} />;
-  if (!lookUp.data) {
+  if (taxa?.length === 0) return <Notice message={t('common.noMatch')} />;
+  if (!taxa) {
     return (
       <Column gap="sm">
         <Button
           icon={Globe}
           label={t('entry.lookUp.action')}
-          busy={lookUp.isPending}
-          onPress={lookUp.mutate}
+          busy={isPending}
+          onPress={() => lookUp.mutate(query)}
         />
-        {isConnectionError(lookUp.error) ? (
+        {isConnectionError(error) ? (
           <Notice tone="warning" icon={WifiOff} message={t('entry.lookUp.offline')} />
         ) : (
-          <ErrorNotice error={lookUp.error} />
+          <ErrorNotice error={error} />
         )}
-        {!lookUp.error && <Text variant="caption">{t('entry.lookUp.hint')}</Text>}
+        {!error && <Text variant="caption">{t('entry.lookUp.hint')}</Text>}
       </Column>
     );
   }
@@ -51,7 +54,7 @@ export function SpeciesLookUp({ query, onAddTaxon, onSelect }: SpeciesLookUpProp
     <Column gap="sm">
       <Text variant="label">{t('entry.lookUp.results')}</Text>
       <ErrorNotice error={selection.error} />
-      {lookUp.data.map((taxon) => (
+      {taxa.map((taxon) => (
         <ListRow
           key={taxon.AphiaID}
           testID="taxon"

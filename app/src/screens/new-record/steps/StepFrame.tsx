@@ -1,18 +1,15 @@
-import { findLine } from '@catch/client/entry/questions';
-import { ClientError } from '@catch/client/errors';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecordText } from '../../../records/use-record-text';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
-import { ErrorNotice, Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/Notice';
 import { ScreenBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { useStepper } from '../stepper-context';
+import { LineSubjectContext, useStep } from '../step-context';
 import { useIsCompact } from '../../../records/use-is-compact';
 import { useSafeHeight } from './use-safe-height';
 
@@ -29,18 +26,9 @@ interface StepFrameProps {
   children: ReactNode;
 }
 
-/** Returns the name and picture of the line that the current step belongs to, if any. */
-export function useCurrentLine() {
-  const { form, draft, resolved } = useStepper();
-  const { describeLine } = useRecordText();
-  const line = draft.step.kind === 'field' ? findLine(resolved, draft.step.lineId) : undefined;
-  return line && describeLine(form.lineFields, line.values, resolved.lines.indexOf(line));
-}
-
 export function StepFrame({ action, footer, keypad, children }: StepFrameProps) {
   const { t } = useTranslation();
-  const { stepKey, successMessage, goBack } = useStepper();
-  const currentLine = useCurrentLine();
+  const { stepKey, errorMessage, successMessage, goBack } = useStep();
   const isCompact = useIsCompact();
   const isKeypadFixed = useSafeHeight() >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
   const successNotice = successMessage !== undefined && (
@@ -53,12 +41,11 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
       contentKey={stepKey}
       footer={
         <>
-          <WriteError />
+          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           {!isFooterFull && successNotice}
           {isKeypadFixed && keypad}
           {footer}
-          {/* Remounted, so that a tap queued for the previous step finds no target. */}
-          <Row key={stepKey} gap="sm" align="stretch">
+          <Row gap="sm" align="stretch">
             <Button
               large
               icon={ArrowLeft}
@@ -71,7 +58,7 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
         </>
       }
     >
-      {isCompact && currentLine && !keypad && <Text variant="label">{currentLine.title}</Text>}
+      {isCompact && !keypad && <LineTitle />}
       {children}
       {isFooterFull && successNotice}
       {!isKeypadFixed && keypad}
@@ -79,14 +66,9 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
   );
 }
 
-function WriteError() {
-  const { error, draft } = useStepper();
-  const { getRejectionReason } = useRecordText();
-  const rejection = error instanceof ClientError ? error.rejection : undefined;
-  if (!rejection) return <ErrorNotice error={error} />;
-  return (
-    <Notice tone="danger" message={getRejectionReason({ configId: draft.configId, rejection })} />
-  );
+function LineTitle() {
+  const lineSubject = use(LineSubjectContext);
+  return lineSubject && <Text variant="label">{lineSubject.title}</Text>;
 }
 
 interface NextButtonProps {
@@ -97,7 +79,7 @@ interface NextButtonProps {
 
 export function NextButton({ kind = 'next', disabled }: NextButtonProps) {
   const { t } = useTranslation();
-  const { goNext } = useStepper();
+  const { goNext } = useStep();
   return (
     <Button
       large

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Picture } from '../../../pictures/Picture';
 import { Button } from '../../../ui/Button';
 import { Grid } from '../../../ui/Grid';
@@ -40,38 +42,52 @@ export function TileGrid({
   onSelect,
 }: SelectionProps & { tiles: TileContent[] }) {
   const pictureSize = useIsWideLayout() ? TABLET_PICTURE_SIZE : sizes.picture;
-
-  /** Keyed by index, so that a keystroke in a search updates the tiles instead of remounting them. */
-  function renderTile({ value, label, caption, picture }: TileContent, index: number) {
-    const props = {
-      label,
-      selected: selectedValues.includes(value),
-      onPress: () => onSelect(value),
-    };
-    if (picture === undefined) {
-      return role === 'button' ? (
-        <Button key={index} {...props} />
-      ) : (
-        <Option key={index} {...props} role={role} />
-      );
-    }
-    return (
-      <Tile
-        key={index}
-        {...props}
-        role={role}
-        caption={caption === label ? undefined : caption}
-        picture={<Picture name={picture} size={pictureSize} />}
-      />
-    );
-  }
-
+  const selectValue = useLatestCallback(onSelect);
   return (
     <Grid minColumnWidth={getMinColumnWidth(tiles)} maxColumnCount={MAX_COLUMN_COUNT}>
-      {tiles.map(renderTile)}
+      {tiles.map((tile, index) => (
+        <GridTile
+          // By index, so that a keystroke in a search updates the tiles instead of remounting them.
+          key={index}
+          {...tile}
+          role={role}
+          selected={selectedValues.includes(tile.value)}
+          pictureSize={pictureSize}
+          onSelect={selectValue}
+        />
+      ))}
     </Grid>
   );
 }
+
+interface GridTileProps extends TileContent, Omit<SelectionProps, 'selectedValues'> {
+  selected: boolean;
+  pictureSize: number;
+}
+
+const GridTile = memo(function GridTile({
+  value,
+  label,
+  caption,
+  picture,
+  pictureSize,
+  role,
+  selected,
+  onSelect,
+}: GridTileProps) {
+  const props = { label, selected, onPress: () => onSelect(value) };
+  if (picture === undefined) {
+    return role === 'button' ? <Button {...props} /> : <Option {...props} role={role} />;
+  }
+  return (
+    <Tile
+      {...props}
+      role={role}
+      caption={caption === label ? undefined : caption}
+      picture={<Picture name={picture} size={pictureSize} />}
+    />
+  );
+});
 
 function getMinColumnWidth(tiles: TileContent[]): number {
   const texts = tiles.flatMap(({ label, caption = '' }) => [label, caption]);

@@ -1,17 +1,21 @@
 import { normaliseText } from '@catch/domain/text';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useIsWideLayout } from '../../../ui/text-scale';
 import { TextField } from '../../../ui/TextField';
 import { Prompt, type PromptContent } from './Prompt';
 import { TileGrid, type SelectionProps, type TileContent } from './TileGrid';
 import { PAGE_SIZE, usePagedItems } from './use-paged-items';
+import { useStepState } from './use-step-state';
 
 const FIRST_RENDER_TILE_COUNT = 9;
+/** More than a phone shows above its keyboard. */
+const SEARCH_PAGE_SIZE = 6;
 
 export interface PickerProps extends SelectionProps {
   prompt: PromptContent;
@@ -35,17 +39,20 @@ export function TilePicker<Item>({
   ...selectionProps
 }: TilePickerProps<Item>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState<string>();
+  const [searchText, setSearchText] = useStepState<string | undefined>(undefined);
+  const isSearchOpen = searchText !== undefined;
+  const isWideLayout = useIsWideLayout();
+  const pageSize = isSearchOpen && !isWideLayout ? SEARCH_PAGE_SIZE : PAGE_SIZE;
   const query = searchText?.trim() ?? '';
   const matches = query ? (searchItems ?? searchLabels)(query) : items;
   const { visibleItems, moreButton, showFirstPage } = usePagedItems(
     matches,
     FIRST_RENDER_TILE_COUNT,
+    pageSize,
   );
   const tiles = visibleItems.map((item) => describeItem(item, query !== ''));
   const isSearchable = searchItems !== undefined || items.length > PAGE_SIZE;
 
-  const isSearchOpen = searchText !== undefined;
   const buildSearchIndex = useEffectEvent(() => searchItems?.(''));
   useEffect(() => {
     if (!isSearchOpen) return undefined;
@@ -84,10 +91,8 @@ export function TilePicker<Item>({
       {selectionProps.role === 'checkbox' && <Text variant="caption">{t('entry.chooseAll')}</Text>}
       {/* Two grids, so that a long name after More does not rearrange the first page. */}
       <Column gap="sm">
-        <TileGrid {...selectionProps} tiles={tiles.slice(0, PAGE_SIZE)} />
-        {tiles.length > PAGE_SIZE && (
-          <TileGrid {...selectionProps} tiles={tiles.slice(PAGE_SIZE)} />
-        )}
+        <TileGrid {...selectionProps} tiles={tiles.slice(0, pageSize)} />
+        {tiles.length > pageSize && <TileGrid {...selectionProps} tiles={tiles.slice(pageSize)} />}
       </Column>
       {query !== '' && matches.length === 0 && <Text variant="strong">{t('entry.notInList')}</Text>}
       {moreButton}

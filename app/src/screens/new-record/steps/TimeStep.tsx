@@ -1,33 +1,29 @@
-import { validateDraftTime } from '@catch/client/entry/record-input';
+import type { TimeContent } from '@catch/client/entry/step-content';
 import { formatInstant, getLocalDate, getLocalTime, parseLocalTime } from '@catch/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
-import { useRecordText } from '../../../records/use-record-text';
+import { describeRejection } from '../../../records/describe-rejection';
 import { useClient, useProfile } from '../../../state/app-context';
 import { Button } from '../../../ui/Button';
 import { Card, Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 import { DateTimeDialog, type DateTimePart, type LocalDateTime } from './DateTimeDialog';
 import { Prompt } from './Prompt';
 import { NextButton, StepFrame } from './StepFrame';
 
-export function TimeStep() {
-  const { t } = useTranslation();
+export function TimeStep({ occurredAt, isToday, rejection }: TimeContent) {
+  const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
-  const { getRejectionReason } = useRecordText();
   const { device, views } = useClient();
   const { utcOffsetMinutes } = useProfile().organisation;
-  const { draft, changeDraft } = useStepper();
+  const { changeDraft } = useStep();
   const [editedPart, setEditedPart] = useState<DateTimePart>();
 
-  const clock = device.readClock();
-  const rejection = validateDraftTime(draft, clock);
-  const { occurredAt, configId } = draft;
   const value =
     occurredAt === undefined
       ? undefined
@@ -35,10 +31,9 @@ export function TimeStep() {
           date: getLocalDate(occurredAt, utcOffsetMinutes),
           time: getLocalTime(occurredAt, utcOffsetMinutes),
         };
-  const isToday = !clock.isSuspect && value?.date === getLocalDate(clock.nowMs, utcOffsetMinutes);
   // A clock that was reset can be years out, so the calendar opens at the last sync.
   const initialDate = getLocalDate(
-    views.syncStatus.getSnapshot().lastSyncAt ?? clock.nowMs,
+    views.syncStatus.getSnapshot().lastSyncAt ?? device.readClock().nowMs,
     utcOffsetMinutes,
   );
 
@@ -52,7 +47,12 @@ export function TimeStep() {
     <StepFrame
       action={<NextButton disabled={!value || rejection !== undefined} />}
       footer={
-        rejection && <Notice tone="danger" message={getRejectionReason({ configId, rejection })} />
+        rejection && (
+          <Notice
+            tone="danger"
+            message={describeRejection(rejection, { t, language: i18n.language, fields: [] })}
+          />
+        )
       }
     >
       <Prompt picture="date" text={t('entry.time.prompt')} />

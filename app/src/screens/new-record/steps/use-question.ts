@@ -1,14 +1,14 @@
 import { setAnswer } from '@catch/client/entry/answering';
-import type { Question } from '@catch/client/entry/questions';
+import type { StepQuestion } from '@catch/client/entry/step-content';
 import type { Answer } from '@catch/domain/forms/answers';
 import { getFieldPrompt } from '@catch/domain/forms/form';
 import { useTranslation } from 'react-i18next';
-import { useStepper } from '../stepper-context';
+import { useStep } from '../step-context';
 
 /** What every kind of question step needs. */
-export function useQuestion({ step, field, answer }: Question) {
+export function useQuestion({ step, field, answer }: StepQuestion) {
   const { language } = useTranslation().i18n;
-  const { form, changeDraft, goNext } = useStepper();
+  const { form, changeDraft, goNext } = useStep();
   return {
     prompt: { picture: field.icon, text: getFieldPrompt(field, language) },
     rejection: form.validateAnswer(field, answer),

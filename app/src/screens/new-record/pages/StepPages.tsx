@@ -1,0 +1,79 @@
+import type { Draft } from '@catch/client/entry/draft';
+import { predictDrafts } from '@catch/client/entry/predict-drafts';
+import isEqual from 'fast-deep-equal';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import type { StepCommands, StepSettings, StepStatus } from '../step-context';
+import { StepPage } from './StepPage';
+import { usePageBuilder, type Page } from './use-page-builder';
+
+/** Enough for the species grid, the questions of a line and the page after the catch. */
+const MAX_CACHED_PAGE_COUNT = 6;
+
+interface StepPagesProps {
+  draft: Draft;
+  settings: StepSettings;
+  status: StepStatus;
+  commands: StepCommands;
+}
+
+/**
+ * Shows the page of the draft's step. The pages that probably come next are rendered hidden while
+ * the monitor reads this one, and recent ones stay mounted, so that most taps only reveal a page.
+ */
+export function StepPages({ draft, settings, status, commands }: StepPagesProps) {
+  const buildPage = usePageBuilder(settings.form);
+  const activePage = buildPage(draft);
+  /** Most recently used first. */
+  const [cachedPages, setCachedPages] = useState([activePage]);
+  const getCommands = useLatestCallback((stepKey: string) =>
+    stepKey === activePage.stepKey ? commands : undefined,
+  );
+
+  const cacheNextPage = useEffectEvent(() => {
+    const isCached = (page: Page) => cachedPages.some((cachedPage) => isEqual(cachedPage, page));
+    const nextPage = predictDrafts(settings.form, draft)
+      .map(buildPage)
+      .find((page) => page.key !== activePage.key && !isCached(page));
+    if (!nextPage && isCached(activePage)) return;
+    const pages = addPage(addPage(cachedPages, activePage), nextPage ?? activePage);
+    // A tap interrupts a transition.
+    startTransition(() => setCachedPages(pages.slice(0, MAX_CACHED_PAGE_COUNT)));
+  });
+  useEffect(() => {
+    // After a tap, effects run before the frame is drawn.
+    const timer = setTimeout(() => cacheNextPage(), 0);
+    return () => clearTimeout(timer);
+  }, [draft, cachedPages]);
+
+  // A hidden page's text field would keep the focus and the keyboard.
+  useLayoutEffect(() => () => Keyboard.dismiss(), [activePage.stepKey]);
+
+  // Sorted, because a view that moves among its siblings is laid out again.
+  const pages = addPage(cachedPages, activePage).sort((left, right) =>
+    left.key < right.key ? -1 : 1,
+  );
+  return (
+    <View style={styles.container}>
+      {pages.map(({ key, ...page }) => (
+        <StepPage
+          key={key}
+          {...page}
+          {...settings}
+          {...(key === activePage.key && status)}
+          isActive={key === activePage.key}
+          getCommands={getCommands}
+        />
+      ))}
+    </View>
+  );
+}
+
+function addPage(pages: Page[], page: Page): Page[] {
+  return [page, ...pages.filter(({ key }) => key !== page.key)];
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
