@@ -55,7 +55,8 @@ export function selectRevisions(
       (claim = '') => sql`(${selectLog} AND sequence = ${parseSequence(claim)})`,
     ),
   ];
-  return sql<Revision>`${sql.join(selections, sql` UNION ALL `)} ORDER BY sequence DESC`;
+  return sql<Revision>`
+    SELECT * FROM (${sql.join(selections, sql` UNION ALL `)}) AS selected ORDER BY sequence DESC`;
 }
 
 export function resolveRevision(rows: Revision[], claimedRevisions: ClaimedRevisions): Revision {
