@@ -11,10 +11,11 @@ const MAX_SEARCH_RESULTS = 50;
 const SPECIES_TABLES = ['activeProfile', 'config', 'species', 'taxon'] as const;
 
 export function createCatalogueCommands({ store, sessions }: ClientContext): CatalogueCommands {
-  const getOwnSpeciesById = memoiseByTables(store, SPECIES_TABLES, () => {
-    const list = store.getRow('species', { profileId: findActiveProfile(store)?.id });
-    return new Map(list?.content.map((species) => [species.id, species]));
-  });
+  const getOwnSpecies = memoiseByTables(
+    store,
+    SPECIES_TABLES,
+    () => store.getRow('species', { profileId: findActiveProfile(store)?.id })?.content ?? [],
+  );
   const getSpeciesById = memoiseByTables(store, SPECIES_TABLES, () => {
     const profile = findActiveProfile(store);
     const knownSpecies = profile ? listKnownSpecies(store, profile) : [];
@@ -28,7 +29,8 @@ export function createCatalogueCommands({ store, sessions }: ClientContext): Cat
   return {
     getConfig: (id) => store.getRow('config', { profileId: findActiveProfile(store)?.id, id }),
     // The organisation's own list comes first, so that a tap on a tile never parses the bundled one.
-    getSpecies: (id) => getOwnSpeciesById().get(id) ?? getSpeciesById().get(id),
+    getSpecies: (id) =>
+      getOwnSpecies().find((species) => species.id === id) ?? getSpeciesById().get(id),
     searchSpecies: (query) => getSearchIndex()(query, MAX_SEARCH_RESULTS),
 
     async cacheTaxon(taxon) {

@@ -5,7 +5,11 @@ import { removeSubgenus } from './scientific-name';
 /** Returns at most `limit` matches, best first. A blank query matches every item. */
 export type SearchIndex<Item> = (query: string, limit: number) => Item[];
 
-type NameMatcher = (name: string) => boolean;
+interface NameMatcher {
+  /** Occurs in the line of every name that matches. */
+  needle: string;
+  isMatch?: (name: string) => boolean;
+}
 
 /**
  * Matching ignores case, accents, punctuation and a subgenus in brackets. Items that match equally
@@ -15,23 +19,33 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getNames: (item: Item) => readonly (string | undefined)[],
 ): SearchIndex<Item> {
-  const entries = items.map((item) => {
-    const names = getNames(item).flatMap(getSpellings);
-    return { item, names, joinedNames: names.join('') };
-  });
+  const entries = items.flatMap((item) =>
+    getNames(item)
+      .flatMap(getSpellings)
+      .map((name) => ({ item, name })),
+  );
+  // One name a line, so that the engine's `indexOf` scans them all and no interpreted loop does.
+  const lines = `\n${entries.map(({ name }) => name).join('\n')}\n`;
+  const entriesByLineEnd = new Map<number, { item: Item; name: string }>();
+  let lineEnd = 0;
+  for (const entry of entries) {
+    lineEnd = lines.indexOf('\n', lineEnd + 1);
+    entriesByLineEnd.set(lineEnd, entry);
+  }
 
   return (query, limit) => {
     if (query.trim() === '') return items.slice(0, limit);
     const [text] = getSpellings(query);
     if (!text) return [];
-    // Every kind of match contains the query's first word, so one scan rules out most entries.
-    const [, firstWord = ''] = text.split(' ');
-    const candidates = entries.filter(({ joinedNames }) => joinedNames.includes(firstWord));
     const matches = new Set<Item>();
-    for (const isMatch of createMatchers(text)) {
-      for (const { item, names } of candidates) {
-        if (matches.size >= limit) return [...matches];
-        if (names.some(isMatch)) matches.add(item);
+    for (const { needle, isMatch = () => true } of createMatchers(text)) {
+      let endOffset = 0;
+      while (matches.size < limit) {
+        const offset = lines.indexOf(needle, endOffset);
+        if (offset < 0) break;
+        endOffset = lines.indexOf('\n', offset + 1);
+        const entry = entriesByLineEnd.get(endOffset);
+        if (entry && isMatch(entry.name)) matches.add(entry.item);
       }
     }
     return [...matches];
@@ -41,12 +55,15 @@ export function createSearchIndex<Item>(
 /** Ordered from best to worst: whole name, start of name, start of each word, anywhere. */
 function createMatchers(text: string): NameMatcher[] {
   const fragment = text.trimStart();
-  const wordStarts = fragment.split(' ').map((word) => ` ${word}`);
+  const [firstWordStart = '', ...otherWordStarts] = fragment.split(' ').map((word) => ` ${word}`);
   return [
-    (name) => name === text,
-    (name) => name.startsWith(text),
-    (name) => wordStarts.every((wordStart) => name.includes(wordStart)),
-    (name) => name.includes(fragment),
+    { needle: `\n${text}\n` },
+    { needle: `\n${text}` },
+    {
+      needle: firstWordStart,
+      isMatch: (name) => otherWordStarts.every((wordStart) => name.includes(wordStart)),
+    },
+    { needle: fragment },
   ];
 }
 
