@@ -137,6 +137,35 @@ test('a double tap that closes New record presses nothing beneath it', async ({
   await expect(newRecord.getButton('Lock or switch person')).toBeVisible();
 });
 
+test('the Tab key skips the page that is rendered ahead', async ({ openMonitorPhone }) => {
+  const { page } = await openMonitorPhone();
+  const newRecord = new NewRecordPage(page);
+  await newRecord.openFromHome();
+  await page.getByLabel('Change date').waitFor({ state: 'attached' });
+
+  await newRecord.getButton('Back').press('Tab');
+
+  await expect(page.getByTestId('step-page').locator(':focus')).toHaveCount(0);
+});
+
+test('a second line starts with no search, scroll or text of the first', async ({
+  admin,
+  openMonitorPhone,
+}) => {
+  await admin.fetchBody('POST', '/config', { fields: CATCH_FIELDS });
+  const { page } = await openMonitorPhone();
+  const newRecord = new NewRecordPage(page);
+  await newRecord.startRecord();
+  await newRecord.searchTiles('a');
+  await newRecord.pressButton('More');
+  await newRecord.pressButton(/Acanthurus/);
+  await newRecord.typeNumbers(12, 4.5);
+
+  await expect(newRecord.prompt).toBeInViewport();
+  await newRecord.pressButton('Rabbitfish');
+  await expect(newRecord.numberInput).toHaveValue('');
+});
+
 test('a typed number is never misread', async ({ admin, openMonitorPhone }) => {
   await admin.fetchBody('POST', '/config', { fields: [createField('hours'), GEAR_FIELD] });
   const { page } = await openMonitorPhone();

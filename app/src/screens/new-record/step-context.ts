@@ -35,8 +35,8 @@ export interface StepCommands {
 }
 
 export interface StepContextValue extends StepSettings, StepStatus, StepCommands {
-  /** A page that gets a new one drops its state, such as a search or a typed number. */
-  stepKey: string;
+  /** New each time a step is opened. The page then drops its state, such as a search. */
+  visitKey: string;
 }
 
 export interface LineSubject {

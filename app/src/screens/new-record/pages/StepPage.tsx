@@ -12,9 +12,9 @@ import {
 import { StepView } from '../steps/StepView';
 import type { Page } from './use-page-builder';
 
-interface PageContentProps extends StepSettings, StepStatus, Pick<Page, 'stepKey' | 'content'> {
-  /** Returns undefined unless the draft is at `stepKey`, so that a late event changes nothing. */
-  getCommands: (stepKey: string) => StepCommands | undefined;
+interface PageContentProps extends StepSettings, StepStatus, Pick<Page, 'visitKey' | 'content'> {
+  /** Returns undefined unless `visitKey` is the active page's, so that a late event changes nothing. */
+  getCommands: (visitKey: string) => StepCommands | undefined;
 }
 
 interface StepPageProps extends PageContentProps, Pick<Page, 'lineSubject'> {
@@ -56,13 +56,13 @@ const PageContent = memo(function PageContent({
   getCommands,
   ...values
 }: PageContentProps) {
-  const { stepKey } = values;
+  const { visitKey } = values;
   const commands: StepCommands = {
-    changeDraft: (update) => getCommands(stepKey)?.changeDraft(update),
-    goNext: (update) => getCommands(stepKey)?.goNext(update),
-    goBack: () => getCommands(stepKey)?.goBack(),
-    openStep: (step) => getCommands(stepKey)?.openStep(step),
-    requestSave: (action) => getCommands(stepKey)?.requestSave(action),
+    changeDraft: (update) => getCommands(visitKey)?.changeDraft(update),
+    goNext: (update) => getCommands(visitKey)?.goNext(update),
+    goBack: () => getCommands(visitKey)?.goBack(),
+    openStep: (step) => getCommands(visitKey)?.openStep(step),
+    requestSave: (action) => getCommands(visitKey)?.requestSave(action),
   };
   return (
     <StepContext value={{ ...values, ...commands }}>

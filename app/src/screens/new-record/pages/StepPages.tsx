@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { StepCommands, StepSettings, StepStatus } from '../step-context';
 import { StepPage } from './StepPage';
-import { usePageBuilder, type Page } from './use-page-builder';
+import { getStepKey, usePageBuilder, type Page } from './use-page-builder';
 
 /** Enough for the species grid, the questions of a line and the page after the catch. */
 const MAX_CACHED_PAGE_COUNT = 6;
@@ -24,17 +24,18 @@ interface StepPagesProps {
  */
 export function StepPages({ draft, settings, status, commands }: StepPagesProps) {
   const buildPage = usePageBuilder(settings.form);
-  const activePage = buildPage(draft);
+  const visitIndex = useVisitIndex(getStepKey(draft));
+  const activePage = buildPage(draft, visitIndex);
   /** Most recently used first. */
   const [cachedPages, setCachedPages] = useState([activePage]);
-  const getCommands = useLatestCallback((stepKey: string) =>
-    stepKey === activePage.stepKey ? commands : undefined,
+  const getCommands = useLatestCallback((visitKey: string) =>
+    visitKey === activePage.visitKey ? commands : undefined,
   );
 
   const cacheNextPage = useEffectEvent(() => {
     const isCached = (page: Page) => cachedPages.some((cachedPage) => isEqual(cachedPage, page));
     const nextPage = predictDrafts(settings.form, draft)
-      .map(buildPage)
+      .map((nextDraft) => buildPage(nextDraft, visitIndex + 1))
       .find((page) => page.key !== activePage.key && !isCached(page));
     if (!nextPage && isCached(activePage)) return;
     const pages = addPage(addPage(cachedPages, activePage), nextPage ?? activePage);
@@ -48,7 +49,7 @@ export function StepPages({ draft, settings, status, commands }: StepPagesProps)
   }, [draft, cachedPages]);
 
   // A hidden page's text field would keep the focus and the keyboard.
-  useLayoutEffect(() => () => Keyboard.dismiss(), [activePage.stepKey]);
+  useLayoutEffect(() => () => Keyboard.dismiss(), [activePage.visitKey]);
 
   // Sorted, because a view that moves among its siblings is laid out again.
   const pages = addPage(cachedPages, activePage).sort((left, right) =>
@@ -68,6 +69,13 @@ export function StepPages({ draft, settings, status, commands }: StepPagesProps)
       ))}
     </View>
   );
+}
+
+/** Counts the changes of `stepKey`. */
+function useVisitIndex(stepKey: string): number {
+  const [visit, setVisit] = useState({ stepKey, index: 0 });
+  if (visit.stepKey !== stepKey) setVisit({ stepKey, index: visit.index + 1 });
+  return visit.index;
 }
 
 function addPage(pages: Page[], page: Page): Page[] {

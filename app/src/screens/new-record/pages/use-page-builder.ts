@@ -10,26 +10,25 @@ import { useLineSubjectFinder } from '../use-line-subject-finder';
 export interface Page {
   /** One question has one page, whichever line it is asked for. */
   key: string;
-  stepKey: string;
+  visitKey: string;
   content: StepContent;
   lineSubject: LineSubject | undefined;
 }
 
-/** `nextItemId` makes the species grid a new step after each line. */
-export function getStepKey({ id, step, nextItemId }: Draft): string {
-  return JSON.stringify([id, step, nextItemId]);
+export function getStepKey({ id, step }: Draft): string {
+  return JSON.stringify([id, step]);
 }
 
-export function usePageBuilder(form: EntryForm): (draft: Draft) => Page {
+export function usePageBuilder(form: EntryForm): (draft: Draft, visitIndex: number) => Page {
   const { device } = useClient();
   const { utcOffsetMinutes } = useProfile().organisation;
   const findLineSubject = useLineSubjectFinder(form);
 
-  return (draft) => {
+  return (draft, visitIndex) => {
     const content = getStepContent(form, draft, { ...device.readClock(), utcOffsetMinutes });
     return {
       key: content.kind === 'field' ? `field:${content.question.field.key}` : content.kind,
-      stepKey: getStepKey(draft),
+      visitKey: `${visitIndex} ${getStepKey(draft)}`,
       content,
       lineSubject: findLineSubject(resolveDraft(form, draft), draft.step),
     };

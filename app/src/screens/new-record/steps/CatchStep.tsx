@@ -25,12 +25,12 @@ const MAX_LISTED_LINES = 8;
 /** Starts each line of the catch, and returns after it. */
 export function CatchStep(content: CatchContent) {
   const { t } = useTranslation();
-  const { stepKey, goNext } = useStep();
+  const { visitKey, goNext } = useStep();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasLines = content.lines.length > 0;
   return (
     <StepFrame
-      footer={hasLines && !isKeyboardVisible && <EnteredLines key={stepKey} {...content} />}
+      footer={hasLines && !isKeyboardVisible && <EnteredLines key={visitKey} {...content} />}
       action={
         hasLines ? (
           <NextButton kind="done" />

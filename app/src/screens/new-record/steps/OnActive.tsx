@@ -7,10 +7,10 @@ import { IsActiveContext, useStep } from '../step-context';
  */
 export function OnActive({ action }: { action: () => void }) {
   const isActive = use(IsActiveContext);
-  const { stepKey } = useStep();
+  const { visitKey } = useStep();
   const runAction = useEffectEvent(action);
   useLayoutEffect(() => {
     if (isActive) runAction();
-  }, [isActive, stepKey]);
+  }, [isActive, visitKey]);
   return null;
 }

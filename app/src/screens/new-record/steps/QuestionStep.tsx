@@ -1,6 +1,6 @@
 import type { StepQuestion } from '@catch/client/entry/step-content';
 import { MAX_TEXT_LENGTH } from '@catch/domain/records/validate-answer';
-import { useRef, type ComponentRef } from 'react';
+import { use, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
@@ -8,6 +8,7 @@ import { useRecordText } from '../../../records/use-record-text';
 import { Grid } from '../../../ui/Grid';
 import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
+import { IsActiveContext } from '../step-context';
 import { AnswerPicker } from './AnswerPicker';
 import { CurrentAnswer } from './CurrentAnswer';
 import { OnActive } from './OnActive';
@@ -62,6 +63,7 @@ function AnswerInput({ question }: QuestionProps) {
 function TextAnswerInput({ question }: QuestionProps) {
   const { t } = useTranslation();
   const { prompt, rejection, changeAnswer } = useQuestion(question);
+  const isActive = use(IsActiveContext);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const label = useRecordText().getLabel(question.field);
   return (
@@ -70,6 +72,8 @@ function TextAnswerInput({ question }: QuestionProps) {
       <TextField
         multiline
         ref={inputRef}
+        // For a page that mounts active: unlike `focus`, it waits until the native view is attached.
+        autoFocus={isActive && question.field.required}
         label={label === prompt.text ? t('entry.answer') : label}
         aria-label={label}
         value={String(question.answer ?? '')}

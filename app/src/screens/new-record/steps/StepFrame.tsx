@@ -28,7 +28,7 @@ interface StepFrameProps {
 
 export function StepFrame({ action, footer, keypad, children }: StepFrameProps) {
   const { t } = useTranslation();
-  const { stepKey, errorMessage, successMessage, goBack } = useStep();
+  const { visitKey, errorMessage, successMessage, goBack } = useStep();
   const isCompact = useIsCompact();
   const isKeypadFixed = useSafeHeight() >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
   const successNotice = successMessage !== undefined && (
@@ -38,7 +38,7 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
 
   return (
     <ScreenBody
-      contentKey={stepKey}
+      contentKey={visitKey}
       footer={
         <>
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useStep } from '../step-context';
 
-/** Like `useState`, but each step starts again from its own `initialValue`. */
+/** Like `useState`, but a page that is used again for another step, or visit, starts again. */
 export function useStepState<Value>(initialValue: Value) {
-  const { stepKey } = useStep();
-  const [state, setState] = useState({ stepKey, value: initialValue });
-  const setValue = (value: Value) => setState({ stepKey, value });
-  if (state.stepKey !== stepKey) setValue(initialValue);
+  const { visitKey } = useStep();
+  const [state, setState] = useState({ visitKey, value: initialValue });
+  const setValue = (value: Value) => setState({ visitKey, value });
+  if (state.visitKey !== visitKey) setValue(initialValue);
   return [state.value, setValue] as const;
 }
