@@ -116,9 +116,28 @@ describe('getting in', () => {
 });
 
 describe('a session that ends', () => {
-  test('an expired access token is refreshed once', async () => {
+  test('an expired access token is replaced without a further request', async () => {
     const { phone } = await setUpMonitor();
     getServer().clock.advanceTime(45 * DAY_MS);
+    phone.link.requests.length = 0;
+    await sendLanding(phone, 12);
+    expect(phone.link.requests.map(({ route }) => route)).toEqual(['POST /sync', UPLOAD_ROUTE]);
+  });
+
+  test('a member deactivated while the access token expired uploads nothing', async () => {
+    const { admin, phone, profile } = await setUpMonitor();
+    await admin.fetchBody('PATCH', `/members/${profile.member.id}`, { status: 'deactivated' });
+    getServer().clock.advanceTime(45 * DAY_MS);
+    phone.link.requests.length = 0;
+    await sendLanding(phone, 12);
+    expect(phone.link.requests.map(({ route }) => route)).toEqual(['POST /sync']);
+    expect(getProfile(phone).sessionState).toBe('deactivated');
+  });
+
+  test('an expiry that a slow clock hides is answered by one refresh', async () => {
+    const { phone } = await setUpMonitor();
+    getServer().clock.advanceTime(45 * DAY_MS);
+    phone.clock.shiftWallClock(-44 * DAY_MS);
     phone.link.requests.length = 0;
     await sendLanding(phone, 12);
     expect(phone.link.requests.map(({ route }) => route)).toEqual([

@@ -10,6 +10,7 @@ import type {
   HeldRecordsReply,
   RecordChanges,
   RecordCheckReply,
+  RefreshedManifest,
   SyncManifest,
 } from '@catch/domain/api/sync';
 import type { FormConfig } from '@catch/domain/forms/form';
@@ -38,7 +39,9 @@ const catchRecord = object({
 
 export const isProblem = createGuard<Problem>(object({ status: numeric, code: text, title: text }));
 
-export const isTokens = createGuard<Tokens>(object({ accessToken: text, refreshToken: text }));
+export const isTokens = createGuard<Tokens>(
+  object({ accessToken: text, accessTokenExpiresAt: instant, refreshToken: text }),
+);
 
 export const isOrganisation = createGuard<Organisation>(organisation);
 
@@ -64,6 +67,10 @@ export const isSyncManifest = createGuard<SyncManifest>(
     }).required(),
   }),
 );
+
+export function isRefreshedManifest(body: unknown): body is RefreshedManifest {
+  return isSyncManifest(body) && isTokens(body);
+}
 
 export const isFormConfig = createGuard<FormConfig>(
   object({

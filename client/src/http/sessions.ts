@@ -12,6 +12,8 @@ import type { ApiRequest, SendRequest, Transport } from './transport';
 
 export type Sessions = ReturnType<typeof createSessions>;
 
+const REFRESH_REQUEST = { method: 'POST', path: '/auth/refresh', isReply: isTokens };
+
 const getSecretKey = (profileId: string) => `tokens.${profileId}`;
 
 function isUnauthenticated(error: unknown): boolean {
@@ -20,7 +22,7 @@ function isUnauthenticated(error: unknown): boolean {
 
 export function createSessions(store: Store, secrets: SecretStore, transport: Transport) {
   const cachedTokens = new Map<string, Tokens>();
-  const activeRefreshes = new Map<string, Promise<void>>();
+  const activeRefreshes = new Map<string, Promise<unknown>>();
   /** Orders all access to tokens, so that a slow refresh cannot undo a sign-in or a sign-out. */
   const enqueue = createSerialQueue();
 
@@ -64,21 +66,41 @@ export function createSessions(store: Store, secrets: SecretStore, transport: Tr
    * Replaces `staleTokens`. If the server refuses them they are kept, because a server that
    * started on an empty database accepts them again once its backup is restored.
    */
-  async function refreshTokens(profileId: string, staleTokens: Tokens): Promise<void> {
+  async function refreshTokens<Reply extends Tokens>(
+    profileId: string,
+    staleTokens: Tokens,
+    request: ApiRequest<Reply>,
+  ): Promise<Reply | undefined> {
     const sendRequest = transport.createSender(getProfile(store, profileId).serverUrl);
-    const freshTokens = await fetchFreshTokens(sendRequest, staleTokens);
+    const reply = await fetchFreshTokens(sendRequest, staleTokens, request);
     await enqueue(async () => {
       if (cachedTokens.get(profileId) !== staleTokens) return;
-      if (!freshTokens) return expireSession(profileId);
+      if (!reply) return expireSession(profileId);
+      const { accessToken, accessTokenExpiresAt } = reply;
+      const freshTokens = { ...staleTokens, accessToken, accessTokenExpiresAt };
       // Refresh tokens do not rotate, so a failed write only costs a refresh at the next launch.
       await writeTokens(profileId, freshTokens).catch(() => undefined);
     });
+    return reply;
   }
 
-  function joinRefresh(profileId: string, staleTokens: Tokens): Promise<void> {
+  /** Returns undefined if the access token needs no refresh at `nowMs`. */
+  async function refreshIfExpired<Reply extends Tokens>(
+    profileId: string,
+    nowMs: number,
+    request: ApiRequest<Reply>,
+  ): Promise<Reply | undefined> {
+    const tokens = await enqueue(() => requireTokens(profileId));
+    if (nowMs < Date.parse(tokens.accessTokenExpiresAt)) return undefined;
+    return detectDeactivation(profileId, refreshTokens(profileId, tokens, request));
+  }
+
+  function joinRefresh(profileId: string, staleTokens: Tokens): Promise<unknown> {
     const refresh =
       activeRefreshes.get(profileId) ??
-      refreshTokens(profileId, staleTokens).finally(() => activeRefreshes.delete(profileId));
+      refreshTokens(profileId, staleTokens, REFRESH_REQUEST).finally(() =>
+        activeRefreshes.delete(profileId),
+      );
     activeRefreshes.set(profileId, refresh);
     return refresh;
   }
@@ -96,21 +118,24 @@ export function createSessions(store: Store, secrets: SecretStore, transport: Tr
     return transport.createSender(serverUrl, freshTokens.accessToken)(request);
   }
 
-  function createSender(profileId: string): SendRequest {
-    return async (request) => {
-      try {
-        return await sendWithRefresh(profileId, request);
-      } catch (error) {
-        if (hasProblemCode(error, 'member_deactivated')) {
-          await setSessionState(profileId, 'deactivated');
-        }
-        throw error;
+  async function detectDeactivation<Reply>(profileId: string, reply: Promise<Reply>) {
+    try {
+      return await reply;
+    } catch (error) {
+      if (hasProblemCode(error, 'member_deactivated')) {
+        await setSessionState(profileId, 'deactivated');
       }
-    };
+      throw error;
+    }
+  }
+
+  function createSender(profileId: string): SendRequest {
+    return (request) => detectDeactivation(profileId, sendWithRefresh(profileId, request));
   }
 
   return {
     createSender,
+    refreshIfExpired,
     storeTokens: (profileId: string, tokens: Tokens) =>
       enqueue(() => writeTokens(profileId, tokens)),
     /** Returns the removed tokens. */
@@ -118,13 +143,13 @@ export function createSessions(store: Store, secrets: SecretStore, transport: Tr
   };
 }
 
-async function fetchFreshTokens(
+async function fetchFreshTokens<Reply extends Tokens>(
   sendRequest: SendRequest,
   { refreshToken }: Tokens,
-): Promise<Tokens | undefined> {
+  request: ApiRequest<Reply>,
+): Promise<Reply | undefined> {
   try {
-    const body = { refreshToken };
-    return await sendRequest({ method: 'POST', path: '/auth/refresh', body, isReply: isTokens });
+    return await sendRequest({ ...request, body: { refreshToken } });
   } catch (error) {
     if (isUnauthenticated(error)) return undefined;
     throw error;

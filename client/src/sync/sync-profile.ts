@@ -2,7 +2,7 @@
 import type { SyncManifest } from '@catch/domain/api/sync';
 import { formatInstant, MINUTE_MS } from '@catch/domain/time';
 import { ClientError, hasErrorCode, hasProblemCode } from '../errors';
-import { isMembership, isSyncManifest } from '../http/reply-guards';
+import { isMembership, isRefreshedManifest, isSyncManifest } from '../http/reply-guards';
 import type { SyncStatus } from '../model';
 import { getProfile, getSyncState, updateProfile, updateSyncState } from '../store/profiles';
 import { activateNewestConfig, downloadMembership, downloadResource } from './download-catalogue';
@@ -122,11 +122,8 @@ function isServerLikelyToAccept({ store, clock, profileId }: SyncContext): boole
 }
 
 async function fetchManifest(context: SyncContext): Promise<SyncManifest> {
-  const { store, clock, profileId, sendRequest } = context;
-  const query = { revision: getSyncState(store, profileId).knownRevision };
-  const manifest = await clock.learnOffset(() =>
-    sendRequest({ method: 'GET', path: '/sync', query, isReply: isSyncManifest }),
-  );
+  const { store, clock, profileId } = context;
+  const manifest = await clock.learnOffset(() => requestManifest(context));
   await store.commitOrDefer((transaction) => {
     if (getProfile(store, profileId).sessionState !== 'active') {
       updateProfile(store, transaction, profileId, { sessionState: 'active' });
@@ -137,6 +134,17 @@ async function fetchManifest(context: SyncContext): Promise<SyncManifest> {
     });
   });
   return manifest;
+}
+
+/** An expired access token is replaced in the same request, which saves two round trips. */
+async function requestManifest(context: SyncContext): Promise<SyncManifest> {
+  const { store, clock, sessions, profileId, sendRequest } = context;
+  const query = { revision: getSyncState(store, profileId).knownRevision };
+  const refresh = { method: 'POST', path: '/sync', query, isReply: isRefreshedManifest };
+  return (
+    (await sessions.refreshIfExpired(profileId, clock.readClock().nowMs, refresh)) ??
+    sendRequest({ method: 'GET', path: '/sync', query, isReply: isSyncManifest })
+  );
 }
 
 async function pullChangedRecords(context: SyncContext): Promise<void> {

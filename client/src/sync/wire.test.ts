@@ -9,7 +9,7 @@ import {
 } from '@catch/dev/testing/client-fixture';
 import { generateWorkloadLanding, WORKLOAD_FIELDS } from '@catch/dev/testing/landing-workload';
 import { UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
-import { MINUTE_MS } from '@catch/domain/time';
+import { DAY_MS, MINUTE_MS } from '@catch/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 
 const { getAdmin, openPhone, getServer } = createClientFixture();
@@ -25,23 +25,30 @@ async function setUpMeasuredPhone() {
   return { phone, relay, listRoutes: () => phone.link.requests.map(({ route }) => route) };
 }
 
-test('50 records take one upload and at most 10 kB of HTTP in all', async () => {
-  const { phone, relay, listRoutes } = await setUpMeasuredPhone();
-  const random = createRandom(1);
-  const { sites, species } = phone.client.views.catalogue.getSnapshot()!;
-  const siteIds = sites.slice(0, 3).map(({ id }) => id);
-  const speciesIds = species.map(({ id }) => id);
-  for (let count = 0; count < 50; count += 1) {
-    const occurredAt = new Date(phone.clock.now()).toISOString();
-    getServer().clock.advanceTime(random.pickInteger(MINUTE_MS, 5 * MINUTE_MS));
-    const landing = generateWorkloadLanding(random, siteIds, speciesIds);
-    await saveOffline(phone, 0, { ...landing, occurredAt });
-  }
-  const byteCount = await relay.countBytes(() => reconnectPhone(phone));
-  expect(byteCount).toBeLessThanOrEqual(10_000);
-  expect(listRoutes()).toEqual(['GET /sync', UPLOAD_ROUTE]);
-  expect(listStatuses(phone)).toEqual(Array(50).fill('sent'));
-});
+test.each([
+  { offlineDayCount: 0, manifestRoute: 'GET /sync' },
+  { offlineDayCount: 42, manifestRoute: 'POST /sync' },
+])(
+  'after $offlineDayCount days, 50 records take one upload and at most 10 kB of HTTP in all',
+  async ({ offlineDayCount, manifestRoute }) => {
+    const { phone, relay, listRoutes } = await setUpMeasuredPhone();
+    const random = createRandom(1);
+    const { sites, species } = phone.client.views.catalogue.getSnapshot()!;
+    const siteIds = sites.slice(0, 3).map(({ id }) => id);
+    const speciesIds = species.map(({ id }) => id);
+    for (let count = 0; count < 50; count += 1) {
+      const occurredAt = new Date(phone.clock.now()).toISOString();
+      getServer().clock.advanceTime(random.pickInteger(MINUTE_MS, 5 * MINUTE_MS));
+      const landing = generateWorkloadLanding(random, siteIds, speciesIds);
+      await saveOffline(phone, 0, { ...landing, occurredAt });
+    }
+    getServer().clock.advanceTime(offlineDayCount * DAY_MS);
+    const byteCount = await relay.countBytes(() => reconnectPhone(phone));
+    expect(byteCount).toBeLessThanOrEqual(10_000);
+    expect(listRoutes()).toEqual([manifestRoute, UPLOAD_ROUTE]);
+    expect(listStatuses(phone)).toEqual(Array(50).fill('sent'));
+  },
+);
 
 test('a sync with nothing new takes one request and at most 1.4 kB', async () => {
   const { phone, relay, listRoutes } = await setUpMeasuredPhone();

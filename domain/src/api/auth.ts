@@ -1,6 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { EMAIL_PATTERN, MAX_EMAIL_LENGTH, PASSWORD_LENGTH } from '../accounts';
-import { Name } from './common';
+import { Instant, Name } from './common';
 
 export const Email = Type.String({ maxLength: MAX_EMAIL_LENGTH, pattern: EMAIL_PATTERN.source });
 export const LanguageTag = Type.String({
@@ -12,7 +12,11 @@ export const LanguageTag = Type.String({
 const NewPassword = Type.String(PASSWORD_LENGTH);
 const DeviceName = Type.String({ maxLength: 200, description: 'Shown to admins.' });
 
-export const Tokens = Type.Object({ accessToken: Type.String(), refreshToken: Type.String() });
+export const Tokens = Type.Object({
+  accessToken: Type.String(),
+  accessTokenExpiresAt: Instant,
+  refreshToken: Type.String(),
+});
 export type Tokens = Static<typeof Tokens>;
 
 export const RegisterRequest = Type.Object({

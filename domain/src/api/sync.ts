@@ -2,6 +2,7 @@
 import { Type, type Static, type TSchema } from 'typebox';
 import type { Rejection, RejectionCode } from '../records/rejection';
 import type { MistakeReport, RecordUpload } from '../records/record';
+import { Tokens } from './auth';
 import { CatchRecordSchema, MistakeReportSchema, RawUpload } from './catch-record';
 import { allowNull, Instant, Uuid } from './common';
 import { FormConfigSchema } from './forms';
@@ -32,6 +33,10 @@ export const SyncManifest = Type.Object({
   }),
 });
 export type SyncManifest = Static<typeof SyncManifest>;
+
+/** Reply of `POST /sync?revision=`, which takes a refresh token in place of an access token. */
+export const RefreshedManifest = Type.Object({ ...SyncManifest.properties, ...Tokens.properties });
+export type RefreshedManifest = Static<typeof RefreshedManifest>;
 
 /** Limits each of a batch's three lists. */
 export const MAX_BATCH_SIZE = 500;

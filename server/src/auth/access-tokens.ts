@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from '@catch/domain/time';
+import { DAY_MS, formatInstant, SECOND_MS } from '@catch/domain/time';
 import type { ServerServices } from '../services';
 import { signToken, verifyToken } from './signed-tokens';
 
@@ -10,12 +10,14 @@ export interface AccessClaims {
   sessionId: string;
 }
 
-export function signAccessToken(services: ServerServices, claims: AccessClaims): Promise<string> {
-  return signToken(services, 'api', {
+export async function signAccessToken(services: ServerServices, claims: AccessClaims) {
+  const expirySeconds = Math.floor((services.clock.now() + ACCESS_TOKEN_LIFETIME_MS) / SECOND_MS);
+  const accessToken = await signToken(services, 'api', {
     sub: claims.accountId,
     sid: claims.sessionId,
-    exp: Math.floor((services.clock.now() + ACCESS_TOKEN_LIFETIME_MS) / SECOND_MS),
+    exp: expirySeconds,
   });
+  return { accessToken, accessTokenExpiresAt: formatInstant(expirySeconds * SECOND_MS) };
 }
 
 /** Returns undefined for a token that is malformed, forged or expired. */

@@ -186,6 +186,7 @@ test('only the listed routes are open to callers other than admins', () => {
       "public: POST /auth/register",
       "public: POST /held-records",
       "public: POST /shared-report",
+      "public: POST /sync",
       "reader: GET /aggregates",
       "reader: GET /exports/:name",
       "reader: GET /feed",

@@ -3,9 +3,10 @@ import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
-import type { AccessClaims } from './access-tokens';
+import { verifyAccessToken, type AccessClaims } from './access-tokens';
 import {
   identifyCaller,
+  identifySession,
   type Caller,
   type CallerMember,
   type OrganisationScope,
@@ -51,6 +52,18 @@ function assertAccess(rule: AccessRule | undefined, { session, member, readKey }
   if (!member) throw new ProblemError('no_organisation');
   if (member.status !== 'active') throw new ProblemError('member_deactivated');
   if (rule !== 'member' && member.role !== 'admin') throw new ProblemError('forbidden');
+}
+
+/** Applies the rule `member` to an access token that a `public` route has just issued. */
+export async function authoriseMember(
+  services: ServerServices,
+  request: FastifyRequest,
+  accessToken: string,
+): Promise<CallerMember> {
+  const claims = await verifyAccessToken(services, accessToken);
+  request.caller = claims ? await identifySession(services, claims) : {};
+  assertAccess('member', request.caller);
+  return getCallerMember(request);
 }
 
 /** For routes whose rule is `account`, `member` or `admin`. */

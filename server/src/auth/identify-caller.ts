@@ -48,7 +48,7 @@ export async function identifyCaller(
   return { readKey: await findReadKeyOrganisation(services, request, bearerToken) };
 }
 
-async function identifySession(
+export async function identifySession(
   { database: { pool, queries }, clock }: ServerServices,
   session: AccessClaims,
 ): Promise<Caller> {

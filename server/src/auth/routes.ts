@@ -8,14 +8,13 @@ import {
 import { normaliseEmail } from '@catch/domain/accounts';
 import { Type } from 'typebox';
 import type { Api } from '../http/api';
-import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
 import { createRateLimiter, getAddressKey } from '../http/rate-limits';
 import { registerPasswordResetRoute } from './password-reset';
 import { registerAccount, signIn } from './accounts';
 import { redeemCode } from './redeem-code';
 import { hashSecret } from './secrets';
-import { endSession, refreshSession } from './sessions';
+import { endSession, refreshSessionOrThrow } from './sessions';
 
 export function registerAuthRoutes(api: Api, services: ServerServices): void {
   const registrations = createRateLimiter(services.settings, 'registrationsByAddress');
@@ -83,12 +82,7 @@ export function registerAuthRoutes(api: Api, services: ServerServices): void {
         response: { 200: Tokens },
       },
     },
-    async (request) => {
-      const tokens = await refreshSession(services, request.body.refreshToken);
-      if (!tokens)
-        throw new ProblemError('unauthenticated', 'refreshToken is unknown, revoked or expired.');
-      return tokens;
-    },
+    (request) => refreshSessionOrThrow(services, request.body.refreshToken),
   );
 
   api.post(

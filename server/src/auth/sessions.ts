@@ -4,6 +4,7 @@ import type { Tokens } from '@catch/domain/api/auth';
 import { DAY_MS, formatInstant, type Clock } from '@catch/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Queries } from '../database/connect';
+import { ProblemError } from '../http/problems';
 import type { ServerServices } from '../services';
 import { logAccessChange } from './access-changes';
 import { signAccessToken } from './access-tokens';
@@ -41,7 +42,7 @@ export async function createSession(
       lastUsedAt: now,
     })
     .execute();
-  return { accessToken: await signAccessToken(services, { accountId, sessionId }), refreshToken };
+  return { ...(await signAccessToken(services, { accountId, sessionId })), refreshToken };
 }
 
 /**
@@ -59,7 +60,16 @@ export async function refreshSession(
     .where('lastUsedAt', '>', getSessionCutoff(services.clock))
     .returning(['id as sessionId', 'accountId'])
     .executeTakeFirst();
-  return claims && { accessToken: await signAccessToken(services, claims), refreshToken };
+  return claims && { ...(await signAccessToken(services, claims)), refreshToken };
+}
+
+export async function refreshSessionOrThrow(
+  services: ServerServices,
+  refreshToken: string,
+): Promise<Tokens> {
+  const tokens = await refreshSession(services, refreshToken);
+  if (tokens) return tokens;
+  throw new ProblemError('unauthenticated', 'refreshToken is unknown, revoked or expired.');
 }
 
 /** Ends the session that matches `filter`, if there is one. */

@@ -1,7 +1,12 @@
 import { createServerReset } from '@catch/dev/testing/server-reset';
-import type { RecordChanges, RecordCheckReply, SyncManifest } from '@catch/domain/api/sync';
+import type {
+  RecordChanges,
+  RecordCheckReply,
+  RefreshedManifest,
+  SyncManifest,
+} from '@catch/domain/api/sync';
 import type { RecordUpload } from '@catch/domain/records/record';
-import { registerOrganisation } from '@catch/dev/testing/api-session';
+import { createApiSession, registerOrganisation } from '@catch/dev/testing/api-session';
 import { createRecordFixture } from '@catch/dev/testing/record-fixture';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -45,6 +50,29 @@ describe('GET /sync', () => {
     const reply = await fixture.sendBatch({ records: [fixture.buildUpload()] });
     expect(reply.previousRevision).toBe(before.revisions.records);
     expect(reply.revision).toBe((await readManifest()).revisions.records);
+  });
+});
+
+describe('POST /sync', () => {
+  const refreshManifest = (refreshToken = fixture.monitor.tokens.refreshToken, query = '') =>
+    createApiSession(server.url).sendRequest<RefreshedManifest>('POST', `/sync?${query}`, {
+      refreshToken,
+    });
+
+  it('returns the revisions that its new access token reads', async () => {
+    const { accessToken, revisions } = (await refreshManifest()).body;
+    const manifest = await createApiSession(server.url, accessToken).fetchBody('GET', '/sync');
+    expect(manifest).toMatchObject({ revisions });
+  });
+
+  it('refuses an access token in place of the refresh token', async () => {
+    const { body } = await refreshManifest(fixture.monitor.tokens.accessToken);
+    expect(body).toMatchObject({ status: 401, code: 'unauthenticated' });
+  });
+
+  it('refuses a revision that the server lacks', async () => {
+    const { body } = await refreshManifest(undefined, 'revision=7.unknown');
+    expect(body).toMatchObject({ status: 409, code: 'revision_unknown' });
   });
 });
 

@@ -1,3 +1,4 @@
+import { RefreshTokenRequest } from '@catch/domain/api/auth';
 import { IdParams } from '@catch/domain/api/common';
 import {
   BatchReply,
@@ -7,11 +8,13 @@ import {
   RecordChangesQuery,
   RecordCheckReply,
   RecordCheckRequest,
+  RefreshedManifest,
   RevisionQuery,
   SyncManifest,
 } from '@catch/domain/api/sync';
 import { Type } from 'typebox';
-import { getCallerMember } from '../auth/access';
+import { authoriseMember, getCallerMember } from '../auth/access';
+import { refreshSessionOrThrow } from '../auth/sessions';
 import type { Api } from '../http/api';
 import { ProblemError } from '../http/problems';
 import { assertBatchSize, RECORDS_BODY_LIMIT_BYTES } from './batch-limits';
@@ -36,6 +39,24 @@ export function registerSyncRoutes(api: Api, services: RecordServices): void {
       },
     },
     (request) => readSyncManifest(services, getCallerMember(request), request.query.revision),
+  );
+
+  api.post(
+    '/sync',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Does `POST /auth/refresh` and `GET /sync` in one round trip',
+        querystring: RevisionQuery,
+        body: RefreshTokenRequest,
+        response: { 200: RefreshedManifest },
+      },
+    },
+    async (request) => {
+      const tokens = await refreshSessionOrThrow(services, request.body.refreshToken);
+      const member = await authoriseMember(services, request, tokens.accessToken);
+      return { ...(await readSyncManifest(services, member, request.query.revision)), ...tokens };
+    },
   );
 
   api.post(
