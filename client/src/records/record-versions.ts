@@ -5,7 +5,7 @@ import { formatInstant } from '@catch/domain/time';
 import isDeepEqual from 'fast-deep-equal';
 import type { ClockReading } from '../clock/corrected-clock';
 import type { RecordInput } from '../model';
-import type { StoredRecord } from '../store/stored-record';
+import { findCorrectedVersion, type StoredRecord } from '../store/stored-record';
 
 /** About 0.1 m. Further digits are noise that costs airtime. */
 const COORDINATE_DECIMAL_PLACES = 6;
@@ -66,8 +66,9 @@ export function reviseRecord(
   nowMs: number,
 ): StoredRecord {
   const updatedAt = formatInstant(Math.max(nowMs, Date.parse(record.upload.updatedAt) + 1));
-  const upload = { ...record.upload, ...changes, updatedAt };
-  return { ...record, upload, state: 'pending', refusal: undefined };
+  const upload = { ...record.upload, ...changes, updatedAt, correctionProof: undefined };
+  const correctedVersion = findCorrectedVersion(record);
+  return { ...record, upload, correctedVersion, state: 'pending', refusal: undefined };
 }
 
 export function hasSameContent(record: StoredRecord, input: RecordInput): boolean {

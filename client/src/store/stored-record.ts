@@ -27,6 +27,8 @@ export interface StoredRecord extends Pick<
   capturedSteadyMs?: number;
   /** Present in the state `rejected` alone. */
   refusal?: Refusal;
+  /** An admin's version, while `upload` holds an unsent edit of it. */
+  correctedVersion?: RecordUpload;
 }
 
 /** `outbox` and `rejected` are loaded whole at launch, `sent` by pages and `withdrawn` never. */
@@ -35,6 +37,13 @@ export type RecordCategory = 'outbox' | 'rejected' | 'sent' | 'withdrawn';
 export function getRecordCategory(record: StoredRecord): RecordCategory {
   if (record.state === 'pending' || record.state === 'withdrawing') return 'outbox';
   return listUnsentReports(record).length > 0 ? 'outbox' : record.state;
+}
+
+export function findCorrectedVersion({
+  correctedVersion,
+  upload,
+}: StoredRecord): RecordUpload | undefined {
+  return upload.correctionProof ? upload : correctedVersion;
 }
 
 /** A report waits until its record is on the server. */

@@ -21,7 +21,8 @@ export function applyBatchReply(
     return reply.withdrawn?.includes(id) ? { ...current, state: 'withdrawn' } : undefined;
   }
   if (current.state === 'sent') return markReportsSent(current, reply.reported ?? []);
-  const receipt = reply.results.find((result) => result.id === id);
+  // An earlier receipt with this id answers the record's `correctedVersion`.
+  const receipt = reply.results.filter((result) => result.id === id).at(-1);
   return receipt && applyReceipt(current, receipt, reply.serverTime, reading);
 }
 

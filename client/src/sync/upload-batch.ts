@@ -6,7 +6,7 @@ import { estimateClockCorrection } from '../clock/capture-error';
 import type { ClockReading } from '../clock/corrected-clock';
 import { isBatchReply } from '../http/reply-guards';
 import { getSyncState, updateSyncState } from '../store/profiles';
-import { listUnsentReports, type StoredRecord } from '../store/stored-record';
+import { findCorrectedVersion, listUnsentReports, type StoredRecord } from '../store/stored-record';
 import { applyBatchReply } from './server-copy';
 import type { SyncContext } from './sync-context';
 
@@ -51,8 +51,13 @@ export async function uploadBatch(context: SyncContext, batch: StoredRecord[]): 
 function buildRequest(batch: StoredRecord[], reading: ClockReading): BatchRequest {
   const pending = batch.filter((record) => record.state === 'pending');
   const withdrawing = batch.filter((record) => record.state === 'withdrawing');
+  // A restored server may lack the correction that outranks an edit or a withdrawal.
+  const correctedVersions = [
+    ...pending.flatMap((record) => record.correctedVersion ?? []),
+    ...withdrawing.flatMap((record) => findCorrectedVersion(record) ?? []),
+  ];
   return {
-    records: pending.map((record) => flagClockError(record, reading)),
+    records: [...correctedVersions, ...pending.map((record) => flagClockError(record, reading))],
     withdrawals: withdrawing.map((record) => record.upload.id),
     reports: batch
       .flatMap(listUnsentReports)

@@ -4,7 +4,7 @@ import { takeDatabaseSnapshot } from '@catch/dev/testing/database-snapshot';
 import { createRecordFixture } from '@catch/dev/testing/record-fixture';
 import { listServerRecords } from '@catch/dev/testing/stored-records';
 import type { TestClient } from '@catch/dev/testing/test-client';
-import { replyWithProblem } from '@catch/dev/testing/test-link';
+import { replyWithProblem, UPLOAD_ROUTE } from '@catch/dev/testing/test-link';
 import { buildLines } from '@catch/dev/testing/weight-form';
 import type { Correction } from '@catch/domain/api/records';
 import type { LandingSite } from '@catch/domain/api/sites';
@@ -78,6 +78,35 @@ describe('a phone brings back', () => {
     await admin.fetchBody('POST', `/held-records/${profile.member.id}/accept`);
     await phone.client.sync.syncNow();
     await expectOnBothSides(phone, { landingSiteId: site.id });
+  });
+});
+
+describe("a lost correction outranks its author's", () => {
+  /** The phone has noticed the restore, and its first upload has failed. */
+  async function requeueCorrectedRecord() {
+    const { phone } = await setUpMonitor();
+    const input = await sendLanding(phone, 120);
+    const backup = await takeBackup();
+    const lines = buildLines(phone.client, 12);
+    await correctAndSync(phone, input.id, { lines });
+    await backup.restore();
+    phone.link.intercept(UPLOAD_ROUTE, replyWithProblem(500, 'internal_error'), 1);
+    await phone.client.sync.syncNow();
+    return { phone, input, lines };
+  }
+
+  test('edit', async () => {
+    const { phone, input, lines } = await requeueCorrectedRecord();
+    await phone.client.records.saveRecord({ ...input, lines: buildLines(phone.client, 99) });
+    await phone.client.sync.syncNow();
+    await expectOnBothSides(phone, { lines });
+  });
+
+  test('deletion', async () => {
+    const { phone, input, lines } = await requeueCorrectedRecord();
+    await phone.client.records.deleteRecord(input.id);
+    await phone.client.sync.syncNow();
+    await expectOnBothSides(phone, { lines });
   });
 });
 
