@@ -53,7 +53,7 @@ async function holdBatch(context: SyncContext, ids: string[]): Promise<void> {
   const batch = await claimRecords(context, ids);
   const { held, revision } = await postHeldRecords(
     context,
-    batch.map((record) => record.upload),
+    batch.map((record) => record.correctedVersion ?? record.upload),
   );
   await store.commitOrDefer(async (transaction) => {
     if (revision) updateSyncState(store, transaction, profileId, { knownRevision: revision });

@@ -3,7 +3,7 @@ import type { BatchReply, Receipt } from '@catch/domain/api/sync';
 import { lacksCorrection, type CatchRecord, type RecordUpload } from '@catch/domain/records/record';
 import { estimateClockCorrection } from '../clock/capture-error';
 import type { ClockReading } from '../clock/corrected-clock';
-import type { Refusal, StoredRecord } from '../store/stored-record';
+import { findCorrectedVersion, type Refusal, type StoredRecord } from '../store/stored-record';
 
 /**
  * Applies what `reply` says about `submitted` to `current`, which is the same record as it is now.
@@ -17,13 +17,18 @@ export function applyBatchReply(
   const { id, updatedAt } = submitted.upload;
   if (current.state !== submitted.state || current.upload.updatedAt !== updatedAt) return undefined;
 
-  if (current.state === 'withdrawing') {
+  const receipt = findReceipt(reply, id);
+  if (current.state === 'withdrawing' && receipt?.status !== 'rejected') {
     return reply.withdrawn?.includes(id) ? { ...current, state: 'withdrawn' } : undefined;
   }
   if (current.state === 'sent') return markReportsSent(current, reply.reported ?? []);
-  // An earlier receipt with this id answers the record's `correctedVersion`.
-  const receipt = reply.results.filter((result) => result.id === id).at(-1);
   return receipt && applyReceipt(current, receipt, reply.serverTime, reading);
+}
+
+/** A corrected version has its own, earlier receipt, which counts only if it is a rejection. */
+function findReceipt({ results }: BatchReply, id: string): Receipt | undefined {
+  const receipts = results.filter((receipt) => receipt.id === id);
+  return receipts.find(({ status }) => status === 'rejected') ?? receipts.at(-1);
 }
 
 function markReportsSent(record: StoredRecord, reportIds: string[]): StoredRecord | undefined {
@@ -69,10 +74,11 @@ export function mergeServerCopy(serverCopy: CatchRecord, local?: StoredRecord): 
   }
   const unsent = { ...local, wasAttempted: true, reports: mergeReports(serverCopy, local) };
   if (local.state !== 'rejected') return unsent;
-  const isServerBehind =
-    isNewer(local.upload, serverCopy) ||
-    lacksCorrection(serverCopy, local.upload.correctionProof?.correctedAt);
-  if (!isServerBehind) return adoptServerCopy(serverCopy, local);
+  if (!lacksCorrection(serverCopy, findCorrectedVersion(local)?.correctionProof?.correctedAt)) {
+    if (!isNewer(local.upload, serverCopy)) return adoptServerCopy(serverCopy, local);
+    // Its held correction has been accepted, so the edit can now enter the history.
+    if (local.correctedVersion) return { ...unsent, state: 'pending', refusal: undefined };
+  }
   const earlierVersionStands = !isWithdrawn(serverCopy);
   return { ...unsent, refusal: { ...local.refusal, earlierVersionStands } };
 }

@@ -1,4 +1,5 @@
 /** An admin's correction that a restore has lost comes back from its author's phone. */
+import type { RecordInput } from '@catch/client/model';
 import { createClientFixture, listRecords, sendLanding } from '@catch/dev/testing/client-fixture';
 import { takeDatabaseSnapshot } from '@catch/dev/testing/database-snapshot';
 import { createRecordFixture } from '@catch/dev/testing/record-fixture';
@@ -81,32 +82,47 @@ describe('a phone brings back', () => {
   });
 });
 
-describe("a lost correction outranks its author's", () => {
-  /** The phone has noticed the restore, and its first upload has failed. */
-  async function requeueCorrectedRecord() {
+describe.each([
+  {
+    name: 'edit',
+    changeRecord: ({ client }: TestClient, input: RecordInput) =>
+      client.records.saveRecord({ ...input, lines: buildLines(client, 99) }),
+  },
+  {
+    name: 'deletion',
+    changeRecord: ({ client }: TestClient, { id }: RecordInput) => client.records.deleteRecord(id),
+  },
+])("an author's $name does not replace", ({ changeRecord }) => {
+  /** The change comes after the phone has noticed the restore and its first upload has failed. */
+  async function changeAfterRestore(phone: TestClient, input: RecordInput): Promise<void> {
+    phone.link.intercept(UPLOAD_ROUTE, replyWithProblem(500, 'internal_error'), 1);
+    await phone.client.sync.syncNow();
+    await changeRecord(phone, input);
+    await phone.client.sync.syncNow();
+  }
+
+  test('a lost correction', async () => {
     const { phone } = await setUpMonitor();
     const input = await sendLanding(phone, 120);
     const backup = await takeBackup();
     const lines = buildLines(phone.client, 12);
     await correctAndSync(phone, input.id, { lines });
     await backup.restore();
-    phone.link.intercept(UPLOAD_ROUTE, replyWithProblem(500, 'internal_error'), 1);
-    await phone.client.sync.syncNow();
-    return { phone, input, lines };
-  }
-
-  test('edit', async () => {
-    const { phone, input, lines } = await requeueCorrectedRecord();
-    await phone.client.records.saveRecord({ ...input, lines: buildLines(phone.client, 99) });
-    await phone.client.sync.syncNow();
+    await changeAfterRestore(phone, input);
     await expectOnBothSides(phone, { lines });
   });
 
-  test('deletion', async () => {
-    const { phone, input, lines } = await requeueCorrectedRecord();
-    await phone.client.records.deleteRecord(input.id);
+  test('a lost correction to a site that the backup lacks', async () => {
+    const { admin, phone, profile } = await setUpMonitor();
+    const input = await sendLanding(phone, 12);
+    const backup = await takeBackup();
+    const site = await admin.fetchBody<LandingSite>('POST', '/sites', { name: 'New beach' });
+    await correctAndSync(phone, input.id, { landingSiteId: site.id });
+    await backup.restore();
+    await changeAfterRestore(phone, input);
+    await admin.fetchBody('POST', `/held-records/${profile.member.id}/accept`);
     await phone.client.sync.syncNow();
-    await expectOnBothSides(phone, { lines });
+    await expectOnBothSides(phone, { landingSiteId: site.id, lines: input.lines });
   });
 });
 
