@@ -24,7 +24,7 @@ vi.setConfig({ testTimeout: 180_000 });
 
 const BLOCK_UPLOADS_SQL = 'LOCK records IN SHARE MODE';
 /** The job first uses this table after it has claimed the changed days. */
-const BLOCK_JOB_SQL = 'LOCK length_totals IN SHARE MODE';
+const BLOCK_JOB_SQL = 'LOCK monthly_length_totals IN SHARE MODE';
 /** A migration creates this table after others have run in the same transaction. */
 const BLOCK_MIGRATION_SQL = 'CREATE TABLE records ()';
 

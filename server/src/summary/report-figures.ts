@@ -8,14 +8,16 @@ import {
   EFFORT_MEASURES,
   joinSql,
   LENGTH_ROLLUP,
+  SCOPE_COLUMNS,
+  SCOPES,
   SPECIES_ROLLUP,
   TRIP_ROLLUP,
 } from './rollups';
 
 const MAX_LENGTH_SPECIES_COUNT = 10;
 
-/** The values of `GROUPING(month, landing_site_id, gear)`. */
-const BREAKDOWNS = { total: 7, byMonth: 3, bySite: 5, bySiteAndMonth: 1, byGear: 6 };
+/** All but the last are values of `GROUPING(month, landing_site_id)`. */
+const BREAKDOWNS = { bySiteAndMonth: 0, byMonth: 1, bySite: 2, total: 3, byGear: 4 };
 
 type Breakdowns = Pick<Report, keyof typeof BREAKDOWNS>;
 
@@ -27,10 +29,12 @@ interface BreakdownRow extends ReportFigures {
   gear: string | null;
 }
 
+/** `json_build_object` is slower: it looks up the type of every argument in every row. */
 function selectRate(numerator: string, denominator: string, tripCount: string) {
-  return sql.raw(`CASE WHEN sum(${denominator}) > 0 THEN json_build_object(
-    'value', round(sum(${numerator}) / sum(${denominator}), 4), 'tripCount', sum(${tripCount}),
-    'numerator', sum(${numerator}), 'denominator', sum(${denominator})) END`);
+  return sql.raw(`CASE WHEN sum(${denominator}) > 0 THEN format(
+    '{"value":%s,"tripCount":%s,"numerator":%s,"denominator":%s}',
+    round(sum(${numerator}) / sum(${denominator}), 4), sum(${tripCount}),
+    sum(${numerator}), sum(${denominator}))::json END`);
 }
 
 const CATCH_FIGURES = sql`
@@ -39,19 +43,27 @@ const CATCH_FIGURES = sql`
   CASE WHEN sum(priced_kg) > 0 THEN round(sum(value), 4) END AS value,
   ${selectRate('value', 'priced_kg', 'priced_trip_count')} AS price_per_kg`;
 
+const REPORT_FIGURES = sql`
+  ${CATCH_FIGURES},
+  sum(species_trip_count) AS species_trip_count,
+  sum(empty_trip_count) AS empty_trip_count,
+  sum(unweighed_trip_count) AS unweighed_trip_count,
+  ${selectRate('weighed_kg', 'weighed_trip_count', 'weighed_trip_count')} AS kg_per_trip,
+  ${selectRate('crewed_kg', 'fisher_trips', 'crewed_trip_count')} AS kg_per_fisher_trip,
+  ${selectRate('timed_kg', 'fisher_hours', 'timed_trip_count')} AS kg_per_fisher_hour`;
+
 export async function readBreakdowns(queries: Queries, query: ReportQuery): Promise<Breakdowns> {
   const { rows } = await sql<BreakdownRow>`
-    SELECT GROUPING(month, landing_site_id, gear) AS breakdown,
-      to_char(month, 'YYYY-MM') AS month, landing_site_id, nullif(gear, '') AS gear,
-      ${CATCH_FIGURES},
-      sum(species_trip_count) AS species_trip_count,
-      sum(empty_trip_count) AS empty_trip_count,
-      sum(unweighed_trip_count) AS unweighed_trip_count,
-      ${selectRate('weighed_kg', 'weighed_trip_count', 'weighed_trip_count')} AS kg_per_trip,
-      ${selectRate('crewed_kg', 'fisher_trips', 'crewed_trip_count')} AS kg_per_fisher_trip,
-      ${selectRate('timed_kg', 'fisher_hours', 'timed_trip_count')} AS kg_per_fisher_hour
-    FROM (${selectEffortAndCatch(query)}) totals
-    GROUP BY GROUPING SETS ((), (month), (landing_site_id), (landing_site_id, month), (gear))
+    WITH totals AS (${selectEffortAndCatch(query)})
+    SELECT GROUPING(month, landing_site_id) AS breakdown,
+      to_char(month, 'YYYY-MM') AS month, landing_site_id, NULL AS gear, ${REPORT_FIGURES}
+    FROM totals WHERE scope <> ${SCOPES.gear}
+    GROUP BY CUBE (month, landing_site_id)
+    HAVING sum(trip_count) > 0
+    UNION ALL
+    SELECT ${sql.lit(BREAKDOWNS.byGear)}, NULL, NULL, nullif(gear, ''), ${REPORT_FIGURES}
+    FROM totals WHERE scope <> ${SCOPES.site}
+    GROUP BY gear
     HAVING sum(trip_count) > 0
     ORDER BY month, weight_kg DESC, landing_site_id, gear`.execute(queries);
 
@@ -67,10 +79,10 @@ export async function readBreakdowns(queries: Queries, query: ReportQuery): Prom
 
 /** A species' rate divides its own catch by the effort of all trips. */
 function selectEffortAndCatch(query: ReportQuery) {
-  const keys = sql`date_trunc('month', period_start::timestamp) AS month, landing_site_id, gear`;
+  const keys = sql`date_trunc('month', period_start::timestamp) AS month, ${joinSql(SCOPE_COLUMNS)}`;
   const effortColumns = Object.keys(EFFORT_MEASURES);
   const catchColumns = Object.keys(CATCH_MEASURES);
-  const trips = selectCurrentTotals(TRIP_ROLLUP, query, 'siteAndGear');
+  const trips = selectCurrentTotals(TRIP_ROLLUP, query, 'siteOrGear');
   if (!query.filters.speciesId) {
     return sql`
       SELECT ${keys}, ${joinSql(effortColumns)}, ${joinSql(catchColumns)},
@@ -83,7 +95,7 @@ function selectEffortAndCatch(query: ReportQuery) {
     FROM ${trips} trips
     UNION ALL
     SELECT ${keys}, ${selectZeros(effortColumns)}, ${joinSql(catchColumns)}, trip_count
-    FROM ${selectCurrentTotals(SPECIES_ROLLUP, query, 'siteAndGear')} catches`;
+    FROM ${selectCurrentTotals(SPECIES_ROLLUP, query, 'siteOrGear')} catches`;
 }
 
 export async function readSpeciesComposition(

@@ -5,7 +5,14 @@ import { getMonth, listDatesOfMonth, listMonths } from '@catch/domain/calendar';
 import { sql, type RawBuilder } from 'kysely';
 import type { OrganisationScope } from '../auth/identify-caller';
 import type { Queries } from '../database/connect';
-import { computeDayTotals, joinSql, SCOPE_COLUMNS, SCOPES, type Rollup } from './rollups';
+import {
+  computeDayTotals,
+  joinSql,
+  SCOPE_COLUMNS,
+  SCOPES,
+  unnestDayTotals,
+  type Rollup,
+} from './rollups';
 
 export interface ReportPeriods {
   /** The first dates of the stored months that lie wholly in the range. */
@@ -37,8 +44,8 @@ export async function readReportPeriods(
   const changedDates = changedDays.map((day) => day.localDate);
 
   const { rows } = await sql<{ firstDate: string | null; lastDate: string | null }>`
-    SELECT min(period_start) AS first_date, max(period_start) AS last_date FROM trip_totals
-    WHERE org_id = ${orgId} AND period = 'day'`.execute(queries);
+    SELECT min(period_start) AS first_date, max(period_start) AS last_date
+    FROM daily_trip_totals WHERE org_id = ${orgId}`.execute(queries);
   const { firstDate, lastDate } = rows[0]!;
   const periods: ReportPeriods = { monthStarts: [], edgeDates: [], changedDates };
   if (!firstDate || !lastDate) return periods;
@@ -56,34 +63,44 @@ export async function readReportPeriods(
 
 /**
  * Returns rows of `rollup` whose sums are the current totals. Some are negative, and a group
- * whose `trip_count` sums to 0 does not exist. Only `siteAndGear` detail keeps those two columns.
+ * whose `trip_count` sums to 0 does not exist. With `siteOrGear` detail, leave out the scope
+ * `gear` to sum by site, and the scope `site` to sum by gear.
  */
 export function selectCurrentTotals(
   rollup: Rollup,
   { organisation, filters, periods }: ReportQuery,
-  detail: 'siteAndGear' | 'summed',
+  detail: 'siteOrGear' | 'summed',
 ): RawBuilder<unknown> {
-  const monthScope = detail === 'summed' ? getCoarsestScope(filters) : SCOPES.siteAndGear;
-  const dayScope = monthScope === SCOPES.overall ? SCOPES.overall : SCOPES.siteAndGear;
+  const monthScopes =
+    detail === 'summed' ? [getCoarsestScope(filters)] : listBreakdownScopes(filters);
+  const dayScope = monthScopes.includes(SCOPES.overall) ? SCOPES.overall : SCOPES.siteAndGear;
   const keys = joinSql([...SCOPE_COLUMNS, 'period_start', ...rollup.dimensions]);
 
-  function selectStored(period: 'month' | 'day', starts: string[], sign: '+' | '-') {
+  function selectStored(
+    source: RawBuilder<unknown>,
+    scope: number,
+    starts: string[],
+    sign: '+' | '-',
+  ) {
     const measures = Object.keys(rollup.measures).map((name) => `${sign}${name} AS ${name}`);
     // OFFSET 0 keeps the plan at one index range for each period.
     return sql`
       SELECT stored.* FROM unnest(${starts}::date[]) requested_start, LATERAL (
-        SELECT ${keys}, ${joinSql(measures)} FROM ${sql.table(rollup.table)}
-        WHERE org_id = ${organisation.orgId} AND period = ${period}
-          AND period_start = requested_start
-          AND ${matchFilters(rollup, filters, period === 'month' ? monthScope : dayScope)}
+        SELECT ${keys}, ${joinSql(measures)} FROM ${source}
+        WHERE org_id = ${organisation.orgId} AND period_start = requested_start
+          AND ${matchFilters(rollup, filters, scope)}
         OFFSET 0
       ) stored`;
   }
 
+  const months = monthScopes.map((scope) =>
+    selectStored(sql.table(rollup.monthTable), scope, periods.monthStarts, '+'),
+  );
+  const days = unnestDayTotals(rollup);
   return sql`(
-    ${selectStored('month', periods.monthStarts, '+')}
-    UNION ALL ${selectStored('day', periods.edgeDates, '+')}
-    UNION ALL ${selectStored('day', periods.changedDates, '-')}
+    ${sql.join(months, sql` UNION ALL `)}
+    UNION ALL ${selectStored(days, dayScope, periods.edgeDates, '+')}
+    UNION ALL ${selectStored(days, dayScope, periods.changedDates, '-')}
     UNION ALL SELECT * FROM (${computeDayTotals(rollup, organisation, periods.changedDates)}) computed
       WHERE ${matchFilters(rollup, filters, dayScope)}
   )`;
@@ -92,6 +109,11 @@ export function selectCurrentTotals(
 function getCoarsestScope({ landingSiteId, gear }: ReportFilters): number {
   if (landingSiteId) return gear ? SCOPES.siteAndGear : SCOPES.site;
   return gear ? SCOPES.gear : SCOPES.overall;
+}
+
+/** Sites and gears apart are far fewer rows than their pairs, unless a filter fixes one of them. */
+function listBreakdownScopes({ landingSiteId, gear }: ReportFilters): number[] {
+  return landingSiteId || gear ? [SCOPES.siteAndGear] : [SCOPES.site, SCOPES.gear];
 }
 
 function matchFilters(rollup: Rollup, filters: ReportFilters, scope: number) {

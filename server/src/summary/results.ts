@@ -65,8 +65,8 @@ function selectMonthlyTrips(orgId: string, siteIds: string[], asOf: string) {
     (_, index) => `${addMonths(getMonth(asOf), -index)}-01`,
   );
   return sql`(
-    SELECT * FROM trip_totals
-    WHERE org_id = ${orgId} AND period = 'month' AND period_start = ANY(${monthStarts}::date[])
+    SELECT * FROM monthly_trip_totals
+    WHERE org_id = ${orgId} AND period_start = ANY(${monthStarts}::date[])
       AND scope = ${SCOPES.site} AND landing_site_id = ANY(${siteIds}::uuid[])
   ) trips`;
 }
@@ -74,10 +74,10 @@ function selectMonthlyTrips(orgId: string, siteIds: string[], asOf: string) {
 /** The species of one row of `trips`. OFFSET 0 keeps the plan at one index range for each. */
 const CATCHES = sql`(
   SELECT species_id, coalesce(icon, 'fish') AS icon, trip_count, weight_kg, crewed_kg
-  FROM species_totals totals
+  FROM monthly_species_totals totals
   LEFT JOIN species ON species.org_id = totals.org_id AND species.id = species_id COLLATE "default"
-  WHERE (totals.org_id, period, period_start, scope, landing_site_id)
-    = (trips.org_id, trips.period, trips.period_start, trips.scope, trips.landing_site_id)
+  WHERE (totals.org_id, period_start, scope, landing_site_id)
+    = (trips.org_id, trips.period_start, trips.scope, trips.landing_site_id)
   OFFSET 0
 ) catches`;
 

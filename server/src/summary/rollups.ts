@@ -21,7 +21,10 @@ export const SCOPE_SELECTION = sql.raw(`
 const MAX_LENGTH_CLASS_CM = 1000;
 
 export interface Rollup {
-  table: string;
+  monthTable: string;
+  /** Has a row for each day and scope, whose `totals` is an array of `totalType`. */
+  dayTable: string;
+  totalType: string;
   /** Key columns of `source`, beside the date, site and gear. */
   dimensions: string[];
   /** A subquery on `trip`, with at most one row for each value of `dimensions`. */
@@ -79,29 +82,39 @@ export const EFFORT_MEASURES = {
 };
 
 export const TRIP_ROLLUP: Rollup = {
-  table: 'trip_totals',
+  monthTable: 'monthly_trip_totals',
+  dayTable: 'daily_trip_totals',
+  totalType: 'trip_total',
   dimensions: [],
   source: `SELECT count(*) AS line_count, ${LINE_SUMS} FROM ${LINES}`,
   measures: { ...EFFORT_MEASURES, ...CATCH_MEASURES },
 };
 
 export const SPECIES_ROLLUP: Rollup = {
-  table: 'species_totals',
+  monthTable: 'monthly_species_totals',
+  dayTable: 'daily_species_totals',
+  totalType: 'species_total',
   dimensions: ['species_id'],
   source: `SELECT species_id, ${LINE_SUMS} FROM ${LINES} GROUP BY species_id`,
   measures: { trip_count: 'count(*)', ...CATCH_MEASURES },
 };
 
+const LENGTH_CLASSES = `(
+  SELECT ${LINE_SPECIES},
+    least(floor(${readDecimal('individual', 'length')}), ${MAX_LENGTH_CLASS_CM})::integer AS length_cm,
+    count(*) AS individual_count
+  FROM jsonb_array_elements(trip.lines) line, jsonb_array_elements(line -> 'individuals') individual
+  WHERE individual ->> 'length' IS NOT NULL
+  GROUP BY 1, 2
+) classes`;
+
 export const LENGTH_ROLLUP: Rollup = {
-  table: 'length_totals',
+  monthTable: 'monthly_length_totals',
+  dayTable: 'daily_length_totals',
+  totalType: 'length_total',
   dimensions: ['species_id', 'length_cm'],
-  source: `
-    SELECT ${LINE_SPECIES},
-      least(floor(${readDecimal('individual', 'length')}), ${MAX_LENGTH_CLASS_CM})::integer AS length_cm,
-      count(*) AS individual_count
-    FROM jsonb_array_elements(trip.lines) line, jsonb_array_elements(line -> 'individuals') individual
-    WHERE individual ->> 'length' IS NOT NULL
-    GROUP BY 1, 2`,
+  // The filter spares a landing without individuals the cost of grouping.
+  source: `SELECT * FROM ${LENGTH_CLASSES} WHERE trip.lines @? '$[*].individuals'`,
   measures: { trip_count: 'count(*)', individual_count: 'sum(individual_count)::bigint' },
 };
 
@@ -115,6 +128,11 @@ export function joinSql(fragments: string[]): RawBuilder<unknown> {
 /** The columns that `computeDayTotals` returns, in order. */
 export function listColumns({ dimensions, measures }: Rollup): RawBuilder<unknown> {
   return joinSql([...SCOPE_COLUMNS, 'period_start', ...dimensions, ...Object.keys(measures)]);
+}
+
+/** A FROM item with the stored totals of days, as rows that have the columns of `monthTable`. */
+export function unnestDayTotals({ dayTable }: Rollup): RawBuilder<unknown> {
+  return sql`${sql.table(dayTable)} CROSS JOIN unnest(totals)`;
 }
 
 export function computeDayTotals(

@@ -9,6 +9,7 @@ import {
   ROLLUPS,
   SCOPE_SELECTION,
   SCOPES,
+  unnestDayTotals,
   type Rollup,
 } from './rollups';
 
@@ -21,14 +22,9 @@ export async function storeDayTotals(
   await changeRollups(transaction, (rollup) => addDaysToMonths(rollup, orgId, dates, -1));
   await changeRollups(
     transaction,
-    ({ table }) => sql`DELETE FROM ${sql.table(table)} WHERE ${matchDays(orgId, dates)}`,
+    ({ dayTable }) => sql`DELETE FROM ${sql.table(dayTable)} WHERE ${matchDays(orgId, dates)}`,
   );
-  await changeRollups(
-    transaction,
-    (rollup) => sql`
-      INSERT INTO ${sql.table(rollup.table)} (org_id, period, ${listColumns(rollup)})
-      SELECT ${orgId}::uuid, 'day', * FROM (${computeDayTotals(rollup, organisation, dates)}) days`,
-  );
+  await changeRollups(transaction, (rollup) => insertDays(rollup, organisation, dates));
   await changeRollups(transaction, (rollup) => addDaysToMonths(rollup, orgId, dates, 1));
 }
 
@@ -38,26 +34,37 @@ async function changeRollups(
   buildChange: (rollup: Rollup) => RawBuilder<unknown>,
 ): Promise<void> {
   const changes = ROLLUPS.map(
-    (rollup) => sql`${sql.id(`${rollup.table}_change`)} AS (${buildChange(rollup)})`,
+    (rollup) => sql`${sql.id(`${rollup.totalType}_change`)} AS (${buildChange(rollup)})`,
   );
   await sql`WITH ${sql.join(changes)} SELECT`.execute(transaction);
 }
 
 function matchDays(orgId: string, dates: string[]) {
-  return sql`org_id = ${orgId} AND period = 'day' AND period_start = ANY(${dates}::date[])`;
+  return sql`org_id = ${orgId} AND period_start = ANY(${dates}::date[])`;
+}
+
+/** Unlike ROW, the way through jsonb matches the type's attributes by name. */
+function insertDays(rollup: Rollup, organisation: OrganisationScope, dates: string[]) {
+  return sql`
+    INSERT INTO ${sql.table(rollup.dayTable)} (org_id, period_start, scope, totals)
+    SELECT ${organisation.orgId}::uuid, period_start, scope, array_agg(
+      jsonb_populate_record(NULL::${sql.id(rollup.totalType)}, to_jsonb(days))
+      ORDER BY landing_site_id, gear)
+    FROM (${computeDayTotals(rollup, organisation, dates)}) days
+    GROUP BY period_start, scope`;
 }
 
 function addDaysToMonths(rollup: Rollup, orgId: string, dates: string[], sign: 1 | -1) {
-  const table = sql.table(rollup.table);
+  const table = sql.table(rollup.monthTable);
   const keys = joinSql(["date_trunc('month', period_start)::date", ...rollup.dimensions]);
   const measureNames = Object.keys(rollup.measures);
   return sql`
-    INSERT INTO ${table} AS stored (org_id, period, ${listColumns(rollup)})
-    SELECT ${orgId}::uuid, 'month', ${SCOPE_SELECTION}, ${keys},
+    INSERT INTO ${table} AS stored (org_id, ${listColumns(rollup)})
+    SELECT ${orgId}::uuid, ${SCOPE_SELECTION}, ${keys},
       ${joinSql(measureNames.map((name) => `${sign} * sum(${name})`))}
-    FROM ${table}
+    FROM ${unnestDayTotals(rollup)}
     WHERE ${matchDays(orgId, dates)} AND scope = ${SCOPES.siteAndGear}
     GROUP BY ${keys}, CUBE (landing_site_id, gear)
-    ON CONFLICT ON CONSTRAINT ${sql.id(`${rollup.table}_pkey`)} DO UPDATE
+    ON CONFLICT ON CONSTRAINT ${sql.id(`${rollup.monthTable}_pkey`)} DO UPDATE
     SET ${joinSql(measureNames.map((name) => `${name} = stored.${name} + excluded.${name}`))}`;
 }

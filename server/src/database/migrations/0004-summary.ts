@@ -1,13 +1,7 @@
-const ROLLUP_KEY = 'org_id, period, period_start, scope, landing_site_id, gear';
-
-const ROLLUP_COLUMNS = `
-  org_id uuid NOT NULL,
+const GROUP_COLUMNS = `
   landing_site_id uuid NOT NULL,
-  period_start date NOT NULL,
-  scope smallint NOT NULL,
-  period text COLLATE "C" NOT NULL,
-  gear text COLLATE "C" NOT NULL,
-  trip_count integer NOT NULL`;
+  trip_count integer NOT NULL,
+  gear text COLLATE "C" NOT NULL`;
 
 const CATCH_COLUMNS = `
   priced_trip_count integer NOT NULL,
@@ -18,6 +12,51 @@ const CATCH_COLUMNS = `
   priced_kg numeric NOT NULL,
   value numeric NOT NULL`;
 
+const TRIP_COLUMNS = `${GROUP_COLUMNS},
+  empty_trip_count integer NOT NULL,
+  unweighed_trip_count integer NOT NULL,
+  weighed_trip_count integer NOT NULL,
+  crewed_trip_count integer NOT NULL,
+  timed_trip_count integer NOT NULL,
+  ${CATCH_COLUMNS},
+  fisher_trips numeric NOT NULL,
+  fisher_hours numeric NOT NULL`;
+
+const SPECIES_COLUMNS = `${GROUP_COLUMNS},
+  ${CATCH_COLUMNS},
+  species_id text COLLATE "C" NOT NULL`;
+
+const LENGTH_COLUMNS = `${GROUP_COLUMNS},
+  individual_count integer NOT NULL,
+  length_cm integer NOT NULL,
+  species_id text COLLATE "C" NOT NULL`;
+
+/**
+ * A day has more totals than landings. As one array, which PostgreSQL compresses, they take a
+ * fraction of the space of indexed rows. Months are rows, because each job updates some of them.
+ */
+function defineRollup(name: string, columns: string, dimensions: string[]): string {
+  const monthKey = ['org_id', 'period_start', 'scope', 'landing_site_id', 'gear', ...dimensions];
+  return `
+CREATE TYPE ${name}_total AS (${columns.replaceAll(' NOT NULL', '')});
+
+CREATE TABLE daily_${name}_totals (
+  org_id uuid NOT NULL,
+  period_start date NOT NULL,
+  scope smallint NOT NULL,
+  totals ${name}_total[] NOT NULL,
+  PRIMARY KEY (org_id, period_start, scope)
+);
+
+CREATE TABLE monthly_${name}_totals (
+  org_id uuid NOT NULL,
+  period_start date NOT NULL,
+  scope smallint NOT NULL,
+  ${columns},
+  PRIMARY KEY (${monthKey.join()})
+);`;
+}
+
 export const SUMMARY_SQL = `
 CREATE TABLE aggregation_runs (
   org_id uuid PRIMARY KEY REFERENCES organisations,
@@ -26,33 +65,9 @@ CREATE TABLE aggregation_runs (
   bounds_expire_on date
 );
 
-CREATE TABLE trip_totals (
-  ${ROLLUP_COLUMNS},
-  empty_trip_count integer NOT NULL,
-  unweighed_trip_count integer NOT NULL,
-  weighed_trip_count integer NOT NULL,
-  crewed_trip_count integer NOT NULL,
-  timed_trip_count integer NOT NULL,
-  ${CATCH_COLUMNS},
-  fisher_trips numeric NOT NULL,
-  fisher_hours numeric NOT NULL,
-  PRIMARY KEY (${ROLLUP_KEY})
-);
-
-CREATE TABLE species_totals (
-  ${ROLLUP_COLUMNS},
-  ${CATCH_COLUMNS},
-  species_id text COLLATE "C" NOT NULL,
-  PRIMARY KEY (${ROLLUP_KEY}, species_id)
-);
-
-CREATE TABLE length_totals (
-  ${ROLLUP_COLUMNS},
-  individual_count integer NOT NULL,
-  length_cm integer NOT NULL,
-  species_id text COLLATE "C" NOT NULL,
-  PRIMARY KEY (${ROLLUP_KEY}, species_id, length_cm)
-);
+${defineRollup('trip', TRIP_COLUMNS, [])}
+${defineRollup('species', SPECIES_COLUMNS, ['species_id'])}
+${defineRollup('length', LENGTH_COLUMNS, ['species_id', 'length_cm'])}
 
 CREATE TABLE report_shares (
   org_id uuid NOT NULL REFERENCES organisations,
