@@ -46,6 +46,7 @@ export const CorrectionProofSchema = Type.Object(
   {
     correctedAt: Instant,
     excluded: Type.Boolean(),
+    withdrawn: Type.Boolean(),
     signature: Type.String({ pattern: '^[\\w-]{43}$' }),
   },
   {

@@ -56,14 +56,15 @@ export function reapplyCorrection(
   content: ContentColumns,
   correctionProof: CorrectionProof,
 ): RecordRow {
+  const { withdrawn, excluded } = correctionProof;
   const isReceived = hasReceivedVersion(row, content.updatedAt);
   const columns = {
     ...content,
     updatedAt: isReceived ? row.updatedAt : content.updatedAt,
     lateUpdatedAt: isReceived ? row.lateUpdatedAt : null,
-    flags: updateFlags(row.flags, { withdrawn: false }),
-    withdrawn: false,
-    excluded: correctionProof.excluded,
+    flags: updateFlags(row.flags, { withdrawn }),
+    withdrawn,
+    excluded,
     corrected: true,
     correctionProof,
     needsReview: false,

@@ -175,6 +175,18 @@ describe('an uploaded proof', () => {
     expect(await fixture.readRecord(id)).toMatchObject({ corrected: false, lines });
   });
 
+  test('leaves withdrawn a record that was corrected after its withdrawal', async () => {
+    const fixture = await createRecordFixture(getAdmin(), getServer().clock);
+    const { id } = await fixture.storeRecord();
+    await fixture.sendBatch({ withdrawals: [id] });
+    const backup = await takeBackup();
+    await fixture.correctRecord(id, { lines: fixture.buildLines(5) });
+    const corrected = await fixture.readRecord(id);
+    await backup.restore();
+    await fixture.sendRecord(corrected);
+    expect(await fixture.readRecord(id)).toMatchObject({ corrected: true, flags: ['withdrawn'] });
+  });
+
   test('outranks a withdrawal that reached the restored server first', async () => {
     const fixture = await createRecordFixture(getAdmin(), getServer().clock);
     const { id } = await fixture.storeRecord();

@@ -19,17 +19,17 @@ type Decision = Omit<CorrectionProof, 'signature'>;
 function createProof(
   { authSecret }: ServerSettings,
   record: AuthoredContent,
-  { correctedAt, excluded }: Decision,
+  { correctedAt, excluded, withdrawn }: Decision,
 ): CorrectionProof {
   const message = JSON.stringify([
     [record.orgId, record.memberId, record.id, record.configId],
     [record.occurredAt, record.capturedAt],
     [record.gpsStatus, record.lat, record.lon, record.gpsAccuracyM],
     getContentKey(toRecordVersion(record)),
-    [correctedAt, excluded],
+    [correctedAt, excluded, withdrawn],
   ]);
   const signature = computeHmac(authSecret, 'correction', message).toString('base64url');
-  return { correctedAt, excluded, signature };
+  return { correctedAt, excluded, withdrawn, signature };
 }
 
 /** Returns undefined unless `proof` was issued for exactly this record. */
@@ -43,18 +43,19 @@ export function verifyCorrectionProof(
   return isValid ? expected : undefined;
 }
 
-/** Gives a new proof to each corrected row whose content or exclusion `changes` has changed. */
+/** Gives a new proof to each corrected row in `changes` that its present proof no longer matches. */
 export function signCorrections(settings: ServerSettings, changes: ChangeSet): void {
   for (const row of changes.changedRows.values()) {
-    const { corrected, excluded, correctionProof: previous } = row;
-    const isSigned = previous && verifyCorrectionProof(settings, row, { ...previous, excluded });
+    const { corrected, excluded, withdrawn, correctionProof: previous } = row;
+    const isSigned =
+      previous && verifyCorrectionProof(settings, row, { ...previous, excluded, withdrawn });
     if (!corrected || isSigned) continue;
     // It rises whatever the clock does, so that an earlier proof never outranks this one.
     const minimumMs = previous ? Date.parse(previous.correctedAt) + 1 : 0;
     const correctedAt = formatInstant(Math.max(Date.parse(changes.context.changedAt), minimumMs));
     changes.putRow({
       ...row,
-      correctionProof: createProof(settings, row, { correctedAt, excluded }),
+      correctionProof: createProof(settings, row, { correctedAt, excluded, withdrawn }),
     });
   }
 }
