@@ -187,6 +187,31 @@ describe('an uploaded proof', () => {
     expect(await fixture.readRecord(id)).toMatchObject({ corrected: true, flags: ['withdrawn'] });
   });
 
+  test("replaces the uncorrected version among the backup's held records", async () => {
+    const fixture = await createRecordFixture(getAdmin(), getServer().clock);
+    const { authorProof, member, fetchBody } = fixture.monitor;
+    const holdRecord = (record: object) =>
+      fetchBody('POST', '/held-records', {
+        authorProof,
+        records: [record],
+        configs: [],
+        sites: [],
+        species: [],
+      });
+    const acceptRecords = () => getAdmin().fetchBody('POST', `/held-records/${member.id}/accept`);
+    const upload = fixture.buildUpload();
+    await holdRecord(upload);
+    const backup = await takeBackup();
+    await acceptRecords();
+    await fixture.correctRecord(upload.id, { excluded: true });
+    const corrected = await fixture.readRecord(upload.id);
+    await backup.restore();
+
+    await holdRecord(corrected);
+    await acceptRecords();
+    expect(await fixture.readRecord(upload.id)).toMatchObject({ excluded: true });
+  });
+
   test('outranks a withdrawal that reached the restored server first', async () => {
     const fixture = await createRecordFixture(getAdmin(), getServer().clock);
     const { id } = await fixture.storeRecord();

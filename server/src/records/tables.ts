@@ -79,6 +79,8 @@ export interface RecordTables {
     authorName: string;
     occurredAt: string;
     updatedAt: string;
+    /** '-infinity' for a version that no admin has corrected. */
+    correctedAt: string;
     sizeBytes: number;
     upload: JSONColumnType<RawUpload>;
     /** Why the last attempt to accept it failed. */

@@ -94,6 +94,7 @@ CREATE TABLE held_records (
   author_name text NOT NULL,
   occurred_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
+  corrected_at timestamptz NOT NULL,
   size_bytes integer NOT NULL,
   upload json NOT NULL,
   reject_reason text,

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Author } from '../../auth/author-proof';
 import type { Queries } from '../../database/connect';
 import { ProblemError } from '../../http/problems';
-import { getSubmittedId, parseUpload } from '../parse-input';
+import { getSubmittedId, parseInstant, parseUpload } from '../parse-input';
 import { lockAuthor } from '../record-store';
 import { appendRevision } from '../revision-log';
 import { saveDefinitions } from './definitions';
@@ -42,24 +42,29 @@ export async function holdRecords(
   });
 }
 
+export function getCorrectedAt({ correctionProof }: RawUpload): string {
+  return (correctionProof && parseInstant(correctionProof.correctedAt)) ?? '-infinity';
+}
+
+/** A correction outranks every edit by the author. */
 async function saveNewestVersion(transaction: Queries, author: Author, upload: RawUpload) {
   const uploadJson = JSON.stringify(upload);
   const columns = {
     authorName: author.displayName,
     occurredAt: upload.occurredAt,
     updatedAt: upload.updatedAt,
+    correctedAt: getCorrectedAt(upload),
     sizeBytes: Buffer.byteLength(uploadJson),
     upload: uploadJson,
     rejectReason: null,
   };
+  const isNewer = sql<boolean>`
+    (EXCLUDED.corrected_at, EXCLUDED.updated_at) > (held_records.corrected_at, held_records.updated_at)`;
   await transaction
     .insertInto('heldRecords')
     .values({ ...columns, orgId: author.orgId, memberId: author.memberId, id: upload.id })
     .onConflict((conflict) =>
-      conflict
-        .columns(['orgId', 'memberId', 'id'])
-        .doUpdateSet(columns)
-        .where('heldRecords.updatedAt', '<', upload.updatedAt),
+      conflict.columns(['orgId', 'memberId', 'id']).doUpdateSet(columns).where(isNewer),
     )
     .execute();
 }

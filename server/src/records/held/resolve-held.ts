@@ -13,6 +13,7 @@ import type { RecordServices } from '../record-services';
 import { lockAuthor } from '../record-store';
 import { changeRecords } from '../review';
 import { deleteUnusedDefinitions, readMissingDefinitions } from './definitions';
+import { getCorrectedAt } from './hold-records';
 import { recreateMissing } from './recreate-missing';
 
 export async function isKnownMember(queries: Queries, { orgId, memberId }: MemberKey) {
@@ -105,8 +106,10 @@ async function acceptBatch(
     changes.updateRow(row, {}, { action: 'recovered' }),
   );
   // A newer version that the device has sent in the meantime stays held.
-  const isAccepted = sql<boolean>`(id, updated_at) IN (
-    SELECT * FROM unnest(${ids}::uuid[], ${accepted.map(({ updatedAt }) => updatedAt)}::timestamptz[]))`;
+  const isAccepted = sql<boolean>`(id, updated_at, corrected_at) IN (SELECT * FROM unnest(
+    ${ids}::uuid[],
+    ${accepted.map(({ updatedAt }) => updatedAt)}::timestamptz[],
+    ${accepted.map(getCorrectedAt)}::timestamptz[]))`;
   await deleteHeldRecords(services.queries, author, isAccepted);
   return accepted.length;
 }
