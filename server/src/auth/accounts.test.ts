@@ -9,7 +9,7 @@ import {
 } from '@catch/dev/testing/api-session';
 import { startTestServer } from '@catch/dev/testing/test-server';
 import type { Tokens } from '@catch/domain/api/auth';
-import { DAY_MS, HOUR_MS } from '@catch/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@catch/domain/time';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { verifyAuthorProof } from './author-proof';
 
@@ -96,6 +96,15 @@ describe('a session', () => {
     expect(
       (await createApiSession(server.url, tokens.accessToken).sendRequest('GET', '/me')).status,
     ).toBe(200);
+  });
+
+  test('refuses an access token in use from its accessTokenExpiresAt', async () => {
+    const admin = await registerOrganisation(server.url);
+    const expiryMs = Date.parse(admin.tokens.accessTokenExpiresAt);
+    server.clock.setTime(expiryMs - MINUTE_MS);
+    expect((await admin.sendRequest('GET', '/me')).status).toBe(200);
+    server.clock.setTime(expiryMs);
+    expect((await admin.sendRequest('GET', '/me')).status).toBe(401);
   });
 
   test('keeps one refresh token for as long as it is used', async () => {

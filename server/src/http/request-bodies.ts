@@ -7,6 +7,8 @@ import { ProblemError } from './problems';
 /** Applies both before and after decompression. A route may set its own `bodyLimit`. */
 export const BODY_LIMIT_BYTES = 1024 * 1024;
 const MAX_NESTING_DEPTH = 64;
+/** Holds the usual batch of records, which then needs no concatenation. */
+const GUNZIP_CHUNK_BYTES = 64 * 1024;
 
 type ParserScope = Pick<FastifyInstance, 'addContentTypeParser' | 'removeAllContentTypeParsers'>;
 
@@ -40,7 +42,7 @@ function decompressBody(request: FastifyRequest, body: Buffer): Buffer {
 
   const { bodyLimit } = request.routeOptions;
   try {
-    return gunzipSync(body, { maxOutputLength: bodyLimit });
+    return gunzipSync(body, { maxOutputLength: bodyLimit, chunkSize: GUNZIP_CHUNK_BYTES });
   } catch (error) {
     if (error instanceof RangeError)
       throw new ProblemError('too_large', `The body exceeds ${bodyLimit} bytes once decompressed.`);

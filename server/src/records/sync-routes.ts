@@ -25,6 +25,9 @@ import { loadRows } from './record-store';
 import { formatRevision, readRevision } from './revision-log';
 import { readSyncManifest } from './sync-manifest';
 
+/** Receipts are about 3 kB, for which setting up the default 256 kB of state is much of the cost. */
+const RECEIPT_ZLIB_OPTIONS = { windowBits: 12, memLevel: 6, chunkSize: 2048 };
+
 export function registerSyncRoutes(api: Api, services: RecordServices): void {
   const { queries } = services;
 
@@ -64,6 +67,7 @@ export function registerSyncRoutes(api: Api, services: RecordServices): void {
     {
       config: { access: 'member' },
       bodyLimit: RECORDS_BODY_LIMIT_BYTES,
+      compress: { zlibOptions: RECEIPT_ZLIB_OPTIONS },
       schema: {
         summary: "Stores the caller's uploads, withdrawals and mistake reports. Safe to repeat",
         description: `Each list holds at most ${MAX_BATCH_SIZE} items.`,
