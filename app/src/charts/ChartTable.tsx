@@ -2,9 +2,9 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, type Formatters } from '../i18n/formatters';
 import { Button } from '../ui/Button';
-import { DataTable } from '../ui/DataTable';
 import { alignDecimals, chooseDecimalPlaces } from './decimals';
 import { IsPrintingContext } from './printing';
+import { ResponsiveTable } from './ResponsiveTable';
 
 const INITIAL_ROW_COUNT = 7;
 const PAGE_ROW_COUNT = 100;
@@ -50,7 +50,7 @@ export function ChartTable<Item>({
   });
   return (
     <>
-      <DataTable
+      <ResponsiveTable
         label={label}
         items={shownItems.map((_, rowIndex) => rowIndex)}
         getKey={String}

@@ -3,10 +3,10 @@ import { normaliseText } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../pictures/Picture';
+import { PictureListRow } from '../records/PictureRow';
 import { Dialog } from '../ui/Dialog';
 import { Grid } from '../ui/Grid';
 import { Column } from '../ui/layout';
-import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Tile } from '../ui/Tile';
@@ -34,10 +34,10 @@ export function PicturePicker({ value, onChange, categories }: PicturePickerProp
 
   return (
     <>
-      <ListRow
+      <PictureListRow
         title={t('catalogue.picture')}
         subtitle={selectedName ? t(`catalogue.pictures.${selectedName}`) : t('common.choose')}
-        leading={<Picture name={value} />}
+        picture={<Picture name={value} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

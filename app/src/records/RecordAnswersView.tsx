@@ -7,6 +7,7 @@ import { Picture } from '../pictures/Picture';
 import { Card, Column, Divider, Row } from '../ui/layout';
 import { Heading, Text } from '../ui/Text';
 import { AnswerList, AnswerRow } from './AnswerRow';
+import { PictureRow } from './PictureRow';
 import { useRecordText } from './use-record-text';
 import { ValueRow } from './ValueRow';
 
@@ -71,10 +72,9 @@ function LineCard({ line: { values, individuals = [] }, lineIndex, fields }: Lin
 
   return (
     <Card gap="sm" testID="catch-line">
-      <Row>
-        <Picture name={picture} />
+      <PictureRow picture={<Picture name={picture} />}>
         <Text variant="heading">{title}</Text>
-      </Row>
+      </PictureRow>
       {listAnswers(otherFields, values).map(({ field, answer }) => (
         <ValueRow key={field.key} label={getLabel(field)} value={formatAnswer(field, answer)} />
       ))}

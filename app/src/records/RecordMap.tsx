@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { COORDINATE_DECIMAL_PLACES } from '@catch/client/entry/gps';
 import { useFormatters } from '../i18n/formatters';
 import { useServices } from '../state/app-context';
-import { Card, Column } from '../ui/layout';
+import { Card, Column, Row } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -22,11 +22,10 @@ export function RecordMap({ position }: { position: RecordPosition }) {
     return <Notice tone="warning" message={t('records.map.unavailable')} />;
   }
 
-  // With no-break spaces, a line can break only between the two angles.
   const formatAngle = (angle: number, hemisphere: 'north' | 'south' | 'east' | 'west') =>
     t(`records.map.${hemisphere}`, {
       degrees: formatNumber(Math.abs(angle), COORDINATE_DECIMAL_PLACES),
-    }).replace(/ /g, '\u00A0');
+    });
   const pinMap = <PinMap accuracyM={gpsAccuracyM} />;
 
   return (
@@ -39,12 +38,10 @@ export function RecordMap({ position }: { position: RecordPosition }) {
         )}
       </View>
       <Column gap="xs" style={styles.caption}>
-        <Text variant="strong">
-          {t('records.map.coordinates', {
-            latitude: formatAngle(lat, lat < 0 ? 'south' : 'north'),
-            longitude: formatAngle(lon, lon < 0 ? 'west' : 'east'),
-          })}
-        </Text>
+        <Row wrap gap="none" style={styles.coordinates}>
+          <Text variant="strong">{formatAngle(lat, lat < 0 ? 'south' : 'north')}</Text>
+          <Text variant="strong">{formatAngle(lon, lon < 0 ? 'west' : 'east')}</Text>
+        </Row>
         {gpsAccuracyM !== undefined && (
           <Text variant="caption">
             {t('records.map.accuracy', { metres: formatNumber(gpsAccuracyM, 0) })}
@@ -61,5 +58,6 @@ export function RecordMap({ position }: { position: RecordPosition }) {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   map: { height: MAP_HEIGHT },
+  coordinates: { columnGap: spacing.md },
   caption: { padding: spacing.md },
 });

@@ -2,8 +2,8 @@ import { PIN_LENGTH } from '@catch/domain/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PictureRow } from '../../records/PictureRow';
 import { useClient, useProfile } from '../../state/app-context';
-import { Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -32,14 +32,13 @@ export function NewPinScreen({ kind, onPinSet }: NewPinScreenProps) {
 
   return (
     <Screen kind={kind} title={t('account.choosePin')}>
-      <Row>
-        <Avatar profileId={id} />
+      <PictureRow picture={<Avatar profileId={id} />}>
         <Text variant="strong">
           {firstEntry === undefined
             ? t('account.newPinPrompt', { name: member.displayName, length: PIN_LENGTH })
             : t('account.repeatPin')}
         </Text>
-      </Row>
+      </PictureRow>
       {hasMismatch && <Notice tone="danger" message={t('account.pinMismatch')} />}
       <ErrorNotice error={saving.error} />
       <PinPad onComplete={acceptEntry} />

@@ -48,6 +48,7 @@ export function PinPad({ onComplete }: { onComplete: (pin: string) => void }) {
           iconPosition="only"
           large
           onPress={() => setDigits(digits.slice(0, -1))}
+          style={styles.eraseKey}
         />
       </Grid>
     </Column>
@@ -56,6 +57,7 @@ export function PinPad({ onComplete }: { onComplete: (pin: string) => void }) {
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 1 },
+  eraseKey: { flexGrow: 1 },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

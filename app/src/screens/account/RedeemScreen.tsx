@@ -6,10 +6,10 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Server from 'lucide-react-native/icons/server';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PictureRow } from '../../records/PictureRow';
 import { useClient, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -95,10 +95,9 @@ function RedeemForm({ link }: { link: NonNullable<RedeemParams> }) {
         />
       }
     >
-      <Row>
-        <IconDisc icon={IdCard} />
+      <PictureRow picture={<IconDisc icon={IdCard} />}>
         <Text variant="strong">{getPrompt()}</Text>
-      </Row>
+      </PictureRow>
       <TextField
         label={t('account.code')}
         value={code}

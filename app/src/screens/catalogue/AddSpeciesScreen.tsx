@@ -8,10 +8,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picture } from '../../pictures/Picture';
+import { PictureListRow } from '../../records/PictureRow';
 import { useCatalogue, useClient, useProfile, useServices } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -108,15 +108,15 @@ function TaxonRow({ taxon, onSelect }: { taxon: Taxon; onSelect: (draft: Species
   const listedSpecies = useCatalogue().species.find(({ id }) => id === newSpecies.id);
   const draft = listedSpecies ?? { ...newSpecies, id: undefined, active: undefined };
   return (
-    <ListRow
+    <PictureListRow
       {...describeSpecies(draft, i18n.language, organisation.languages)}
-      leading={<Picture name={draft.icon} />}
+      picture={<Picture name={draft.icon} />}
       onPress={() => onSelect(draft)}
     >
       {draft.active === true && (
         <Tag tone="success" icon={Check} label={t('catalogue.species.listed')} />
       )}
       {draft.active === false && <RetiredTag />}
-    </ListRow>
+    </PictureListRow>
   );
 }

@@ -4,9 +4,9 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PictureListRow } from '../../records/PictureRow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { CatalogueList } from './CatalogueList';
@@ -66,13 +66,13 @@ export function CatalogueScreen<Item extends { id: string; active: boolean }>({
           <EmptyState icon={emptyIcon} title={emptyTitle} message={t('catalogue.emptyHint')} />
         }
         renderItem={(item) => (
-          <ListRow
+          <PictureListRow
             {...describeItem(item)}
-            leading={renderPicture(item)}
+            picture={renderPicture(item)}
             onPress={() => onEdit(item)}
           >
             {!item.active && <RetiredTag />}
-          </ListRow>
+          </PictureListRow>
         )}
       />
       {children}

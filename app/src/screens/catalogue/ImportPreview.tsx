@@ -2,9 +2,10 @@ import type { ListImportQuery } from '@catch/domain/api/imports';
 import type { ColumnRole } from '@catch/domain/imports/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ResponsiveTable } from '../../charts/ResponsiveTable';
 import { ImportNotes } from '../../editing/ImportNotes';
 import { Button } from '../../ui/Button';
-import { DataTable, type TableColumn } from '../../ui/DataTable';
+import type { TableColumn } from '../../ui/DataTable';
 import { Grid } from '../../ui/Grid';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -53,7 +54,7 @@ export function ImportPreview<Item>({
               {counts.updated > 0 && (
                 <Notice tone="warning" message={t('catalogue.import.replaces')} />
               )}
-              <DataTable
+              <ResponsiveTable
                 label={t('catalogue.import.preview')}
                 columns={previewColumns}
                 items={rows.slice(0, visibleCount)}

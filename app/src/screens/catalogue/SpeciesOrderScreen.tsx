@@ -9,10 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DiscardGuard } from '../../editing/DiscardGuard';
 import { Picture } from '../../pictures/Picture';
+import { PictureRow } from '../../records/PictureRow';
 import { useCatalogue, useClient } from '../../state/app-context';
 import { useServerMutation } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { Card, Row } from '../../ui/layout';
+import { Card, Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -104,12 +105,13 @@ function OrderRow({ species, index, lastIndex, onMove }: OrderRowProps) {
   return (
     <Card>
       <Row wrap justify="flex-end" gap="sm">
-        <Row style={styles.name}>
-          <Picture name={species.icon} />
-          <Text variant="strong">
-            {t('catalogue.order.position', { position: index + 1, name })}
-          </Text>
-        </Row>
+        <Column style={styles.name}>
+          <PictureRow picture={<Picture name={species.icon} />}>
+            <Text variant="strong">
+              {t('catalogue.order.position', { position: index + 1, name })}
+            </Text>
+          </PictureRow>
+        </Column>
         <Row gap="xs">
           {moves.map(({ newIndex, ...button }) => (
             <Button

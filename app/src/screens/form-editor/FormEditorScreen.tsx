@@ -1,5 +1,4 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
@@ -17,6 +16,7 @@ import { EditorProvider } from './EditorProvider';
 import { PreviewButton } from './PreviewButton';
 import { QuestionEditor } from './question/QuestionEditor';
 import { QuestionList } from './QuestionList';
+import { useImportButtonProps } from './use-import-button-props';
 import { WriteErrorNotice } from './WriteErrorNotice';
 
 type EditorRoute = RouteProp<{ FormEditor: { question?: string } | undefined }>;
@@ -35,6 +35,7 @@ function FormEditor() {
   const { diff } = useEditor();
   const isWide = useIsWideLayout();
   const isCompact = useIsCompact();
+  const importButtonProps = useImportButtonProps();
   const buttonStyle = isWide ? styles.wideButton : styles.narrowButton;
 
   return (
@@ -43,15 +44,7 @@ function FormEditor() {
       width="wide"
       scrolls={false}
       banner={<WriteErrorNotice />}
-      headerAccessory={
-        <Button
-          variant="header"
-          icon={FileUp}
-          iconPosition={isCompact ? 'only' : 'start'}
-          label={t('editor.import.open')}
-          onPress={() => navigation.navigate('FormImport')}
-        />
-      }
+      headerAccessory={!isCompact && <Button variant="header" {...importButtonProps} />}
       footer={
         <Row gap="sm" justify="flex-end" wrap>
           <PreviewButton iconPosition={isCompact ? 'only' : 'start'} style={buttonStyle} />

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Picture } from '../../pictures/Picture';
+import { PictureListRow } from '../../records/PictureRow';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { getItemId, type FormItem } from './draft/items';
@@ -67,10 +67,10 @@ export function RetiredItemsButton<Item extends FormItem>({
             items={items}
             getName={getName}
             renderItem={(item) => (
-              <ListRow
+              <PictureListRow
                 key={getItemId(item)}
                 title={getName(item)}
-                leading={<Picture name={item.icon} />}
+                picture={<Picture name={item.icon} />}
                 onPress={() => selectItem(item)}
               />
             )}

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsCompact } from '../../records/use-is-compact';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -20,6 +21,7 @@ import { ItemRow, OrderRow } from './ItemRow';
 import { OrderToggle, RetiredItemsButton, ToolButton } from './ListTools';
 import { useEditorNavigation } from './use-editor-navigation';
 import { useFormText } from './use-form-text';
+import { useImportButtonProps } from './use-import-button-props';
 import { useNameSearch } from './use-name-search';
 
 interface QuestionListProps {
@@ -39,6 +41,8 @@ const QuestionListContent = memo(function QuestionListContent({ selectedKey }: Q
   const { draft, editFields } = useEditor();
   const { getName } = useFormText();
   const { matches, searchField } = useNameSearch(draft.fields, getName);
+  const isCompact = useIsCompact();
+  const importButtonProps = useImportButtonProps();
   const [isOrdering, setIsOrdering] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
 
@@ -60,6 +64,7 @@ const QuestionListContent = memo(function QuestionListContent({ selectedKey }: Q
       <Row gap="sm" wrap>
         <ToolButton icon={Plus} label={t('editor.add.title')} onPress={() => setIsAdding(true)} />
         <OrderToggle isOrdering={isOrdering} onChange={setIsOrdering} />
+        {isCompact && <ToolButton {...importButtonProps} />}
         <RetiredItemsButton
           title={t('editor.list.retiredQuestions')}
           items={listRetiredFields(draft)}

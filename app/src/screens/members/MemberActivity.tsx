@@ -57,7 +57,7 @@ function ActivityRow({ record }: { record: ListedRecord }) {
   return (
     <ListRow
       testID="activity-row"
-      title={[getSiteName(record.landingSiteId), formatTotalWeight(record.lines)].join(
+      title={[formatTotalWeight(record.lines), getSiteName(record.landingSiteId)].join(
         PART_SEPARATOR,
       )}
       subtitle={formatDateTime(record.occurredAt)}

@@ -4,10 +4,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { ConfirmedAction } from '../../editing/ConfirmedAction';
 import { useFormatters } from '../../i18n/formatters';
+import { PictureRow } from '../../records/PictureRow';
 import { useClient } from '../../state/app-context';
 import { useServerQuery } from '../../state/server-data';
 import { Icon } from '../../ui/Icon';
-import { Card, Column, Row } from '../../ui/layout';
+import { Card, Column } from '../../ui/layout';
 import { QueryState } from '../../ui/QueryState';
 import { Heading, Text } from '../../ui/Text';
 
@@ -39,18 +40,15 @@ function PhoneCard({ member, session }: { member: Member; session: DeviceSession
   const device = session.deviceName || t('members.phones.unnamed');
   return (
     <Card>
-      <Row align="flex-start">
-        <Icon icon={Smartphone} />
-        <Column fill gap="xs">
-          <Text variant="strong">{device}</Text>
-          <Text variant="caption">
-            {t('members.phones.signedIn', { time: formatDateTime(session.createdAt) })}
-          </Text>
-          <Text variant="caption">
-            {t('members.phones.lastSeen', { time: formatDateTime(session.lastUsedAt) })}
-          </Text>
-        </Column>
-      </Row>
+      <PictureRow picture={<Icon icon={Smartphone} />}>
+        <Text variant="strong">{device}</Text>
+        <Text variant="caption">
+          {t('members.phones.signedIn', { time: formatDateTime(session.createdAt) })}
+        </Text>
+        <Text variant="caption">
+          {t('members.phones.lastSeen', { time: formatDateTime(session.lastUsedAt) })}
+        </Text>
+      </PictureRow>
       <ConfirmedAction
         label={t('members.phones.revoke')}
         icon={Lock}

@@ -63,13 +63,13 @@ function MemberDetails({ member }: { member: Member }) {
   return (
     <Column gap="xl">
       <Card testID="member-details">
-        <Row gap="none" align="flex-start">
-          <Column fill gap="xs">
-            <Heading variant="prompt">{member.displayName}</Heading>
-            <Text variant="caption">{member.email ?? t('members.usesCard')}</Text>
-          </Column>
-          <RenameButton member={member} />
-        </Row>
+        <Column gap="none">
+          <Row wrap gap="none" justify="space-between">
+            <Heading>{member.displayName}</Heading>
+            <RenameButton member={member} />
+          </Row>
+          <Text variant="caption">{member.email ?? t('members.usesCard')}</Text>
+        </Column>
         <MemberTags member={member} />
         <MemberActions member={member} />
       </Card>

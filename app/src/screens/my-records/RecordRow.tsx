@@ -7,12 +7,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { Picture } from '../../pictures/Picture';
+import { PictureListRow } from '../../records/PictureRow';
 import { StatusTag } from '../../records/StatusTag';
-import { useIsCompact } from '../../records/use-is-compact';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';
 import { useClient } from '../../state/app-context';
 import { Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { Tag } from '../../ui/Tag';
 
 export function RecordRow({ record }: { record: LocalRecord }) {
@@ -25,21 +24,19 @@ export function RecordRow({ record }: { record: LocalRecord }) {
   const siteName = getSiteName(record.landingSiteId);
   const [firstLine] = record.lines;
   const emptyPicture = asksCatch ? 'nothing-caught' : 'site';
-  const isCompact = useIsCompact();
   const picture = (
     <Picture name={firstLine ? describeLine(fields, firstLine.values, 0).picture : emptyPicture} />
   );
 
   return (
-    <ListRow
+    <PictureListRow
       testID="record-row"
-      leading={!isCompact && picture}
+      picture={picture}
       title={asksCatch ? formatTotalWeight(record.lines) + PART_SEPARATOR + siteName : siteName}
       subtitle={formatDateTime(record.occurredAt)}
       onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
     >
       <Row wrap gap="xs">
-        {isCompact && picture}
         <StatusTag status={record.status} />
         {record.gpsStatus === 'unavailable' && (
           <Tag icon={TriangleAlert} label={t('records.map.unavailable')} />
@@ -52,6 +49,6 @@ export function RecordRow({ record }: { record: LocalRecord }) {
           <Tag tone="info" icon={MessageSquare} label={t('records.answered')} />
         )}
       </Row>
-    </ListRow>
+    </PictureListRow>
   );
 }

@@ -50,17 +50,14 @@ function HeldGroupCard({ group }: { group: HeldGroup }) {
     ...group.missingSiteNames.map((name) => t('review.held.site', { name })),
     ...group.missingSpeciesNames.map((name) => t('review.held.species', { name })),
   ];
+  const from = formatDateTime(group.firstOccurredAt);
+  const to = formatDateTime(group.lastOccurredAt);
   return (
     <Card>
       <Heading aria-level={2}>
         {group.authorName + PART_SEPARATOR + t('records.recordCount', { count: group.recordCount })}
       </Heading>
-      <Text variant="caption">
-        {t('review.held.period', {
-          from: formatDateTime(group.firstOccurredAt),
-          to: formatDateTime(group.lastOccurredAt),
-        })}
-      </Text>
+      <Text variant="caption">{from === to ? from : t('review.held.period', { from, to })}</Text>
       {additions.length > 0 && (
         <Column gap="xs">
           <Text variant="label">{t('review.held.additions')}</Text>

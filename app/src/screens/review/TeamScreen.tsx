@@ -12,15 +12,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { ResponsiveTable } from '../../charts/ResponsiveTable';
 import { useFormatters } from '../../i18n/formatters';
+import { PictureListRow } from '../../records/PictureRow';
 import { useClient, useProfile } from '../../state/app-context';
 import { buildPath, useServerQuery } from '../../state/server-data';
 import { Button } from '../../ui/Button';
-import { DataTable } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconDisc } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -90,7 +90,7 @@ function ActivityTable({ members }: { members: MemberActivity[] }) {
     );
   }
   return (
-    <DataTable
+    <ResponsiveTable
       label={t('team.title')}
       items={members}
       getKey={({ memberId }) => memberId}
@@ -125,9 +125,9 @@ function SilentPhones({ team: { members, silentAfterDays: days } }: { team: Team
         <Text variant="caption">{t('team.silentMessage', { days })}</Text>
       )}
       {silentMembers.map(({ memberId, displayName, lastSeenAt }) => (
-        <ListRow
+        <PictureListRow
           key={memberId}
-          leading={<IconDisc icon={WifiOff} tone="warning" />}
+          picture={<IconDisc icon={WifiOff} tone="warning" />}
           title={displayName}
           subtitle={
             lastSeenAt

@@ -31,9 +31,13 @@ export function SettingsScreen() {
         <Button label={t('account.anotherAccount')} icon={Users} onPress={locking.mutate} />
         <SignOutButton onLock={locking.mutateAsync} />
       </Column>
-      <Column gap="xs" align="center">
-        <Text variant="caption">{t('settings.version', { version: appVersion })}</Text>
-        <Text variant="caption">{serverUrl}</Text>
+      <Column gap="xs">
+        <Text variant="caption" align="center">
+          {t('settings.version', { version: appVersion })}
+        </Text>
+        <Text variant="caption" align="center">
+          {serverUrl}
+        </Text>
       </Column>
       <Text variant="caption" align="center">
         {t('settings.credits')}

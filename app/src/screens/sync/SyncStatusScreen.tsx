@@ -6,13 +6,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
+import { PictureListRow, PictureRow } from '../../records/PictureRow';
 import { useRecordText } from '../../records/use-record-text';
 import { ValueRow } from '../../records/ValueRow';
 import { useCatalogue, useClient, useProfile, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { IconDisc } from '../../ui/Icon';
-import { Card, Column, Divider, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { Card, Column, Divider } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Heading } from '../../ui/Text';
@@ -97,13 +97,10 @@ function Headline({
 
   const { icon, tone, text } = getHeadline();
   return (
-    <Row>
-      <IconDisc icon={icon} tone={tone} />
-      <Column fill gap="xs">
-        <Heading>{text}</Heading>
-        <ConnectivityTag />
-      </Column>
-    </Row>
+    <PictureRow picture={<IconDisc icon={icon} tone={tone} />}>
+      <Heading>{text}</Heading>
+      <ConnectivityTag />
+    </PictureRow>
   );
 }
 
@@ -120,11 +117,11 @@ function RejectedRecords() {
     <Column gap="sm">
       <Heading>{t('sync.rejected')}</Heading>
       {rejectedRecords.map((record) => (
-        <ListRow
+        <PictureListRow
           key={record.id}
           title={formatDateTime(record.occurredAt)}
           subtitle={getRejectionReason(record)}
-          leading={<IconDisc icon={CircleAlert} tone="danger" />}
+          picture={<IconDisc icon={CircleAlert} tone="danger" />}
           onPress={() => navigation.navigate('RecordDetail', { recordId: record.id })}
         />
       ))}

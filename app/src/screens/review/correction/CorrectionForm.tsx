@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../../editing/DiscardGuard';
+import { useIsCompact } from '../../../records/use-is-compact';
 import { useClient } from '../../../state/app-context';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/layout';
@@ -37,9 +38,11 @@ export function CorrectionForm({ record, fields, onRestart }: CorrectionFormProp
     if (phase === 'saved') navigation.goBack();
   }, [phase, navigation]);
 
+  // In large text the hint would leave no room for the field that it refers to.
+  const showsHint = !useIsCompact() && !isValid;
   const footer = (
     <>
-      {!isValid && <Text variant="caption">{t('review.correction.invalid')}</Text>}
+      {showsHint && <Text variant="caption">{t('review.correction.invalid')}</Text>}
       <Button
         label={t('common.save')}
         variant="primary"
