@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-
-type TabName = 'Home' | 'Records' | 'Sync' | 'Settings';
+import type { ImportFile } from '../support/import-files';
 
 /** What a user can do on any screen. */
 export class AppPage {
@@ -23,6 +22,11 @@ export class AppPage {
     return this.page.getByRole('heading', { name, exact: true });
   }
 
+  /** A select or date field, whatever its value. */
+  getPicker(label: string) {
+    return this.page.getByRole('button', { name: `${label}: ` });
+  }
+
   /** Prefers the button of an open dialog, which comes last in the document. */
   async pressButton(name: string | RegExp) {
     await this.getButton(name).last().click();
@@ -33,10 +37,7 @@ export class AppPage {
   }
 
   async selectOption(label: string, option: string) {
-    await this.page
-      .getByRole('button', { name: `${label}: ` })
-      .last()
-      .click();
+    await this.getPicker(label).last().click();
     await this.page.getByRole('radio', { name: option, exact: true }).last().click();
   }
 
@@ -45,16 +46,20 @@ export class AppPage {
     await this.page.getByRole('radio', { name, exact: true }).click();
   }
 
-  async importFile(name: string, buffer: Buffer) {
+  async importFile(file: ImportFile) {
     await this.pressButton('Import');
-    const [fileChooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.pressButton('Choose a file'),
-    ]);
-    await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+    await this.chooseFile('Choose a file', file);
   }
 
-  async openTab(name: TabName) {
+  async chooseFile(buttonName: string, file: ImportFile) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
+  }
+
+  async openTab(name: string) {
     await this.page.getByRole('tab', { name }).click();
   }
 

@@ -26,10 +26,6 @@ export class CataloguePage extends AppPage {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
-  async previewFile(text: string) {
-    await this.importFile('list.csv', Buffer.from(text));
-  }
-
   async storePreview() {
     await this.pressButton(/^Import \d+ rows?$/);
     await this.pressButton('Done');

@@ -79,8 +79,4 @@ export class FormEditorPage extends AppPage {
     await expect(this.getHeading(`Version ${version} is published`)).toBeVisible();
     await this.pressButton('Done');
   }
-
-  async pickImportFile(buffer: Buffer) {
-    await this.importFile('survey.xlsx', buffer);
-  }
 }

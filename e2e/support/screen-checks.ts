@@ -1,15 +1,15 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare const window: Window & { axe: typeof axe };
 
 const AXE_TAGS = ['wcag2a', 'wcag2aa', 'wcag2aaa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Includes the 7:1 contrast of WCAG's level AAA. */
 export async function expectAccessibleScreen(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(AXE_TAGS)
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  // Evaluating axe costs more than most of its runs, so each document gets it once.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const faults = await page.evaluate(findAxeViolations, AXE_TAGS);
   expect(faults, `axe at ${page.url()}`).toEqual([]);
 }
 
@@ -18,6 +18,15 @@ export async function expectWholeScreen(page: Page) {
   await expect
     .poll(() => page.evaluate(findClippedText), `clipped text at ${page.url()}`)
     .toEqual([]);
+}
+
+async function findAxeViolations(tags: string[]): Promise<string[]> {
+  const { violations } = await window.axe.run({
+    runOnly: tags,
+    resultTypes: ['violations'],
+    selectors: false,
+  });
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 function findClippedText(): string[] {

@@ -1,11 +1,8 @@
 import type { Species } from '@catch/domain/api/species';
 import { CataloguePage } from '../pages/catalogue-page';
 import { expect, test } from '../support/fixtures';
+import { SITES_CSV, SPECIES_CSV } from '../support/import-files';
 import { VIEWPORTS, type Phone } from '../support/phone';
-import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
-
-const SITES_CSV = 'Our coast\n\nSite;Village;Lat;Lon\nNorth;Kiwe;-4,1;39,6\nSouth;Jambe;95;39,2';
-const SPECIES_CSV = 'Species,Swahili\nCarangoides ferdau,Kambisi\nThunus albacore,Jodari kubwa';
 
 async function openList({ page }: Phone, name: 'Sites' | 'Species') {
   const list = new CataloguePage(page);
@@ -35,7 +32,7 @@ for (const size of ['phone', 'laptop'] as const) {
 
   test(`an admin corrects a column and imports sites on a ${size}`, async ({ openAdminPhone }) => {
     const sites = await openList(await openAdminPhone(options), 'Sites');
-    await sites.previewFile(SITES_CSV);
+    await sites.importFile(SITES_CSV);
     await expect(sites.getText(/^Row 5: The position "95; 39,2" was left out/)).toBeVisible();
     await sites.selectOption('Column B Village', 'Name');
     await expect(sites.getPreviewCell('Kiwe')).toBeVisible();
@@ -60,7 +57,7 @@ for (const size of ['phone', 'laptop'] as const) {
     await species.submitDialog('Save');
     await species.goBack();
 
-    await species.previewFile(SPECIES_CSV);
+    await species.importFile(SPECIES_CSV);
     await species.storePreview();
 
     const stored = await admin.fetchBody<Species[]>('GET', '/species');
@@ -103,30 +100,4 @@ test('a site that cannot be saved offline keeps its typed name', async ({ openAd
   await sites.pressButton('Close');
   await sites.pressButton('Cancel');
   await expect(phone.page.getByLabel('Name', { exact: true })).toHaveValue('Kiwe');
-});
-
-test('the screens are accessible and whole on a small phone at 200% text', async ({
-  openAdminPhone,
-}) => {
-  const phone = await openAdminPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 });
-  const list = await openList(phone, 'Species');
-  async function checkScreen(text: string) {
-    await expect(list.getText(text).first()).toBeVisible();
-    await expectWholeScreen(phone.page);
-    await expectAccessibleScreen(phone.page);
-  }
-
-  await checkScreen('Add species');
-  await list.pressButton('Order');
-  await checkScreen('Order of tiles');
-  await list.goBack();
-  await list.previewFile(SPECIES_CSV);
-  await checkScreen('How the file was read');
-  await list.goBack();
-  await list.pressButton('Add species');
-  await list.pressButton('Add your own entry');
-  await checkScreen('Picture');
-  await phone.openPath('sites');
-  await list.pressButton('Add site');
-  await checkScreen('Latitude');
 });

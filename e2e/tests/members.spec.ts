@@ -15,7 +15,6 @@ import { MyRecordsPage } from '../pages/my-records-page';
 import { WelcomePage } from '../pages/welcome-page';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS, type Phone } from '../support/phone';
-import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
 
 async function openMembers({ page }: Phone): Promise<MembersPage> {
   const members = new MembersPage(page);
@@ -232,34 +231,4 @@ test('a long list keeps its position while one of its members is changed', async
 
   await expect(members.rows.filter({ hasText: 'A 14' })).toBeInViewport();
   expect(await members.rows.count()).toBeLessThan(50);
-});
-
-test('the Members screens are accessible and whole at 320 px and 200% text', async ({
-  admin,
-  openAdminPhone,
-}) => {
-  await enrolMonitor(admin, 'Mwanaisha Abdulrahman');
-  const phone = await openAdminPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 });
-  const members = await openMembers(phone);
-  async function checkScreen(expectedText: string) {
-    await expect(members.getText(expectedText)).toBeVisible();
-    await expectWholeScreen(phone.page);
-    await expectAccessibleScreen(phone.page);
-  }
-
-  await checkScreen('2 members');
-  await members.submitInvitation('not an address');
-  await checkScreen('Type an email address, like name@example.org');
-  await members.goBack();
-  await members.submitNames(['Juma', 'juma']);
-  await checkScreen('There is already a juma. Add a family name to tell them apart.');
-  await members.goBack();
-  await members.pressButton('Discard');
-  await members.rows.first().scrollIntoViewIfNeeded();
-  await members.openMember('Mwanaisha');
-  await checkScreen('Unnamed phone');
-  await members.confirmAction('New card');
-  await checkScreen('Print cards');
-  await phone.page.goto(`${phone.serverUrl}/join?code=${await members.readCardCode('Mwanaisha')}`);
-  await checkScreen('Open the app');
 });

@@ -4,7 +4,6 @@ import { ChartsPage } from '../pages/charts-page';
 import { HomePage } from '../pages/home-page';
 import { expect, test } from '../support/fixtures';
 import { VIEWPORTS, type Phone } from '../support/phone';
-import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
 
 const NET_LANDING = {
   date: '2024-03-10',
@@ -34,9 +33,7 @@ async function openReports({ page }: Phone): Promise<ChartsPage> {
 test('an admin compares catch rates by gear, each with its unit and trips', async ({
   openAdminPhone,
 }) => {
-  const reports = await openReports(
-    await openAdminPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 }),
-  );
+  const reports = await openReports(await openAdminPhone());
   await reports.selectOption('Charts show', 'Catch per fisher-trip');
 
   await expect(reports.page.getByRole('table', { name: 'By gear' })).toContainText(
@@ -44,8 +41,6 @@ test('an admin compares catch rates by gear, each with its unit and trips', asyn
   );
   await expect(reports.getTableCells('By gear', 0)).toHaveText(['Net', '5', '10']);
   await expect(reports.getTableCells('By gear', 1)).toHaveText(['Trap', '2', '12']);
-  await expectWholeScreen(reports.page);
-  await expectAccessibleScreen(reports.page);
 });
 
 test('the address holds the filters', async ({ openAdminPhone }) => {
@@ -105,7 +100,6 @@ test('a link opens without sign-in until the admin revokes it', async ({
     '10',
   ]);
   await expect(shared.getText('Left out to protect fishers: 12 trips')).toBeVisible();
-  await expectAccessibleScreen(shared.page);
 
   await reports.pressButton('Revoke the link for County office');
   await reports.pressButton('Revoke');

@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createRecordFixture, type RecordFixture } from '@catch/dev/testing/record-fixture';
 import { DAY_MS, formatInstant } from '@catch/domain/time';
-import type { Page } from '@playwright/test';
 import { ReviewPage } from '../pages/review-page';
 import { test as base, expect } from '../support/fixtures';
 import { VIEWPORTS } from '../support/phone';
-import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
 
 const test = base.extend<{ records: RecordFixture }>({
   records: async ({ admin, server }, provide) => {
     await provide(await createRecordFixture(admin, server.clock));
   },
 });
-
-async function expectUsableScreen(page: Page) {
-  await expectAccessibleScreen(page);
-  await expectWholeScreen(page);
-}
 
 for (const size of ['smallPhone', 'laptop'] as const) {
   test.describe(`on a ${size}`, () => {
@@ -38,19 +31,16 @@ for (const size of ['smallPhone', 'laptop'] as const) {
       await screen.selectOption('Site', 'South beach');
       await expect(page).toHaveURL(new RegExp(`records\\?siteId=${site.id}$`));
       await expect(screen.getRecordRows()).toHaveCount(1);
-      await expectUsableScreen(page);
 
       await screen.getRecordRows().click();
       await screen.startWeightCorrection('6000');
       await expect(screen.getText('“Weight” must be from 0 to 5,000.')).toBeVisible();
       await expect(screen.getButton('Save')).toBeDisabled();
-      await expectUsableScreen(page);
       await screen.fillField('Weight (kg)', '21,5');
       await screen.saveCorrection('Digits swapped');
 
       await expect(screen.getText('“Digits swapped”')).toBeVisible();
       await expect(screen.getText('Reef mix · Weight: 12 kg → 21.5 kg')).toBeVisible();
-      await expectUsableScreen(page);
       expect((await records.readRecord(id)).lines).toEqual(records.buildLines(21.5));
     });
 
@@ -68,7 +58,6 @@ for (const size of ['smallPhone', 'laptop'] as const) {
       await screen.openFromManage('Review');
       const card = screen.getQueueCard('Possible duplicate');
       await expect(card.getByText('Reef mix · 12 kg')).toHaveCount(2);
-      await expectUsableScreen(page);
       await card.getByRole('button', { name: 'Exclude' }).click();
       await screen.submitReason('Exclude', 'Entered twice');
       await expect(screen.getText('To review: 2')).toBeVisible();
@@ -101,7 +90,6 @@ for (const size of ['smallPhone', 'laptop'] as const) {
 
       await expect(phone.page.getByRole('cell')).toHaveText(['Amina', '2', '3']);
       await expect(screen.getButton(/^Amina\s*Last contact/)).toBeVisible();
-      await expectUsableScreen(phone.page);
     });
   });
 }
@@ -109,7 +97,7 @@ for (const size of ['smallPhone', 'laptop'] as const) {
 test('an admin answers a mistake report', async ({ records, openAdminPhone }) => {
   const { id } = await records.storeRecord();
   await records.sendBatch({ reports: [records.buildReport(id)] });
-  const phone = await openAdminPhone({ textScale: 2 });
+  const phone = await openAdminPhone();
   const screen = new ReviewPage(phone.page);
 
   await phone.openPath(`records/${id}`);
@@ -118,7 +106,6 @@ test('an admin answers a mistake report', async ({ records, openAdminPhone }) =>
   await screen.pressButton('Send answer');
 
   await expect(screen.getText('Admin: Thank you')).toBeVisible();
-  await expectWholeScreen(phone.page);
 });
 
 test('an admin restores a withdrawn record', async ({ records, openAdminPhone }) => {
@@ -185,7 +172,6 @@ test('an admin accepts a held record whose site the server lacks', async ({
   await screen.openFromManage('Review');
   await screen.pressButton('See held records');
   await expect(screen.getText('Site: Lost beach')).toBeVisible();
-  await expectUsableScreen(page);
   await screen.pressButton('Accept');
 
   await expect(screen.getText('No held records')).toBeVisible();

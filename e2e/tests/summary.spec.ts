@@ -2,8 +2,6 @@ import { buildLanding, createSurvey, repeatLanding, runDailyJob } from '@catch/d
 import { ChartsPage } from '../pages/charts-page';
 import { HomePage } from '../pages/home-page';
 import { expect, test } from '../support/fixtures';
-import { VIEWPORTS } from '../support/phone';
-import { expectAccessibleScreen, expectWholeScreen } from '../support/screen-checks';
 
 const DATE = '2024-03-10';
 
@@ -26,7 +24,7 @@ test('Summary says so after 30 days with no landings', async ({
   await expect(home.getHeading('No records in the last 30 days')).toBeVisible();
 });
 
-test('offline, Summary shows the cached charts with their date, whole at 320 px and 200% text', async ({
+test('offline, Summary shows the cached charts with their date', async ({
   server,
   admin,
   openAdminPhone,
@@ -34,7 +32,7 @@ test('offline, Summary shows the cached charts with their date, whole at 320 px 
   const survey = await createSurvey(admin);
   await survey.uploadLandings(repeatLanding(3, buildLanding(DATE, 5)));
   await runDailyJob(server, DATE);
-  const phone = await openAdminPhone({ viewport: VIEWPORTS.smallPhone, textScale: 2 });
+  const phone = await openAdminPhone();
   const summary = new ChartsPage(phone.page);
   await new HomePage(phone.page).openTile('Summary');
   await expect(summary.getFigure('Recorded catch')).toBeVisible();
@@ -45,6 +43,4 @@ test('offline, Summary shows the cached charts with their date, whole at 320 px 
   await expect(summary.getText(/copy saved on this device/)).toBeVisible();
   await expect(summary.getText('Data as of 10 Mar 2024')).toBeVisible();
   await expect(summary.getFigure('Recorded catch')).toContainText('15 kg');
-  await expectWholeScreen(phone.page);
-  await expectAccessibleScreen(phone.page);
 });

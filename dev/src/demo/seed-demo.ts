@@ -17,7 +17,7 @@ export const DEMO_ADMIN = { email: 'admin@demo.example', password: 'demo passwor
 const DEMO_ADMIN_NAME = 'Zawadi Kombo';
 const DEMO_MONITOR_NAMES = ['Amina', 'Baraka', 'Mwanaisha', 'Juma'] as const;
 
-const DAY_COUNT = 95;
+const DEFAULT_DAY_COUNT = 95;
 const MAX_DAILY_LANDINGS = 6;
 const BATCH_SIZE = 50;
 
@@ -25,6 +25,7 @@ const BATCH_SIZE = 50;
 export async function seedDemo(
   serverUrl: string,
   credentials = DEMO_ADMIN,
+  dayCount = DEFAULT_DAY_COUNT,
 ): Promise<MemberSession> {
   const admin = await registerOrganisation(serverUrl, {
     name: DEMO_ORGANISATION_NAME,
@@ -39,7 +40,7 @@ export async function seedDemo(
   for (const [index, site] of sites.slice(0, DEMO_MONITOR_NAMES.length).entries()) {
     const monitor = await enrolMonitor(admin, DEMO_MONITOR_NAMES[index]);
     const context = { random: createRandom(index), config, site, species };
-    const history = generateHistory(context, admin.organisation.utcOffsetMinutes);
+    const history = generateHistory(context, dayCount, admin.organisation.utcOffsetMinutes);
     for (const records of splitIntoChunks(history, BATCH_SIZE))
       await storeBatch(monitor, { records });
     if (index === 0) await storeBatch(monitor, generateReviewCases(context));
@@ -47,9 +48,13 @@ export async function seedDemo(
   return admin;
 }
 
-function generateHistory(context: LandingContext, utcOffsetMinutes: number): RecordUpload[] {
+function generateHistory(
+  context: LandingContext,
+  dayCount: number,
+  utcOffsetMinutes: number,
+): RecordUpload[] {
   const today = getLocalDate(Date.now(), utcOffsetMinutes);
-  const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index - DAY_COUNT));
+  const dates = Array.from({ length: dayCount }, (_, index) => addDays(today, index - dayCount));
   return dates.flatMap((date) => {
     const dawnMs = parseLocalTime(date, '06:00', utcOffsetMinutes);
     const landingCount = context.random.pickInteger(0, MAX_DAILY_LANDINGS);
