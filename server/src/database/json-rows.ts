@@ -9,7 +9,9 @@ export type JsonRow<Row, ParsedKey extends keyof Row> = Pick<Row, ParsedKey> & {
 /** Turns PostgreSQL's text for a value into JSON text. */
 type Serialiser = (text: string) => string;
 
-const { FLOAT8, INT4, JSONB, TIMESTAMPTZ, UUID } = pg.types.builtins;
+type TypeId = Parameters<typeof pg.types.getTypeParser>[0];
+
+const { BOOL, FLOAT8, INT4, JSONB, TIMESTAMPTZ, UUID } = pg.types.builtins;
 
 export async function readJsonRows<Row, ParsedKey extends keyof Row & string>(
   pool: pg.Pool,
@@ -29,13 +31,17 @@ export async function readJsonRows<Row, ParsedKey extends keyof Row & string>(
 
   return rows.map((values) => {
     const row: Record<string, unknown> = { json: joinProperties(prefixes, values) };
-    for (const key of parsedKeys) row[key] = JSON.parse(values[keys.indexOf(key)] ?? 'null');
+    for (const key of parsedKeys) {
+      const value = values[keys.indexOf(key)];
+      row[key] = value && JSON.parse(value);
+    }
     return row as JsonRow<Row, ParsedKey>;
   });
 }
 
-function createSerialiser(typeId: number, parseValue: (text: string) => unknown): Serialiser {
+function createSerialiser(typeId: TypeId, parseValue: (text: string) => unknown): Serialiser {
   if ([FLOAT8, INT4, JSONB].includes(typeId)) return (text) => text;
+  if (typeId === BOOL) return (text) => String(parseValue(text));
   // Neither holds a character that needs escaping.
   if ([TIMESTAMPTZ, UUID].includes(typeId)) return (text) => `"${String(parseValue(text))}"`;
   return (text) => JSON.stringify(parseValue(text));

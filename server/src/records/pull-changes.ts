@@ -31,7 +31,10 @@ export async function pullChanges(
     .orderBy('id')
     .limit(PULL_PAGE_SIZE + 1)
     .execute();
-  const { pageRows, nextCursor } = splitPage(rows, PULL_PAGE_SIZE, (row) => row.revisionSequence);
+  const { pageRows, nextCursor } = splitPage(rows, PULL_PAGE_SIZE, (row) => ({
+    sortKey: row.revisionSequence,
+    id: row.id,
+  }));
   return { records: pageRows.map(toCatchRecord), nextCursor, revision: formatRevision(revision) };
 }
 

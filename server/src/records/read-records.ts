@@ -27,7 +27,7 @@ export async function listRecords(
 ): Promise<string> {
   const selectPage = (pageFilters: RecordFilters) =>
     selectNewestRecords(queries, caller, pageFilters, cursor).limit(limit + 1);
-  const readPage = (query: PageQuery) => readJsonRows(pool, query, ['id', 'duplicateOf']);
+  const readPage = (query: PageQuery) => readJsonRows(pool, query, ['duplicateOf']);
   const recentQuery = filters.speciesId && (await selectTwoNewestYears(selectPage, filters));
   const recentRows = recentQuery ? await readPage(recentQuery) : [];
   const rows = recentRows.length > limit ? recentRows : await readPage(selectPage(filters));

@@ -3,11 +3,11 @@ import type { ListedRecord } from '@catch/domain/api/records';
 import { sql } from 'kysely';
 import type { Queries } from '../database/connect';
 import type { JsonRow } from '../database/json-rows';
-import { splitPage } from './paging';
+import { splitPage, type Cursor } from './paging';
 import { REPLY_COLUMNS, toCatchRecord, type ReplyRow } from './record-rows';
 import { loadRows } from './record-store';
 
-export type PageRow = JsonRow<ReplyRow, 'id' | 'duplicateOf'>;
+export type PageRow = JsonRow<ReplyRow, 'duplicateOf'>;
 
 /** The properties of a `ListedRecord`, with `duplicateOf` in place of `duplicatedRecord`. */
 export const PAGE_COLUMNS = [
@@ -23,8 +23,7 @@ export async function serialisePage(
   rows: PageRow[],
   pageSize: number,
 ): Promise<string> {
-  const getSortKey = (row: PageRow) => Date.parse(parseRecord(row).occurredAt);
-  const { pageRows, nextCursor } = splitPage(rows, pageSize, getSortKey);
+  const { pageRows, nextCursor } = splitPage(rows, pageSize, getCursor);
   const duplicatedRecords = await loadDuplicatedRecords(queries, orgId, pageRows);
   const records = pageRows.map((row) => {
     if (row.duplicateOf === null) return row.json;
@@ -32,6 +31,11 @@ export async function serialisePage(
     return JSON.stringify({ ...parseRecord(row), duplicateOf: undefined, duplicatedRecord });
   });
   return `{"records":[${records.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+function getCursor(row: PageRow): Cursor {
+  const { occurredAt, id } = parseRecord(row);
+  return { sortKey: Date.parse(occurredAt), id };
 }
 
 function parseRecord(row: PageRow): ListedRecord {
