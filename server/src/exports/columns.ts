@@ -76,7 +76,7 @@ export async function defineTable(
     ),
   ];
   assertColumnCount(level, columns.length);
-  const lineSpeciesSql = values.selectSpeciesDetails(`(line #>> '{values,species}')`);
+  const lineSpeciesSql = values.selectSpeciesDetails(`(line_answers ->> 'species')`);
   return { level, columns, lineSpeciesSql };
 }
 

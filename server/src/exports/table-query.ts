@@ -21,7 +21,7 @@ export function buildRecordFilter({ orgId, options }: ExportSource): string {
 
 /** Rows come oldest first, with each record's lines and individuals in the order of entry. */
 export function buildTableQuery(source: ExportSource, table: ExportTable): string {
-  const { level, columns, lineSpeciesSql } = table;
+  const { level, columns } = table;
   if (level === 'trip')
     return selectRecords(
       source,
@@ -35,7 +35,7 @@ export function buildTableQuery(source: ExportSource, table: ExportTable): strin
     isPerRecord ? `column_${index}` : sql,
   );
   const recordsSql = selectRecords(source, ['id::text AS record_id', 'lines', ...recordOutputs]);
-  const linesSql = expandLines(recordsSql, lineSpeciesSql);
+  const linesSql = expandLines(recordsSql, table);
   const rowsSql = level === 'line' ? linesSql : expandIndividuals(linesSql);
   return `SELECT ${outputs.join(', ')} FROM (${rowsSql}) AS expanded`;
 }
@@ -47,12 +47,17 @@ function selectRecords(source: ExportSource, outputs: string[]): string {
     ORDER BY records.occurred_at, records.id`;
 }
 
-/** OFFSET 0 stops the planner from inlining these outputs into every column that reads them. */
-function expandLines(recordsSql: string, lineSpeciesSql: string): string {
+/** OFFSET 0 stops the planner from inlining `line_species` into every column that reads it. */
+function expandLines(recordsSql: string, { level, lineSpeciesSql }: ExportTable): string {
+  // In a select list these advance together, and cost less than a function in FROM.
+  const lineOutputs = [
+    `jsonb_path_query(lines, 'strict $[*].values') AS line_answers`,
+    'generate_series(1, jsonb_array_length(lines)) AS line_number',
+  ];
+  if (level === 'individual') lineOutputs.push('jsonb_array_elements(lines) AS line');
   return `
-    SELECT *, line -> 'values' AS line_answers, ${lineSpeciesSql} AS line_species
-    FROM (${recordsSql}) AS record,
-      jsonb_array_elements(lines) WITH ORDINALITY AS elements (line, line_number)
+    SELECT *, ${lineSpeciesSql} AS line_species
+    FROM (SELECT *, ${lineOutputs.join(', ')} FROM (${recordsSql}) AS record) AS elements
     OFFSET 0`;
 }
 
