@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@catch/client/errors';
 import { createRandom } from '@catch/dev/random';
 import { registerOrganisation, TEST_PASSWORD } from '@catch/dev/testing/api-session';
 import { openTestClient } from '@catch/dev/testing/test-client';
@@ -10,6 +11,10 @@ import { createKenyanSurvey, readKenyanLandings } from './kenya';
 
 const DROPPED_REPLY_SHARE = 0.25;
 const MAX_SYNC_ATTEMPTS = 100;
+
+function ignoreNetworkError(error: unknown): void {
+  if (!hasErrorCode(error, 'network')) throw error;
+}
 
 test('the Kenyan landings reach PostgreSQL exactly once over a link that drops replies', async () => {
   const server = await startTestServer();
@@ -36,7 +41,7 @@ test('the Kenyan landings reach PostgreSQL exactly once over a link that drops r
     for (let attempt = 0; attempt < MAX_SYNC_ATTEMPTS; attempt += 1) {
       // The survey has gaps that are longer than a session lasts.
       if (views.activeProfile.getSnapshot()?.sessionState === 'expired')
-        await accounts.signIn(credentials);
+        await accounts.signIn(credentials).catch(ignoreNetworkError);
       await sync.syncNow();
       if (views.syncStatus.getSnapshot().pendingCount === 0) return;
     }
