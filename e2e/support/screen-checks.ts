@@ -37,7 +37,7 @@ function findClippedText(): string[] {
     range.selectNodeContents(textNode);
     const text = textNode.parentElement!.getBoundingClientRect();
     const textHeight = range.getBoundingClientRect().height;
-    if (text.width === 0) return false;
+    if (!textNode.parentElement!.checkVisibility({ visibilityProperty: true })) return false;
 
     for (let element = textNode.parentElement; element; element = element.parentElement) {
       const { overflowX, overflowY, fontSize } = getComputedStyle(element);

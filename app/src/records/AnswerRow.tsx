@@ -5,9 +5,9 @@ import { Picture } from '../pictures/Picture';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useIsCompact } from '../ui/text-scale';
 import { colours, sizes, spacing } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { useIsCompact } from './use-is-compact';
 
 export const SMALL_PICTURE_SIZE = 40;
 

@@ -2,7 +2,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Column, Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
-import { useIsCompact } from './use-is-compact';
+import { useIsCompact } from '../ui/text-scale';
 
 export function PictureRow({ picture, children }: { picture: ReactNode; children: ReactNode }) {
   if (useIsCompact()) {

@@ -1,14 +1,12 @@
-import { addMonths, getMonth, listDatesOfMonth } from '@catch/domain/calendar';
+import { getMonth, listDatesOfMonth } from '@catch/domain/calendar';
 import dayjs from 'dayjs';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../i18n/formatters';
-import { Button } from './Button';
 import { Column, Row } from './layout';
+import { MonthStepper } from './MonthStepper';
 import { Text } from './Text';
+import { useIsCompact } from './text-scale';
 import { colours, sizes } from './theme';
 import { Touchable } from './Touchable';
 
@@ -25,31 +23,15 @@ interface CalendarProps {
 
 /** A month of days to tap. Weeks start on Monday. */
 export function Calendar({ value, initialDate, onChange }: CalendarProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatMonth } = useFormatters();
+  const { formatDate } = useFormatters();
   const [month, setMonth] = useState(getMonth(value ?? initialDate));
+  const dayVariant = useIsCompact() ? 'small' : 'label';
   const dates = listDatesOfMonth(month);
   const leadingCellCount = (dayjs(`${month}-01`).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
 
   return (
     <Column gap="sm">
-      <Row justify="space-between">
-        <Button
-          label={t('common.previousMonth')}
-          icon={ChevronLeft}
-          iconPosition="only"
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <Text variant="strong" align="center">
-          {formatMonth(month)}
-        </Text>
-        <Button
-          label={t('common.nextMonth')}
-          icon={ChevronRight}
-          iconPosition="only"
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </Row>
+      <MonthStepper month={month} onChange={setMonth} />
       <Row wrap gap="none">
         <View style={{ width: `${leadingCellCount * CELL_WIDTH_PERCENT}%` }} />
         {dates.map((date, index) => (
@@ -61,7 +43,7 @@ export function Calendar({ value, initialDate, onChange }: CalendarProps) {
             onPress={() => onChange(date)}
             style={[styles.day, date === value && styles.selected]}
           >
-            <Text variant="label" colour={date === value ? colours.surface : colours.ink}>
+            <Text variant={dayVariant} colour={date === value ? colours.surface : colours.ink}>
               {index + 1}
             </Text>
           </Touchable>

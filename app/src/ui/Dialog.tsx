@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Row } from './layout';
 import { ErrorNotice } from './Notice';
 import { Heading, Text } from './Text';
+import { useIsCompact } from './text-scale';
 import { colours, sizes, spacing } from './theme';
 
 const MAX_WIDTH = 560;
@@ -21,6 +22,7 @@ interface DialogProps {
 /** A modal dialog, open for as long as it is mounted. */
 export function Dialog({ title, onClose, children }: DialogProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -32,7 +34,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
           ]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Row justify="space-between" gap="xs">
+            <Row justify="space-between" gap="xs" style={isCompact && styles.compactHeader}>
               <Heading>{title}</Heading>
               <Button
                 label={t('common.close')}
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { padding: spacing.lg, gap: spacing.md },
-  closeButton: { margin: -spacing.sm, alignSelf: 'flex-start' },
+  compactHeader: { flexWrap: 'wrap-reverse' },
+  closeButton: { margin: -spacing.sm, marginLeft: 'auto', alignSelf: 'flex-start' },
 });

@@ -10,6 +10,7 @@ import { describeError } from '../i18n/describe-error';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useIsCompact } from './text-scale';
 import { sizes, spacing, tones, type Tone } from './theme';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
@@ -29,13 +30,14 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], children }: NoticeProps) {
+  const isCompact = useIsCompact();
   const { foreground, background } = tones[tone];
   return (
     <Column
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <Row align="flex-start">
+      <Row align="flex-start" wrap={isCompact}>
         <Icon icon={icon} colour={foreground} />
         <Text colour={foreground}>{message}</Text>
       </Row>

@@ -21,7 +21,18 @@ export function Text({ variant = 'body', colour, align, style, ...props }: TextP
   const key = `${variant} ${colour} ${align} ${textScale}`;
   const textStyle = textStyleCache.get(key) ?? createTextStyle(variant, colour, align, textScale);
   textStyleCache.set(key, textStyle);
-  return <NativeText style={[textStyle, style]} {...props} />;
+  // By default Android breaks no line at a soft hyphen.
+  return (
+    <NativeText
+      android_hyphenationFrequency={hasSoftHyphen(props.children) ? 'normal' : undefined}
+      style={[textStyle, style]}
+      {...props}
+    />
+  );
+}
+
+function hasSoftHyphen(children: TextProps['children']): boolean {
+  return typeof children === 'string' && children.includes('\u00AD');
 }
 
 function createTextStyle(

@@ -5,13 +5,13 @@ import escapeHtml from 'escape-html';
 import { JOIN_STRINGS } from './join-strings';
 
 const STYLES = `
-body{margin:0;background:#FAF4E8;color:#10282C;font:18px/1.4 system-ui,sans-serif;text-align:center;overflow-wrap:anywhere}
+body{margin:0;background:#FAF4E8;color:#10282C;font:1.125rem/1.4 system-ui,sans-serif;text-align:center;overflow-wrap:anywhere}
 header{padding:20px 16px;background:#06424A;color:#FFF}
-h1{margin:0;font-size:24px}
+h1{margin:0;font-size:1.5rem}
 main{display:grid;gap:16px;max-width:420px;margin:auto;padding:16px}
 p{margin:0}
-b{display:block;font:700 28px/1.5 ui-monospace,monospace}
-a{display:flex;align-items:center;gap:16px;padding:20px 16px;border:2px solid #06424A;border-radius:10px;background:#FFF;color:inherit;font-size:22px;font-weight:700;text-align:left;text-decoration:none}
+b{display:block;font:700 1.75rem/1.5 ui-monospace,monospace}
+a{display:flex;align-items:center;gap:16px;padding:20px 16px;border:2px solid #06424A;border-radius:10px;background:#FFF;color:inherit;font-size:1.375rem;font-weight:700;text-align:left;text-decoration:none}
 a.main{background:#FFB627}
 a:active{opacity:.7}
 svg{flex:none;width:64px;height:64px;fill:none;stroke:currentColor;stroke-width:3;stroke-linecap:round;stroke-linejoin:round}`;

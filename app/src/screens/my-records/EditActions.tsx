@@ -4,11 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsCompact } from '../../records/use-is-compact';
 import { useClient } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
 import { Column, Row } from '../../ui/layout';
+import { useIsCompact } from '../../ui/text-scale';
 
 export function EditActions({ recordId }: { recordId: string }) {
   const { t } = useTranslation();

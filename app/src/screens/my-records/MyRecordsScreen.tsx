@@ -4,13 +4,13 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import type { LocalRecord } from '@catch/client/model';
-import { useIsCompact } from '../../records/use-is-compact';
 import { useClient, useView } from '../../state/app-context';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ErrorState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { useIsCompact } from '../../ui/text-scale';
 import { RecordRow } from './RecordRow';
 import { Tallies } from './Tallies';
 

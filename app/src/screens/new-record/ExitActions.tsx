@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
+import { useIsCompact } from '../../ui/text-scale';
 import { spacing } from '../../ui/theme';
 import { useGuardedAction } from './DoubleTapGuard';
-import { useIsCompact } from '../../records/use-is-compact';
 
 interface ExitActionsProps {
   isEdit: boolean;

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { getAnswer } from '@catch/domain/forms/answers';
 import { useFormatters } from '../../i18n/formatters';
 import { Picture } from '../../pictures/Picture';
-import { useIsCompact } from '../../records/use-is-compact';
+import { PictureListRow } from '../../records/PictureRow';
 import { PART_SEPARATOR, useRecordText } from '../../records/use-record-text';
 import { useClient, useView } from '../../state/app-context';
-import { ListRow } from '../../ui/ListRow';
 import { Tag } from '../../ui/Tag';
 
 /** The member's unfinished records, each of which resumes at its step. Draws nothing if there are none. */
@@ -24,7 +23,6 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { getSiteName, describeLine, formatAnswer, getAnswerPicture } = useRecordText();
-  const isCompact = useIsCompact();
   const fields = useClient().catalogue.getConfig(draft.configId)?.fields ?? [];
   const time = formatDateTime(draft.occurredAt ?? draft.startedAtMs);
 
@@ -42,22 +40,20 @@ const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }) {
     ...choices,
     ...lines,
   ];
-  const picture = <Picture name={parts.at(-1)?.picture ?? 'boat'} />;
 
   return (
-    <ListRow
+    <PictureListRow
       testID="parked-draft"
-      leading={!isCompact && picture}
+      picture={<Picture name={parts.at(-1)?.picture ?? 'boat'} />}
       title={parts.map(({ title }) => title).join(PART_SEPARATOR)}
       subtitle={time}
       onPress={() => navigation.navigate('NewRecord', { draftId: draft.id })}
     >
-      {isCompact && picture}
       <Tag
         tone="warning"
         icon={CirclePause}
         label={isEditDraft(draft) ? t('entry.parked.editStatus') : t('entry.parked.status')}
       />
-    </ListRow>
+    </PictureListRow>
   );
 });

@@ -4,9 +4,9 @@ import { resolveDraft } from '@catch/client/entry/questions';
 import { getProgress } from '@catch/client/entry/steps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsCompact } from '../../records/use-is-compact';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { ScreenFrame } from '../../ui/Screen';
+import { useIsCompact } from '../../ui/text-scale';
 import { useLineSubjectFinder } from './use-line-subject-finder';
 
 interface StepperFrameProps {

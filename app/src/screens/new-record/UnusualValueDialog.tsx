@@ -14,9 +14,9 @@ import { Dialog } from '../../ui/Dialog';
 import { Card, Row } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/text-scale';
 import { useGuardedAction } from './DoubleTapGuard';
 import { useLineSubjectFinder } from './use-line-subject-finder';
-import { useIsCompact } from '../../records/use-is-compact';
 
 interface DraftProps {
   form: EntryForm;

@@ -1,5 +1,5 @@
 import type { MemberActivity, TeamActivity } from '@catch/domain/api/team';
-import { addMonths, getMonth } from '@catch/domain/calendar';
+import { getMonth } from '@catch/domain/calendar';
 import { getLocalDate, isCalendarDate } from '@catch/domain/time';
 import {
   useNavigation,
@@ -7,8 +7,6 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +15,11 @@ import { useFormatters } from '../../i18n/formatters';
 import { PictureListRow } from '../../records/PictureRow';
 import { useClient, useProfile } from '../../state/app-context';
 import { buildPath, useServerQuery } from '../../state/server-data';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconDisc } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
+import { MonthStepper } from '../../ui/MonthStepper';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -53,31 +51,6 @@ export function TeamScreen() {
         {query.data?.members.length ? <SilentPhones team={query.data} /> : null}
       </SideBySide>
     </Screen>
-  );
-}
-
-function MonthStepper({ month, onChange }: { month: string; onChange: (month: string) => void }) {
-  const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
-
-  return (
-    <Row justify="space-between">
-      <Button
-        label={t('common.previousMonth')}
-        icon={ChevronLeft}
-        iconPosition="only"
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Heading aria-level={2} align="center">
-        {formatMonth(month)}
-      </Heading>
-      <Button
-        label={t('common.nextMonth')}
-        icon={ChevronRight}
-        iconPosition="only"
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-    </Row>
   );
 }
 

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { useIsCompact } from '../../../records/use-is-compact';
+import { useIsCompact } from '../../../ui/text-scale';
 import { useQuestion } from './use-question';
 
 /** Names what Next will keep, because its tile may be out of view or beyond the first page. */

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useIsCompact } from '../../../ui/text-scale';
 import { colours, OUTLINED_STYLE, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useIsCompact } from '../../../records/use-is-compact';
 import { useSafeHeight } from './use-safe-height';
 
 /** A lower window has lower keys, which leaves room for the prompt. */

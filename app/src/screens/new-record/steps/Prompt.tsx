@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Picture } from '../../../pictures/Picture';
 import { SMALL_PICTURE_SIZE } from '../../../records/AnswerRow';
-import { useIsCompact } from '../../../records/use-is-compact';
 import { Column, Row } from '../../../ui/layout';
 import { Heading } from '../../../ui/Text';
-import { useTextScale } from '../../../ui/text-scale';
+import { useIsCompact, useTextScale } from '../../../ui/text-scale';
 import { sizes, typography, type TextVariant } from '../../../ui/theme';
 import { OnActive } from './OnActive';
 

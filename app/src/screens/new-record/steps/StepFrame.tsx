@@ -8,9 +8,9 @@ import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { ScreenBody } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { useIsCompact } from '../../../ui/text-scale';
 import { spacing } from '../../../ui/theme';
 import { LineSubjectContext, useStep } from '../step-context';
-import { useIsCompact } from '../../../records/use-is-compact';
 import { useSafeHeight } from './use-safe-height';
 
 /** In a lower window a fixed keypad would hide the prompt, so both scroll. */
