@@ -12,18 +12,20 @@ import {
 import { StepView } from '../steps/StepView';
 import type { Page } from './use-page-builder';
 
+export type PagePhase = 'predicted' | 'active' | 'past';
+
 interface PageContentProps extends StepSettings, StepStatus, Pick<Page, 'visitKey' | 'content'> {
   /** Returns undefined unless `visitKey` is the active page's, so that a late event changes nothing. */
   getCommands: (visitKey: string) => StepCommands | undefined;
 }
 
 interface StepPageProps extends PageContentProps, Pick<Page, 'lineSubject'> {
-  isActive: boolean;
+  phase: PagePhase;
 }
 
-/** While it is not active, a page is laid out, but cannot be seen, touched, focused or read out. */
+/** Only an active page can be seen, touched, focused or read out. A predicted one is laid out. */
 export const StepPage = memo(function StepPage({
-  isActive,
+  phase,
   lineSubject,
   errorMessage,
   successMessage,
@@ -34,10 +36,10 @@ export const StepPage = memo(function StepPage({
     <View
       testID="step-page"
       collapsable={false}
-      style={StyleSheet.absoluteFill}
-      {...(!isActive && HIDDEN_PROPS)}
+
+      {...PROPS_BY_PHASE[phase]}
     >
-      <IsActiveContext value={isActive}>
+      <IsActiveContext value={phase === 'active'}>
         <LineSubjectContext value={lineSubject}>
           <PageContent
             {...props}
@@ -76,10 +78,15 @@ const CSS_INVISIBLE = { visibility: 'hidden' };
 
 const styles = StyleSheet.create({
   invisible: { ...StyleSheet.absoluteFill, ...CSS_INVISIBLE },
+  collapsed: { display: 'none' },
   transparent: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
 });
 
-const HIDDEN_PROPS = Platform.select<ViewProps>({
-  web: { style: styles.invisible },
-  default: { style: styles.transparent, 'aria-hidden': true },
-});
+const TRANSPARENT_PROPS: ViewProps = { style: styles.transparent, 'aria-hidden': true };
+
+const PROPS_BY_PHASE: Record<PagePhase, ViewProps> = {
+  predicted: Platform.OS === 'web' ? { style: styles.invisible } : TRANSPARENT_PROPS,
+  active: { style: StyleSheet.absoluteFill },
+  // In a browser `visibility` would restyle every descendant during the tap.
+  past: Platform.OS === 'web' ? { style: styles.collapsed } : TRANSPARENT_PROPS,
+};

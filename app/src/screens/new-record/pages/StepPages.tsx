@@ -5,7 +5,7 @@ import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState }
 import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import type { StepCommands, StepSettings, StepStatus } from '../step-context';
-import { StepPage } from './StepPage';
+import { StepPage, type PagePhase } from './StepPage';
 import { getStepKey, usePageBuilder, type Page } from './use-page-builder';
 
 /** Enough for the species grid, the questions of a line and the page after the catch. */
@@ -57,13 +57,15 @@ export function StepPages({ draft, settings, status, commands }: StepPagesProps)
   );
   return (
     <View style={styles.container}>
-      {pages.map(({ key, ...page }) => (
+      {pages.map((page) => (
         <StepPage
-          key={key}
-          {...page}
+          key={page.key}
+          phase={getPhase(page, activePage)}
+          visitKey={page.visitKey}
+          content={page.content}
+          lineSubject={page.lineSubject}
           {...settings}
-          {...(key === activePage.key && status)}
-          isActive={key === activePage.key}
+          {...(page === activePage && status)}
           getCommands={getCommands}
         />
       ))}
@@ -76,6 +78,11 @@ function useVisitIndex(stepKey: string): number {
   const [visit, setVisit] = useState({ stepKey, index: 0 });
   if (visit.stepKey !== stepKey) setVisit({ stepKey, index: visit.index + 1 });
   return visit.index;
+}
+
+function getPhase(page: Page, activePage: Page): PagePhase {
+  if (page === activePage) return 'active';
+  return page.visitIndex > activePage.visitIndex ? 'predicted' : 'past';
 }
 
 function addPage(pages: Page[], page: Page): Page[] {

@@ -10,6 +10,8 @@ import { useLineSubjectFinder } from '../use-line-subject-finder';
 export interface Page {
   /** One question has one page, whichever line it is asked for. */
   key: string;
+  /** Counts the steps that were opened before this one. */
+  visitIndex: number;
   visitKey: string;
   content: StepContent;
   lineSubject: LineSubject | undefined;
@@ -28,6 +30,7 @@ export function usePageBuilder(form: EntryForm): (draft: Draft, visitIndex: numb
     const content = getStepContent(form, draft, { ...device.readClock(), utcOffsetMinutes });
     return {
       key: content.kind === 'field' ? `field:${content.question.field.key}` : content.kind,
+      visitIndex,
       visitKey: `${visitIndex} ${getStepKey(draft)}`,
       content,
       lineSubject: findLineSubject(resolveDraft(form, draft), draft.step),
