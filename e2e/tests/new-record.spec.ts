@@ -69,6 +69,8 @@ test('all seven field types are recorded, at three levels', async ({ admin, open
   await newRecord.typeNumbers(15);
   await newRecord.chooseTiles('No');
   await newRecord.pressEnterOn(newRecord.nextButton, newRecord.getButton('Done'));
+  await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
+  await expect(page.getByRole('alert')).toBeHidden();
   await newRecord.fillField('Note', 'Rough sea');
   await newRecord.pressEnterOn(newRecord.nextButton);
   await expect(newRecord.getAnswerRow('Octopus')).toContainText('3.25 kg · 240 KES/kg');
@@ -104,8 +106,11 @@ test('a double tap counts once', async ({ admin, openMonitorPhone }) => {
 
   await tapTwice(newRecord.getButton('Other'));
   await expect(newRecord.numberInput).toHaveValue('');
+  await expect(newRecord.numberInput).toBeFocused();
 
   await newRecord.typeNumbers(25);
+  await tapTwice(newRecord.getButton('Search'));
+  await tapTwice(newRecord.getButton('Close search'));
   await tapTwice(newRecord.getButton('More'));
   await expect(newRecord.prompt).toHaveText('Species');
 
@@ -113,6 +118,24 @@ test('a double tap counts once', async ({ admin, openMonitorPhone }) => {
   await newRecord.typeNumbers(1, 45);
   await tapTwice(newRecord.getButton('No, change it'));
   await expect(newRecord.numberInput).toHaveValue('45');
+});
+
+test('a double tap on Clear chooses nothing', async ({ admin, openMonitorPhone }) => {
+  const choices = createChoices(...'abcdefghijkl'.split(''));
+  await admin.fetchBody('POST', '/config', {
+    fields: [createField('bait', { choices, required: false })],
+  });
+  const { page } = await openMonitorPhone();
+  const newRecord = new NewRecordPage(page);
+  await newRecord.startRecord();
+  await newRecord.pressEnterOn(newRecord.getTile('A'), newRecord.getButton('Back'));
+  await newRecord.getButton('Clear').hover();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60 * SECOND_MS);
+
+  await tapTwice(newRecord.getButton('Clear'));
+
+  await expect(newRecord.getButton('Skip')).toBeVisible();
 });
 
 test('a double tap that closes New record presses nothing beneath it', async ({

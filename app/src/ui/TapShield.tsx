@@ -16,7 +16,14 @@ export function TapShield({ area }: { area?: ViewStyle }) {
   }, []);
 
   if (isExpired) return null;
-  return <View collapsable={false} style={area ? [styles.area, area] : StyleSheet.absoluteFill} />;
+  return (
+    <View
+      collapsable={false}
+      // Leaves the focus in the page's text field.
+      onPointerDown={(event) => event.preventDefault()}
+      style={area ? [styles.area, area] : StyleSheet.absoluteFill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

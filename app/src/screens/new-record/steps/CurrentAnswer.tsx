@@ -8,6 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useIsCompact } from '../../../ui/text-scale';
+import { useGuardedAction } from '../DoubleTapGuard';
 import { useQuestion } from './use-question';
 
 /** Names what Next will keep, because its tile may be out of view or beyond the first page. */
@@ -38,12 +39,13 @@ export function Selection({ text, onClear }: { text: string; onClear?: () => voi
 export function CurrentAnswer({ question }: { question: StepQuestion }) {
   const { formatAnswer } = useRecordText();
   const { changeAnswer } = useQuestion(question);
+  const clearAnswer = useGuardedAction(() => changeAnswer(undefined));
   const { field, answer } = question;
   if (answer === undefined) return null;
   return (
     <Selection
       text={formatAnswer(field, answer)}
-      onClear={field.required ? undefined : () => changeAnswer(undefined)}
+      onClear={field.required ? undefined : clearAnswer}
     />
   );
 }

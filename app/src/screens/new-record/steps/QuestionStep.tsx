@@ -78,7 +78,11 @@ function TextAnswerInput({ question }: QuestionProps) {
         aria-label={label}
         value={String(question.answer ?? '')}
         maxLength={MAX_TEXT_LENGTH}
-        error={rejection && t('rejections.codes.invalid_text', { field: label })}
+        error={
+          rejection?.code === 'invalid_text'
+            ? t('rejections.codes.invalid_text', { field: label })
+            : undefined
+        }
         onChangeText={changeAnswer}
       />
       {question.field.required && <OnActive action={() => inputRef.current?.focus()} />}

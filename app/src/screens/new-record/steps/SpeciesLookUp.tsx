@@ -12,6 +12,7 @@ import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { useGuardedAction } from '../DoubleTapGuard';
 
 const NO_LOOK_UP = { data: undefined, error: undefined, isPending: false };
 
@@ -28,6 +29,7 @@ export function SpeciesLookUp({ query, onAddTaxon, onSelect }: SpeciesLookUpProp
   const lookUp = useMutation({
     mutationFn: (text: string) => services.createSpeciesLookup(api).searchTaxa(text),
   });
+  const startLookUp = useGuardedAction(() => lookUp.mutate(query));
   const selection = useMutation({ mutationFn: onAddTaxon, onSuccess: ({ id }) => onSelect(id) });
   const { data: taxa, error, isPending } = lookUp.variables === query ? lookUp : NO_LOOK_UP;
 
@@ -39,7 +41,7 @@ export function SpeciesLookUp({ query, onAddTaxon, onSelect }: SpeciesLookUpProp
           icon={Globe}
           label={t('entry.lookUp.action')}
           busy={isPending}
-          onPress={() => lookUp.mutate(query)}
+          onPress={startLookUp}
         />
         {isConnectionError(error) ? (
           <Notice tone="warning" icon={WifiOff} message={t('entry.lookUp.offline')} />

@@ -58,9 +58,10 @@ export function StepFrame({ action, footer, keypad, children }: StepFrameProps) 
         </>
       }
     >
+      {isCompact && !keypad && successNotice}
       {isCompact && !keypad && <LineTitle />}
       {children}
-      {isFooterFull && successNotice}
+      {keypad && successNotice}
       {!isKeypadFixed && keypad}
     </ScreenBody>
   );

@@ -8,6 +8,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useIsWideLayout } from '../../../ui/text-scale';
 import { TextField } from '../../../ui/TextField';
+import { useGuardedAction } from '../DoubleTapGuard';
 import { Prompt, type PromptContent } from './Prompt';
 import { TileGrid, type SelectionProps, type TileContent } from './TileGrid';
 import { PAGE_SIZE, usePagedItems } from './use-paged-items';
@@ -70,6 +71,7 @@ export function TilePicker<Item>({
     setSearchText(text);
     showFirstPage();
   }
+  const toggleSearch = useGuardedAction(() => changeSearchText(isSearchOpen ? undefined : ''));
 
   return (
     <>
@@ -81,12 +83,12 @@ export function TilePicker<Item>({
               icon={Search}
               iconPosition="only"
               label={t('common.search')}
-              onPress={() => setSearchText('')}
+              onPress={toggleSearch}
             />
           )}
         </Prompt>
       ) : (
-        <SearchField text={searchText} onChange={changeSearchText} />
+        <SearchField text={searchText} onChange={changeSearchText} onClose={toggleSearch} />
       )}
       {selectionProps.role === 'checkbox' && <Text variant="caption">{t('entry.chooseAll')}</Text>}
       {/* Two grids, so that a long name after More does not rearrange the first page. */}
@@ -103,11 +105,11 @@ export function TilePicker<Item>({
 
 interface SearchFieldProps {
   text: string;
-  /** `undefined` closes the search. */
-  onChange: (text: string | undefined) => void;
+  onChange: (text: string) => void;
+  onClose: () => void;
 }
 
-function SearchField({ text, onChange }: SearchFieldProps) {
+function SearchField({ text, onChange, onClose }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Row gap="sm" align="flex-end">
@@ -121,12 +123,7 @@ function SearchField({ text, onChange }: SearchFieldProps) {
           onChangeText={onChange}
         />
       </Column>
-      <Button
-        icon={X}
-        iconPosition="only"
-        label={t('entry.closeSearch')}
-        onPress={() => onChange(undefined)}
-      />
+      <Button icon={X} iconPosition="only" label={t('entry.closeSearch')} onPress={onClose} />
     </Row>
   );
 }
