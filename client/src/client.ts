@@ -17,7 +17,7 @@ import type {
   SyncStatus,
   Tally,
 } from './model';
-import type { Unsubscribe } from './services';
+import type { DeviceClock, Unsubscribe } from './services';
 
 /** A value derived from the TinyBase store. Its snapshot keeps its identity until it changes. */
 export interface View<Value> {
@@ -111,7 +111,7 @@ export interface ServerApi {
   writeCache(key: string, value: unknown): Promise<void>;
 }
 
-export interface Device {
+export interface Device extends Pick<DeviceClock, 'startTimer'> {
   setLanguage(language: Language): Promise<void>;
   setServerUrl(serverUrl: string): Promise<void>;
   /** `nowMs` is `deviceMs` corrected by the offset learned at sync. If suspect, ask for the date. */

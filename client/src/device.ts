@@ -23,6 +23,7 @@ export function createDeviceCommands({ store, services, clock }: ClientContext):
       const serverUrl = normaliseServerUrl(text, services.settings.allowsPlainHttp);
       await store.commit((transaction) => updateDeviceSettings(store, transaction, { serverUrl }));
     },
+    startTimer: (delayMs, callback) => services.clock.startTimer(delayMs, callback),
     readClock() {
       const { nowMs, deviceMs, isSuspect } = clock.readClock();
       return { nowMs, deviceMs, isSuspect };

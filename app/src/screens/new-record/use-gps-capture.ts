@@ -24,10 +24,7 @@ export function useGpsCapture(session: DraftSession): GpsCapture {
       readClock: () => device.readClock(),
       watchPosition: (onFix, onFailure) => location.watchPosition(onFix, onFailure),
       hasDraft: (draftId) => views.drafts.getSnapshot().some(({ id }) => id === draftId),
-      startTimer(delayMs, callback) {
-        const timer = setTimeout(callback, delayMs);
-        return () => clearTimeout(timer);
-      },
+      startTimer: (delayMs, callback) => device.startTimer(delayMs, callback),
     };
     return createGpsSearch(services, session);
   }, [device, views, location, session]);

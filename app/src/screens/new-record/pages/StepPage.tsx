@@ -33,14 +33,10 @@ export const StepPage = memo(function StepPage({
   ...props
 }: StepPageProps) {
   return (
-    <View
-      testID="step-page"
-      collapsable={false}
-
-      {...PROPS_BY_PHASE[phase]}
-    >
+    <View testID="step-page" collapsable={false} {...PROPS_BY_PHASE[phase]}>
       <IsActiveContext value={phase === 'active'}>
         <LineSubjectContext value={lineSubject}>
+          {/* The status is spelled out so that an absent one equals an empty one. */}
           <PageContent
             {...props}
             errorMessage={errorMessage}

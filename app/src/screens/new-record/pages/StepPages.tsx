@@ -34,11 +34,14 @@ export function StepPages({ draft, settings, status, commands }: StepPagesProps)
 
   const cacheNextPage = useEffectEvent(() => {
     const isCached = (page: Page) => cachedPages.some((cachedPage) => isEqual(cachedPage, page));
-    const nextPage = predictDrafts(settings.form, draft)
-      .map((nextDraft) => buildPage(nextDraft, visitIndex + 1))
-      .find((page) => page.key !== activePage.key && !isCached(page));
+    const predictedPages = predictDrafts(settings.form, draft).map((nextDraft) =>
+      buildPage(nextDraft, visitIndex + 1),
+    );
+    const nextPage = dropRepeatedKeys([activePage, ...predictedPages]).find(
+      (page) => page !== activePage && !isCached(page),
+    );
     if (!nextPage && isCached(activePage)) return;
-    const pages = addPage(addPage(cachedPages, activePage), nextPage ?? activePage);
+    const pages = dropRepeatedKeys([nextPage ?? activePage, activePage, ...cachedPages]);
     // A tap interrupts a transition.
     startTransition(() => setCachedPages(pages.slice(0, MAX_CACHED_PAGE_COUNT)));
   });
@@ -52,7 +55,7 @@ export function StepPages({ draft, settings, status, commands }: StepPagesProps)
   useLayoutEffect(() => () => Keyboard.dismiss(), [activePage.visitKey]);
 
   // Sorted, because a view that moves among its siblings is laid out again.
-  const pages = addPage(cachedPages, activePage).sort((left, right) =>
+  const pages = dropRepeatedKeys([activePage, ...cachedPages]).sort((left, right) =>
     left.key < right.key ? -1 : 1,
   );
   return (
@@ -85,8 +88,9 @@ function getPhase(page: Page, activePage: Page): PagePhase {
   return page.visitIndex > activePage.visitIndex ? 'predicted' : 'past';
 }
 
-function addPage(pages: Page[], page: Page): Page[] {
-  return [page, ...pages.filter(({ key }) => key !== page.key)];
+/** Keeps the first page with each key. */
+function dropRepeatedKeys(pages: Page[]): Page[] {
+  return pages.filter((page, index) => pages.findIndex(({ key }) => key === page.key) === index);
 }
 
 const styles = StyleSheet.create({
