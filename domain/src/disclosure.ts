@@ -4,8 +4,6 @@ import type { ReportFigures } from './api/reports';
 export const MIN_GROUP_SIZE = 10;
 
 /** With a species filter, counts only the landings that hold the species. */
-export function countLandings(
-  row: Pick<ReportFigures, 'tripCount'> & Partial<ReportFigures>,
-): number {
+export function countLandings(row: ReportFigures): number {
   return row.speciesTripCount ?? row.tripCount;
 }

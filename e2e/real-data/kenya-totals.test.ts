@@ -2,7 +2,7 @@ import { createRandom } from '@catch/dev/random';
 import { registerOrganisation } from '@catch/dev/testing/api-session';
 import { runDailyJob, type Survey } from '@catch/dev/testing/survey';
 import { startTestServer, type TestServer } from '@catch/dev/testing/test-server';
-import type { Report } from '@catch/domain/api/reports';
+import type { CreatedReportShare, Report } from '@catch/domain/api/reports';
 import type { Aggregates, DayTotal } from '@catch/domain/api/summary';
 import { sumDecimals } from '@catch/domain/records/decimal';
 import { addDays } from '@catch/domain/time';
@@ -121,4 +121,16 @@ describe.each(['before', 'after'])("/reports %s the job's last run", (moment) =>
     );
     expect(sortByKey(actual)).toEqual(sortByKey(expected));
   });
+});
+
+test('a shared report keeps the catch rate of every site and gear that it shows', async () => {
+  const { url } = await survey.admin.fetchBody<CreatedReportShare>('POST', '/report-shares', {
+    name: 'Ministry',
+    filters: {},
+  });
+  const { bySite, byGear } = await survey.admin.fetchBody<Report>('POST', '/shared-report', {
+    token: url.split('/').at(-1),
+  });
+  expect([bySite.length, byGear.length]).toEqual([16, 3]);
+  expect([...bySite, ...byGear].filter((row) => !row.kgPerFisherTrip)).toEqual([]);
 });

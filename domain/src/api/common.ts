@@ -31,6 +31,7 @@ export const Problem = Type.Object(
     detail: Type.Optional(Type.String()),
     field: Type.Optional(Type.String()),
     retryAfterSeconds: Type.Optional(Type.Integer({ description: 'With `rate_limited`.' })),
+    shareNames: Type.Optional(Type.Array(Type.String(), { description: 'With `share_overlaps`.' })),
   },
   { additionalProperties: true },
 );

@@ -23,7 +23,10 @@ export const Rate = Type.Object(
     numerator: RateSum,
     denominator: RateSum,
   },
-  { description: 'A ratio of sums, to four decimal places.' },
+  {
+    description:
+      'A ratio of sums, to four decimal places. In a shared report, to two significant digits.',
+  },
 );
 export type Rate = Static<typeof Rate>;
 

@@ -43,10 +43,13 @@ export async function createShare(
     const detail = `An organisation can have ${MAX_SHARE_COUNT} report links. Revoke one first.`;
     throw new ProblemError('conflict', detail);
   }
-  if (!allowOverlap && activeShares.some((share) => canMatchSameLanding(share.filters, filters))) {
+  const shareNames = activeShares
+    .filter((share) => canMatchSameLanding(share.filters, filters))
+    .map((share) => share.name);
+  if (!allowOverlap && shareNames.length > 0) {
     const detail =
       'Subtracting the two reports can reveal a small group. Set allowOverlap to accept that.';
-    throw new ProblemError('share_overlaps', detail);
+    throw new ProblemError('share_overlaps', detail, { shareNames });
   }
 
   const report = suppressSmallGroups(await readReport(services, orgId, filters));
