@@ -16,6 +16,9 @@ for (const size of ['phone', 'laptop'] as const) {
   test(`an admin adds, retires and restores a site on a ${size}`, async ({ openAdminPhone }) => {
     const sites = await openList(await openAdminPhone(options), 'Sites');
     await sites.pressButton('Add site');
+    await sites.fillField('Name', 'gazi');
+    await sites.pressButton('Save');
+    await expect(sites.getText(/^A site already has this name/)).toBeVisible();
     await sites.fillField('Name', 'Kiwe');
     await sites.fillField('Latitude', "4°30'S");
     await sites.fillField('Longitude', '39,25');

@@ -12,6 +12,7 @@ const PROBLEMS = {
   forbidden: [403, "The caller's role does not allow this request."],
   not_found: [404, 'The resource does not exist.'],
   email_taken: [409, 'The email address is in use.'],
+  site_name_taken: [409, 'Another landing site has that name.'],
   already_member: [409, 'The account already belongs to an organisation.'],
   last_admin: [409, 'The last active admin cannot be demoted or deactivated.'],
   config_outdated: [409, 'basedOn is not the newest form version.'],

@@ -1,18 +1,28 @@
 /** An admin's changes to the organisation's landing sites. */
 import type { BatchCounts } from '@catch/domain/api/batch';
 import type { LandingSite, NewSite, SiteChanges } from '@catch/domain/api/sites';
+import { findSitesByName, isSiteNameTaken } from '@catch/domain/site-names';
 import type { Queries } from '../database/connect';
 import { findListChanges } from '../database/list-changes';
 import { runWithOrganisationLock } from '../database/organisation-lock';
 import { ProblemError } from '../http/problems';
-import { assertWholePosition, mergeSites } from './merge-sites';
+import { assertWholePosition, createSite, mergeSites } from './merge-sites';
 import { listSites, saveSites } from './site-store';
 
-/** A site that is already listed takes the given position, and is reactivated if it was retired. */
+/**
+ * Returns the listed site of that name, reactivated if it was retired, when `row` has its position
+ * or none. It never moves a site.
+ */
 export function addSite(queries: Queries, orgId: string, row: NewSite): Promise<LandingSite> {
   return runWithOrganisationLock(queries, orgId, async (transaction) => {
     const listedSites = await listSites(transaction, orgId);
-    const site = { ...mergeSites([row], orgId, listedSites)[0]!, active: true };
+    const newSite = createSite(row, orgId);
+    const matchingSites = findSitesByName(listedSites, newSite.name);
+    const existingSite = matchingSites.find(
+      ({ lat, lon }) => newSite.lat === undefined || (lat === newSite.lat && lon === newSite.lon),
+    );
+    if (matchingSites.length > 0 && !existingSite) throw createNameTakenError(newSite.name);
+    const site = { ...(existingSite ?? newSite), active: true };
     const { changedEntries } = findListChanges(listedSites, [site], 1);
     await saveSites(transaction, orgId, changedEntries);
     return site;
@@ -41,15 +51,22 @@ export function updateSite(
   changes: SiteChanges,
 ): Promise<LandingSite> {
   return runWithOrganisationLock(queries, orgId, async (transaction) => {
-    const site = (await listSites(transaction, orgId)).find(
-      ({ id }) => id === siteId.toLowerCase(),
-    );
+    const listedSites = await listSites(transaction, orgId);
+    const site = listedSites.find(({ id }) => id === siteId.toLowerCase());
     if (!site) throw new ProblemError('not_found');
     const updatedSite = applySiteChanges(site, changes);
     assertWholePosition(updatedSite);
+    if (isSiteNameTaken(listedSites, updatedSite.name, site.id)) {
+      throw createNameTakenError(updatedSite.name);
+    }
     await saveSites(transaction, orgId, [updatedSite]);
     return updatedSite;
   });
+}
+
+function createNameTakenError(name: string): ProblemError {
+  const detail = `A site named "${name}" already exists. Edit that site, or use another name.`;
+  return new ProblemError('site_name_taken', detail, { field: 'name' });
 }
 
 function applySiteChanges(site: LandingSite, changes: SiteChanges): LandingSite {

@@ -33,7 +33,7 @@ export function assertWholePosition({ name, lat, lon }: LandingSite): void {
   );
 }
 
-function createSite({ name, lat, lon }: NewSite, orgId: string): LandingSite {
+export function createSite({ name, lat, lon }: NewSite, orgId: string): LandingSite {
   const site = {
     id: randomUUID(),
     orgId,

@@ -47,6 +47,31 @@ test('a repeated addition gives one site', async () => {
   expect(second.id).toBe(first.id);
 });
 
+test('adding a listed name without a position returns that site', async () => {
+  const site = await addSite(ILHA);
+  expect(await addSite({ name: 'ilha de mocambique' })).toEqual(site);
+});
+
+test('adding a listed name at another position is refused, and moves nothing', async () => {
+  const site = await addSite(ILHA);
+  const { body } = await admin.sendRequest('POST', '/sites', { ...ILHA, lat: -12 });
+  expect(body).toMatchObject({ status: 409, code: 'site_name_taken', field: 'name' });
+  expect(await listSites()).toContainEqual(site);
+});
+
+test("renaming to another site's name is refused", async () => {
+  const { id } = await addSite(ILHA);
+  const { body } = await admin.sendRequest('PATCH', `/sites/${id}`, { name: ' GAZI ' });
+  expect(body).toMatchObject({ status: 409, code: 'site_name_taken', field: 'name' });
+});
+
+test('one of two imported sites of one name can still be edited', async () => {
+  await importSites([ILHA, { ...ILHA, lat: -12 }]);
+  const { id } = await addSite(ILHA);
+  const site = await admin.fetchBody('PATCH', `/sites/${id}`, { ...ILHA, active: false });
+  expect(site).toMatchObject({ id, active: false });
+});
+
 test('a retired site stays listed', async () => {
   const site = await addSite(ILHA);
   await admin.fetchBody('PATCH', `/sites/${site.id}`, { active: false });

@@ -26,7 +26,8 @@ export function registerSiteRoutes(api: Api, { database: { queries } }: ServerSe
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Adds a landing site, or updates the one of that name',
+        summary:
+          'Adds a landing site, or returns the one of that name. Another position gets a 409',
         body: NewSite,
         response: { 201: LandingSite },
       },

@@ -1,9 +1,11 @@
+import { hasProblemCode } from '@catch/client/errors';
 import type { LandingSite, SiteChanges } from '@catch/domain/api/sites';
 import { parseCoordinate } from '@catch/domain/coordinates';
+import { isSiteNameTaken } from '@catch/domain/site-names';
 import { MAX_NAME_LENGTH } from '@catch/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClient } from '../../state/app-context';
+import { useCatalogue, useClient } from '../../state/app-context';
 import { useServerMutation } from '../../state/server-data';
 import { TextField } from '../../ui/TextField';
 import { EditDialog } from './EditDialog';
@@ -14,8 +16,10 @@ const AXES = ['lat', 'lon'] as const;
 export function SiteDialog({ site, onClose }: { site?: LandingSite; onClose: () => void }) {
   const { t } = useTranslation();
   const { api } = useClient();
+  const { sites } = useCatalogue();
   const [edits, setEdits] = useState<{ name?: string; lat?: string; lon?: string }>({});
   const [showsErrors, setShowsErrors] = useState(false);
+  const [takenName, setTakenName] = useState<string>();
   const saving = useServerMutation((changes: SiteChanges) =>
     site
       ? api.sendRequest('PATCH', `/sites/${site.id}`, changes)
@@ -39,7 +43,17 @@ export function SiteDialog({ site, onClose }: { site?: LandingSite; onClose: () 
   function saveSite(change: { active?: boolean }) {
     setShowsErrors(true);
     if (!name || invalidAxes.length > 0 || saving.isPending) return;
+    if (isSiteNameTaken(sites, name, site?.id)) return setTakenName(name);
     saving.mutate({ name, ...position, ...change }, { onSuccess: onClose });
+  }
+
+  // The server also knows the sites that this device has not synced yet.
+  const isNameRefused = hasProblemCode(saving.error, 'site_name_taken');
+
+  function getNameError(): string | undefined {
+    if (showsErrors && !name) return t('catalogue.nameRequired');
+    const isTaken = name === takenName || (isNameRefused && name === saving.variables?.name);
+    return isTaken ? t('catalogue.sites.nameTaken') : undefined;
   }
 
   return (
@@ -47,7 +61,7 @@ export function SiteDialog({ site, onClose }: { site?: LandingSite; onClose: () 
       title={site ? t('catalogue.sites.edit') : t('catalogue.sites.add')}
       isChanged={Object.keys(edits).length > 0}
       isActive={site?.active}
-      saving={saving}
+      saving={{ isPending: saving.isPending, error: isNameRefused ? null : saving.error }}
       onSave={saveSite}
       onClose={onClose}
     >
@@ -57,7 +71,7 @@ export function SiteDialog({ site, onClose }: { site?: LandingSite; onClose: () 
         maxLength={MAX_NAME_LENGTH}
         onChangeText={(text) => setEdits({ ...edits, name: text })}
         onSubmitEditing={() => saveSite({})}
-        error={showsErrors && !name ? t('catalogue.nameRequired') : undefined}
+        error={getNameError()}
         autoCorrect={false}
       />
       {AXES.map((axis) => (
