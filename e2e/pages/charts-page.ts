@@ -20,11 +20,15 @@ export class ChartsPage extends AppPage {
     return rows.nth(rowIndex + 1).getByRole('cell');
   }
 
-  /** Leaves the dialog open, and returns the link's address below /app/. */
-  async createShareLink(name: string): Promise<string> {
+  async requestShareLink(name: string): Promise<void> {
     await this.pressButton('Share');
     await this.fillField('Who is it for?', name);
     await this.pressButton('Create link');
+  }
+
+  /** Leaves the dialog open, and returns the link's address below /app/. */
+  async createShareLink(name: string): Promise<string> {
+    await this.requestShareLink(name);
     const url = await this.getText(/\/app\/shared\//).innerText();
     return url.split('/app/')[1]!;
   }

@@ -101,6 +101,15 @@ test('a link opens without sign-in until the admin revokes it', async ({
   ]);
   await expect(shared.getText('Left out to protect fishers: 12 trips')).toBeVisible();
 
+  await reports.pressButton('View as a visitor');
+  await expect(reports.getText(/A dash means unknown or left out/)).toBeVisible();
+  await reports.goBack();
+  await expect(reports.getText(/\/app\/shared\//)).toContainText(path);
+
+  await reports.pressButton('Close');
+  await reports.requestShareLink('Ministry');
+  await expect(reports.getText(/same landings: County office\./)).toBeVisible();
+
   await reports.pressButton('Revoke the link for County office');
   await reports.pressButton('Revoke');
   await expect(reports.getText('County office')).toBeHidden();

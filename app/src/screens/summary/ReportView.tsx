@@ -86,7 +86,7 @@ export function ReportView({ report, emptyState, isShared = false, actions }: Re
             <SpeciesComposition report={report} text={text} />
             <LengthFrequencies report={report} text={text} isShared={isShared} />
             <Text variant="caption" style={styles.fullWidth}>
-              {t('reports.method')}
+              {t('reports.method')} {isShared ? t('reports.shared.dash') : t('reports.dash')}
             </Text>
           </>
         ) : (

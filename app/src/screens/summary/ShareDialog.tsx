@@ -1,4 +1,4 @@
-import { hasProblemCode } from '@catch/client/errors';
+import { ClientError } from '@catch/client/errors';
 import type {
   CreatedReportShare,
   Report,
@@ -7,6 +7,7 @@ import type {
 } from '@catch/domain/api/reports';
 import { countLandings, MIN_GROUP_SIZE } from '@catch/domain/disclosure';
 import { MAX_NAME_LENGTH } from '@catch/domain/text';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
@@ -35,12 +36,18 @@ interface ShareDialogProps {
 export function ShareDialog({ report: { filters, total }, text, onClose }: ShareDialogProps) {
   const { t } = useTranslation();
   const query = useServerQuery<ReportShare[]>(SHARES_PATH);
+  const [createdUrl, setCreatedUrl] = useState<string>();
+  const isFocused = useIsFocused();
+  // The modal would cover the visitor's page. `createdUrl` is kept for the admin's return.
+  if (!isFocused) return null;
   return (
     <Dialog title={t('reports.share.title')} onClose={onClose}>
       <Text variant="label">{text.describeFilters(filters)}</Text>
       <Text variant="caption">{t('reports.share.explanation')}</Text>
-      {total && countLandings(total) >= MIN_GROUP_SIZE ? (
-        <NewShare filters={filters} />
+      {createdUrl ? (
+        <CreatedLink url={createdUrl} />
+      ) : total && countLandings(total) >= MIN_GROUP_SIZE ? (
+        <NewShare filters={filters} onCreated={setCreatedUrl} />
       ) : (
         <Notice tone="warning" message={t('reports.shared.tooFewMessage')} />
       )}
@@ -58,15 +65,21 @@ export function ShareDialog({ report: { filters, total }, text, onClose }: Share
   );
 }
 
-function NewShare({ filters }: { filters: ReportFilters }) {
+interface NewShareProps {
+  filters: ReportFilters;
+  onCreated: (url: string) => void;
+}
+
+function NewShare({ filters, onCreated }: NewShareProps) {
   const { t } = useTranslation();
   const { api } = useClient();
   const [name, setName] = useState('');
   const creation = useServerMutation((allowOverlap: boolean) =>
     api.sendRequest<CreatedReportShare>('POST', SHARES_PATH, { name, filters, allowOverlap }),
   );
-  const isOverlapping = hasProblemCode(creation.error, 'share_overlaps');
-  if (creation.data) return <CreatedLink url={creation.data.url} />;
+  const overlappingNames =
+    creation.error instanceof ClientError ? creation.error.problem?.shareNames : undefined;
+  const isOverlapping = overlappingNames !== undefined;
   return (
     <>
       <TextField
@@ -77,7 +90,10 @@ function NewShare({ filters }: { filters: ReportFilters }) {
         maxLength={MAX_NAME_LENGTH}
       />
       {isOverlapping ? (
-        <Notice tone="warning" message={t('reports.share.overlap')} />
+        <Notice
+          tone="warning"
+          message={t('reports.share.overlap', { names: overlappingNames.join(', ') })}
+        />
       ) : (
         <ErrorNotice error={creation.error} />
       )}
@@ -87,7 +103,7 @@ function NewShare({ filters }: { filters: ReportFilters }) {
         icon={Link}
         disabled={name.trim() === ''}
         busy={creation.isPending}
-        onPress={() => creation.mutate(isOverlapping)}
+        onPress={() => creation.mutate(isOverlapping, { onSuccess: ({ url }) => onCreated(url) })}
       />
     </>
   );
@@ -96,6 +112,8 @@ function NewShare({ filters }: { filters: ReportFilters }) {
 function CreatedLink({ url }: { url: string }) {
   const { t } = useTranslation();
   const { files } = useServices();
+  const navigation = useNavigation();
+  const token = url.slice(url.lastIndexOf('/') + 1);
   const sending = useMutation({ mutationFn: () => files.shareText(url) });
   return (
     <>
@@ -109,6 +127,10 @@ function CreatedLink({ url }: { url: string }) {
       </Notice>
       <ErrorNotice error={sending.error} />
       <Button label={t('reports.share.send')} variant="primary" onPress={() => sending.mutate()} />
+      <Button
+        label={t('reports.share.view')}
+        onPress={() => navigation.navigate('SharedReport', { token })}
+      />
     </>
   );
 }
