@@ -48,7 +48,8 @@ for (const size of ['smallPhone', 'laptop'] as const) {
       records,
       openAdminPhone,
     }) => {
-      await records.storeRecord({ unusual: true });
+      const note = 'Rough sea. '.repeat(180);
+      await records.storeRecord({ unusual: true, values: { fishers: 2, note } });
       await records.storeRecord({ clockSuspect: true });
       const { occurredAt } = await records.storeRecord();
       const duplicate = await records.storeRecord({ occurredAt });
@@ -56,6 +57,8 @@ for (const size of ['smallPhone', 'laptop'] as const) {
       const screen = new ReviewPage(page);
 
       await screen.openFromManage('Review');
+      const longNoteBox = await screen.getQueueCard('Rough sea.').boundingBox();
+      expect(longNoteBox?.height).toBeLessThan(viewport.height);
       const card = screen.getQueueCard('Possible duplicate');
       await expect(card.getByText('Reef mix · 12 kg')).toHaveCount(2);
       await card.getByRole('button', { name: 'Exclude' }).click();
