@@ -11,17 +11,15 @@ import { listSites, saveSites } from './site-store';
 
 /**
  * Returns the listed site of that name, reactivated if it was retired, when `row` has its position
- * or none. It never moves a site.
+ * or none. At another position it adds a second site of that name, and never moves the first.
  */
 export function addSite(queries: Queries, orgId: string, row: NewSite): Promise<LandingSite> {
   return runWithOrganisationLock(queries, orgId, async (transaction) => {
     const listedSites = await listSites(transaction, orgId);
     const newSite = createSite(row, orgId);
-    const matchingSites = findSitesByName(listedSites, newSite.name);
-    const existingSite = matchingSites.find(
+    const existingSite = findSitesByName(listedSites, newSite.name).find(
       ({ lat, lon }) => newSite.lat === undefined || (lat === newSite.lat && lon === newSite.lon),
     );
-    if (matchingSites.length > 0 && !existingSite) throw createNameTakenError(newSite.name);
     const site = { ...(existingSite ?? newSite), active: true };
     const { changedEntries } = findListChanges(listedSites, [site], 1);
     await saveSites(transaction, orgId, changedEntries);
@@ -57,16 +55,12 @@ export function updateSite(
     const updatedSite = applySiteChanges(site, changes);
     assertWholePosition(updatedSite);
     if (isSiteNameTaken(listedSites, updatedSite.name, site.id)) {
-      throw createNameTakenError(updatedSite.name);
+      const detail = `A site named "${updatedSite.name}" already exists. Use another name.`;
+      throw new ProblemError('site_name_taken', detail, { field: 'name' });
     }
     await saveSites(transaction, orgId, [updatedSite]);
     return updatedSite;
   });
-}
-
-function createNameTakenError(name: string): ProblemError {
-  const detail = `A site named "${name}" already exists. Edit that site, or use another name.`;
-  return new ProblemError('site_name_taken', detail, { field: 'name' });
 }
 
 function applySiteChanges(site: LandingSite, changes: SiteChanges): LandingSite {

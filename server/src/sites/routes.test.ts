@@ -52,11 +52,10 @@ test('adding a listed name without a position returns that site', async () => {
   expect(await addSite({ name: 'ilha de mocambique' })).toEqual(site);
 });
 
-test('adding a listed name at another position is refused, and moves nothing', async () => {
+test('adding a listed name at another position adds a site, and moves none', async () => {
   const site = await addSite(ILHA);
-  const { body } = await admin.sendRequest('POST', '/sites', { ...ILHA, lat: -12 });
-  expect(body).toMatchObject({ status: 409, code: 'site_name_taken', field: 'name' });
-  expect(await listSites()).toContainEqual(site);
+  const secondSite = await addSite({ ...ILHA, lat: -12 });
+  expect(await listSites()).toEqual(expect.arrayContaining([site, { ...secondSite, lat: -12 }]));
 });
 
 test("renaming to another site's name is refused", async () => {
