@@ -2,6 +2,10 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from '@catch/dev/chromium';
 
+const launchOptions = getLaunchOptions();
+// Chromium would otherwise start a spare renderer process for each browser context.
+launchOptions.args.push('--renderer-process-limit=1');
+
 export default defineConfig({
   testDir: 'tests',
   outputDir: 'test-results',
@@ -13,5 +17,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
 });
