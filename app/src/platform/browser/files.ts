@@ -51,7 +51,8 @@ export const BROWSER_FILES: FileService = {
     function preparePrint() {
       flushSync(() => setIsPrinting?.(true));
       copyViewForPrint(viewId);
-      setIsPrinting?.(false);
+      // At once, because a view that stays in its printed form for a frame prints itself.
+      flushSync(() => setIsPrinting?.(false));
     }
     addEventListener('beforeprint', preparePrint);
     return () => removeEventListener('beforeprint', preparePrint);

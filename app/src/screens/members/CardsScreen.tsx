@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../state/app-context';
@@ -32,7 +32,7 @@ export function CardsScreen() {
   const title = t('members.cards.title');
   const notice = <Notice message={t('members.cards.shownOnce')} />;
 
-  useEffect(
+  useLayoutEffect(
     () => (cards ? setPrintableView?.(SHEET_VIEW_ID) : undefined),
     [cards, setPrintableView],
   );

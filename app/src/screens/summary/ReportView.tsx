@@ -1,7 +1,7 @@
 import type { Report, ReportFigures } from '@catch/domain/api/reports';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Printer from 'lucide-react-native/icons/printer';
-import { useEffect, useId, useState, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChartCardRow } from '../../charts/ChartCard';
@@ -102,7 +102,7 @@ function usePrinting() {
   const { printView, setPrintableView } = useServices().files;
   const viewId = useId();
   const [isPrinting, setIsPrinting] = useState(false);
-  useEffect(() => setPrintableView?.(viewId, setIsPrinting), [setPrintableView, viewId]);
+  useLayoutEffect(() => setPrintableView?.(viewId, setIsPrinting), [setPrintableView, viewId]);
   useEffect(() => {
     if (!isPrinting) return undefined;
     const frame = requestAnimationFrame(() => {
