@@ -29,8 +29,11 @@ export function SpeciesLookUp({ query, onAddTaxon, onSelect }: SpeciesLookUpProp
   const lookUp = useMutation({
     mutationFn: (text: string) => services.createSpeciesLookup(api).searchTaxa(text),
   });
-  const startLookUp = useGuardedAction(() => lookUp.mutate(query));
   const selection = useMutation({ mutationFn: onAddTaxon, onSuccess: ({ id }) => onSelect(id) });
+  const startLookUp = useGuardedAction(() => {
+    selection.reset();
+    lookUp.mutate(query);
+  });
   const { data: taxa, error, isPending } = lookUp.variables === query ? lookUp : NO_LOOK_UP;
 
   if (taxa?.length === 0) return <Notice message={t('common.noMatch')} />;
